@@ -1,0 +1,16 @@
+import type { LocationFix } from '../domain/geodesy/LocationFix';
+import type { Unsubscribe } from '../utils/EventEmitter';
+
+export type LocationAccuracy = 'high' | 'low';
+
+/** A temporary loss of signal is not an error: the fix turns stale. */
+export type LocationError = 'permissionDenied' | 'servicesOff';
+
+export interface LocationSource {
+  /** `LocationStore` is the only caller and keeps at most one watch. */
+  watchPosition(
+    accuracy: LocationAccuracy,
+    onFix: (fix: LocationFix) => void,
+    onError: (error: LocationError) => void,
+  ): Unsubscribe;
+}

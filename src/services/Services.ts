@@ -1,0 +1,29 @@
+import type { ComponentType } from 'react';
+import type { TextInputProps } from 'react-native';
+import type { AppLifecycle } from './AppLifecycle';
+import type { Clock } from './Clock';
+import type { DateTimePickerProps } from './DateTimePickerProps';
+import type { Device } from './Device';
+import type { DocumentPicker } from './DocumentPicker';
+import type { KeyValueStorage } from './KeyValueStorage';
+import type { Links } from './Links';
+import type { LocationSource } from './LocationSource';
+import type { Network } from './Network';
+import type { Permissions } from './Permissions';
+import type { Sharing } from './Sharing';
+
+/** Everything that reaches the hardware or the OS. The entry point builds it. */
+export interface Services {
+  clock: Clock;
+  device: Device;
+  documentPicker: DocumentPicker;
+  lifecycle: AppLifecycle;
+  links: Links;
+  location: LocationSource;
+  network: Network;
+  permissions: Permissions;
+  sharing: Sharing;
+  storage: KeyValueStorage;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  SheetTextInput: ComponentType<TextInputProps>;
+}

@@ -1,0 +1,15 @@
+export interface SharedFile {
+  /** May contain the user's text. The implementation makes it a safe name. */
+  baseName: string;
+  extension: string;
+  mimeType: string;
+  /** Written as UTF-8, so a large file is never one string in memory. */
+  chunks: AsyncIterable<string> | Iterable<string>;
+}
+
+/** Dismissing the share sheet resolves; only a failure rejects. */
+export interface Sharing {
+  copyText(text: string): void;
+  shareText(text: string): Promise<void>;
+  shareFile(file: SharedFile): Promise<void>;
+}
