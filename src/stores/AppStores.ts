@@ -1,0 +1,87 @@
+import { makeObservable, observable, runInAction } from 'mobx';
+import type { Services } from '../services/Services';
+import { Database } from '../storage/Database';
+import { logError } from '../utils/logError';
+import { AlertStore } from './AlertStore';
+import { DeviceStore } from './DeviceStore';
+import { EntitlementStore } from './EntitlementStore';
+import { LocationStore } from './location/LocationStore';
+import { PermissionStore } from './PermissionStore';
+import { PreferencesStore } from './PreferencesStore';
+import { TimeStore } from './TimeStore';
+import { WaypointStore } from './WaypointStore';
+
+export const MAINTENANCE_DELAY_MS = 3000;
+
+/** The launch phases, in order. A store implements those that it needs. */
+interface StoreLifecycle {
+  /** Reads the few records that Home needs. The splash screen waits for it. */
+  load?(): Promise<void>;
+  /** Subscribes and resumes interrupted work, after every store has loaded. */
+  start?(): void;
+  /** Work that grows with the stored data, deferred until Home is visible. */
+  runMaintenance?(): Promise<void>;
+}
+
+/**
+ * The root store. It lives as long as the process, outside React. A store's
+ * constructor may read only the stores that are declared above it.
+ */
+export class AppStores {
+  isReady = false;
+  readonly database: Database;
+  readonly device: DeviceStore;
+  readonly time: TimeStore;
+  readonly alerts: AlertStore;
+  readonly preferences: PreferencesStore;
+  readonly permissions: PermissionStore;
+  readonly entitlement: EntitlementStore;
+  readonly location: LocationStore;
+  readonly waypoints: WaypointStore;
+  private readonly registeredStores: StoreLifecycle[] = [];
+
+  constructor(readonly services: Services) {
+    this.database = this.register(
+      new Database(services.storage, services.clock),
+    );
+    this.device = this.register(new DeviceStore(this));
+    this.time = this.register(new TimeStore(this));
+    this.alerts = this.register(new AlertStore(this));
+    this.preferences = this.register(new PreferencesStore(this));
+    this.permissions = this.register(new PermissionStore(this));
+    this.entitlement = this.register(new EntitlementStore(this));
+    this.location = this.register(new LocationStore(this));
+    this.waypoints = this.register(new WaypointStore(this));
+    makeObservable(this, { isReady: observable });
+  }
+
+  async initialize(): Promise<void> {
+    await this.runPhase('load');
+    await this.runPhase('start');
+    runInAction(() => {
+      this.isReady = true;
+    });
+    this.services.clock.setTimeout(
+      () => void this.runPhase('runMaintenance'),
+      MAINTENANCE_DELAY_MS,
+    );
+  }
+
+  private register<Store extends object>(store: Store): Store {
+    this.registeredStores.push(store);
+    return store;
+  }
+
+  /** A store that fails must not stop the other tools from opening. */
+  private async runPhase(phase: keyof StoreLifecycle): Promise<void> {
+    await Promise.all(
+      this.registeredStores.map(async (store) => {
+        try {
+          await store[phase]?.();
+        } catch (error) {
+          logError(`${store.constructor.name}.${phase}`, error);
+        }
+      }),
+    );
+  }
+}
