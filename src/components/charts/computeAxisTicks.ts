@@ -1,0 +1,22 @@
+const STEP_MULTIPLIERS = [1, 2, 5];
+
+/** Round, evenly spaced values that enclose `min` and `max`, at least `minStep` apart. */
+export function computeAxisTicks(
+  min: number,
+  max: number,
+  maxIntervalCount: number,
+  minStep: number,
+): number[] {
+  const roughStep = Math.max((max - min) / maxIntervalCount, minStep);
+  const magnitude = 10 ** Math.floor(Math.log10(roughStep));
+  const step =
+    magnitude *
+    (STEP_MULTIPLIERS.find(
+      (multiplier) => multiplier * magnitude >= roughStep,
+    ) ?? 10);
+  const firstIndex = Math.floor(min / step);
+  const lastIndex = Math.max(Math.ceil(max / step), firstIndex + 1);
+  return Array.from({ length: lastIndex - firstIndex + 1 }, (_, offset) =>
+    Number(((firstIndex + offset) * step).toPrecision(12)),
+  );
+}

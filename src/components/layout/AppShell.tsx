@@ -1,0 +1,25 @@
+import type { PropsWithChildren } from 'react';
+import { KeyboardAvoidingView } from 'react-native';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { ErrorBoundary } from '../ErrorBoundary';
+import { Footer } from '../Footer/Footer';
+
+/** Places the footer under every screen, and keeps screens above the keyboard. */
+export function AppShell({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  return (
+    // An edge-to-edge Android window does not resize, so it needs padding too.
+    <KeyboardAvoidingView behavior="padding" style={styles.shell}>
+      {children}
+      <ErrorBoundary renderFallback={() => null}>
+        {!isKeyboardVisible && <Footer />}
+      </ErrorBoundary>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  shell: { flex: 1, backgroundColor: colors.backgroundBottom },
+}));

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import type { IconName } from '../Icon';
+import { IconBadge } from '../IconBadge';
+import { IconButton } from '../IconButton';
+import { ListCard } from '../ListCard';
+import { ListRow } from '../ListRow';
+import { Sheet } from '../sheets/Sheet';
+
+export interface HelpTopic {
+  icon: IconName;
+  title: string;
+  text: string;
+}
+
+interface HelpButtonProps {
+  toolName: string;
+  topics: readonly HelpTopic[];
+  isFloating?: boolean;
+}
+
+export function HelpButton({ toolName, topics, isFloating }: HelpButtonProps) {
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon="help-circle-outline"
+        label={`About ${toolName}`}
+        isFloating={isFloating}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <Sheet
+        title={`About ${toolName}`}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      >
+        <ListCard>
+          {topics.map((topic) => (
+            <ListRow
+              key={topic.title}
+              title={topic.title}
+              detail={topic.text}
+              leading={<IconBadge icon={topic.icon} />}
+            />
+          ))}
+        </ListCard>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { SPACING } from '../../theme/metrics';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { HelpButton, type HelpTopic } from './HelpButton';
+import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+
+interface ScreenProps extends Omit<ScreenFrameProps, 'header'> {
+  title: string;
+  helpTopics?: readonly HelpTopic[];
+  /** `IconButton`s at the right of the header. */
+  headerButtons?: ReactNode;
+}
+
+export function Screen({
+  title,
+  helpTopics,
+  headerButtons,
+  ...frameProps
+}: ScreenProps) {
+  const navigation = useAppNavigation();
+  return (
+    <ScreenFrame
+      header={
+        <View style={styles.header}>
+          <IconButton
+            icon="chevron-left"
+            label="Go back"
+            onPress={() => navigation.goBack()}
+          />
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          {headerButtons}
+          {helpTopics && <HelpButton toolName={title} topics={helpTopics} />}
+        </View>
+      }
+      {...frameProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.xs },
+  title: { flex: 1, marginLeft: SPACING.xs },
+});

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
+import { Gradient } from '../Gradient';
+
+export const SCREEN_CONTENT_STYLE: ViewStyle = {
+  flexGrow: 1,
+  gap: SPACING.md,
+  paddingHorizontal: SPACING.lg,
+  paddingBottom: SPACING.md,
+};
+
+export interface ScreenFrameProps {
+  header: ReactNode;
+  /** Pinned within thumb reach. At large text sizes they scroll with the content. */
+  actions?: ReactNode;
+  /** Set it to false, which also removes the padding, for a `ScreenList` or a camera. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/** Background, safe area and scrolling. Most screens use it through `Screen`. */
+export function ScreenFrame({
+  header,
+  actions,
+  isScrollable = true,
+  children,
+}: ScreenFrameProps) {
+  const insets = useSafeAreaInsets();
+  const { isLargeText } = useTheme();
+  const areActionsPinned = !(isLargeText && isScrollable);
+
+  return (
+    <View style={[styles.fill, { paddingTop: insets.top }]}>
+      <Gradient topColor="backgroundTop" bottomColor="backgroundBottom" />
+      {header}
+      {isScrollable ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={SCREEN_CONTENT_STYLE}
+        >
+          {children}
+          {!areActionsPinned && actions}
+        </ScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      {areActionsPinned && actions ? (
+        <View style={styles.actions}>{actions}</View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  actions: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
+});
