@@ -1,0 +1,27 @@
+import type { SharedFile, Sharing } from '../../src/services/Sharing';
+
+export interface RecordedFile extends Omit<SharedFile, 'chunks'> {
+  text: string;
+}
+
+export class FakeSharing implements Sharing {
+  clipboardText: string | null = null;
+  readonly sharedTexts: string[] = [];
+  readonly sharedFiles: RecordedFile[] = [];
+
+  copyText(text: string): void {
+    this.clipboardText = text;
+  }
+
+  async shareText(text: string): Promise<void> {
+    this.sharedTexts.push(text);
+  }
+
+  async shareFile({ chunks, ...metadata }: SharedFile): Promise<void> {
+    let text = '';
+    for await (const chunk of chunks) {
+      text += chunk;
+    }
+    this.sharedFiles.push({ ...metadata, text });
+  }
+}

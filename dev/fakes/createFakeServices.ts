@@ -1,0 +1,42 @@
+import { TextInput } from 'react-native';
+import type { Services } from '../../src/services/Services';
+import { FakeClock } from './FakeClock';
+import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { FakeDevice } from './FakeDevice';
+import { FakeDocumentPicker } from './FakeDocumentPicker';
+import { FakeLifecycle } from './FakeLifecycle';
+import { FakeLinks } from './FakeLinks';
+import { FakeLocationSource } from './FakeLocationSource';
+import { FakeNetwork } from './FakeNetwork';
+import { FakePermissions } from './FakePermissions';
+import { FakeSharing } from './FakeSharing';
+import { FakeStorage } from './FakeStorage';
+
+/** A simulated phone: offline, with every permission granted and no records. */
+export function createFakeServices(clock = new FakeClock()) {
+  return {
+    clock,
+    device: new FakeDevice(),
+    documentPicker: new FakeDocumentPicker(),
+    lifecycle: new FakeLifecycle(),
+    links: new FakeLinks(),
+    location: new FakeLocationSource(clock),
+    network: new FakeNetwork(),
+    permissions: new FakePermissions(),
+    sharing: new FakeSharing(),
+    storage: new FakeStorage(),
+    DateTimePicker: FakeDateTimePicker,
+    SheetTextInput: TextInput,
+  } satisfies Services;
+}
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+/** Drops what a process owns, such as timers and listeners, and keeps what the OS owns. */
+export function simulateProcessExit(services: FakeServices): void {
+  for (const service of Object.values(services)) {
+    if ('simulateProcessExit' in service) {
+      service.simulateProcessExit();
+    }
+  }
+}

@@ -1,0 +1,53 @@
+import { COORDINATE_FORMATS } from '../../src/domain/coordinates/CoordinateFormat';
+import type { Entitlement } from '../../src/domain/entitlement/entitlement';
+import type { RecordsByKey } from '../../src/storage/Database';
+import { ENTITLEMENT_RECORD } from '../../src/storage/records/entitlement';
+import {
+  SETTINGS_RECORD,
+  type Settings,
+} from '../../src/storage/records/settings';
+import { MS_PER_DAY } from '../../src/utils/timeConstants';
+import { toIsoString } from '../../src/utils/timeFormat';
+import type { FakeServices } from '../fakes/createFakeServices';
+
+/** Writes records as an earlier launch would have. Call it before the launch. */
+export function seedRecords(
+  { storage }: FakeServices,
+  records: RecordsByKey,
+): void {
+  for (const [key, record] of Object.entries(records)) {
+    storage.entries.set(key, JSON.stringify(record));
+  }
+}
+
+export function seedSettings(
+  services: FakeServices,
+  overrides: Partial<Settings> = {},
+): void {
+  const settings: Settings = {
+    units: 'metric',
+    coordOrder: [...COORDINATE_FORMATS],
+    strobeOn: true,
+    soundOn: true,
+    theme: 'system',
+    batterySaverOn: false,
+    hasSeenIntroduction: true,
+    ...overrides,
+  };
+  seedRecords(services, { [SETTINGS_RECORD.key]: settings });
+}
+
+export function seedProEntitlement(
+  services: FakeServices,
+  overrides: Partial<Entitlement> = {},
+): void {
+  const nowMs = services.clock.getNowMs();
+  const entitlement: Entitlement = {
+    isPro: true,
+    productId: 'app.backbearing.pro.yearly',
+    expiresAt: toIsoString(nowMs + 200 * MS_PER_DAY),
+    lastVerifiedAt: toIsoString(nowMs),
+    ...overrides,
+  };
+  seedRecords(services, { [ENTITLEMENT_RECORD.key]: entitlement });
+}

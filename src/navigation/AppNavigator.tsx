@@ -1,0 +1,48 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { Screen } from '../components/layout/Screen';
+import { RenderErrorState } from '../components/RenderErrorState';
+import { useTheme } from '../theme/theme';
+import { ProGate } from './ProGate';
+import type { RouteName, RouteParams } from './routes';
+import { SCREENS } from './screens';
+import { useDeepLinks } from './useDeepLinks';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+function renderErrorScreen(retry: () => void) {
+  return (
+    <Screen title="Something went wrong">
+      <RenderErrorState onRetry={retry} />
+    </Screen>
+  );
+}
+
+export function AppNavigator() {
+  const { colors } = useTheme();
+  useDeepLinks();
+
+  return (
+    <Stack.Navigator
+      initialRouteName="Home"
+      screenOptions={{
+        headerShown: false,
+        contentStyle: { backgroundColor: colors.backgroundTop },
+      }}
+      screenLayout={({ route, children }) => (
+        <ErrorBoundary renderFallback={renderErrorScreen}>
+          <ProGate route={route.name}>{children}</ProGate>
+        </ErrorBoundary>
+      )}
+    >
+      {(Object.keys(SCREENS) as RouteName[]).map((name) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          getComponent={SCREENS[name] as () => ComponentType}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,67 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { FirstAidGuideId } from '../data/firstAid/FirstAidGuideId';
+import type { LatLon } from '../domain/geodesy/LatLon';
+import type { LocationFix } from '../domain/geodesy/LocationFix';
+
+export interface NamedPosition extends LatLon {
+  name: string;
+  elevationM: number | null;
+}
+
+export type RouteParams = {
+  Home: undefined;
+  Search: undefined;
+  Settings: undefined;
+  Readiness: undefined;
+  Paywall: undefined;
+
+  GetHelp: undefined;
+  Sos: undefined;
+  CheckIn: undefined;
+  MedicalId: undefined;
+  Position: undefined;
+  /** Reads out `fix`, or the current fix when it is omitted. */
+  RadioReadout: { fix: LocationFix } | undefined;
+
+  Map:
+    { marker?: NamedPosition; regionId?: string; routeId?: string } | undefined;
+  RegionDownload: { center: LatLon; zoom: number } | undefined;
+  Regions: undefined;
+  Waypoints: undefined;
+  Routes: undefined;
+  GpxImport: undefined;
+  /** `target` is offered as a new anchor. */
+  AnchorCompass: { target: NamedPosition } | undefined;
+  Odometer: undefined;
+  /** Follows the recording or a saved trip back to its start. */
+  Retrace: { tripId: string };
+  FollowRoute: { routeId: string };
+  Trips: undefined;
+  TripDetail: { tripId: string };
+  SkyFinder: undefined;
+
+  Weather: undefined;
+  Barometer: undefined;
+  SunMoon: undefined;
+
+  FirstAid: undefined;
+  FirstAidGuide: { guideId: FirstAidGuideId };
+  CprMetronome: undefined;
+  Knots: undefined;
+  KnotGuide: { knotId: string };
+  Identifier: undefined;
+  Sightings: undefined;
+  SightingDetail: { sightingId: string };
+};
+
+export type RouteName = keyof RouteParams;
+
+/** A route that can be opened without parameters. */
+export type ParameterlessRouteName = {
+  [Name in RouteName]: undefined extends RouteParams[Name] ? Name : never;
+}[RouteName];
+
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<
+  RouteParams,
+  Name
+>;

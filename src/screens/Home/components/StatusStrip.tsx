@@ -1,0 +1,80 @@
+import { observer } from 'mobx-react-lite';
+import { StyleSheet, View } from 'react-native';
+import { Chip, ChipRow } from '../../../components/Chip';
+import { Icon } from '../../../components/Icon';
+import { Touchable } from '../../../components/Touchable';
+import { MAX_ACCURACY_M } from '../../../domain/geodesy/LocationFix';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useStores } from '../../../hooks/useStores';
+import type { LocationStatus } from '../../../stores/location/LocationStore';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
+
+const LOCATION_LABELS: Record<LocationStatus, string> = {
+  notAsked: 'Set up GPS',
+  denied: 'GPS not allowed',
+  approximate: 'GPS approximate',
+  servicesOff: 'GPS off',
+  searching: 'Finding GPS',
+  stale: 'GPS stale',
+  live: 'GPS',
+};
+
+export const StatusStrip = observer(function StatusStrip() {
+  const { device, location, preferences } = useStores();
+  const navigation = useAppNavigation();
+  const liveFix = location.status === 'live' ? location.lastFix : null;
+  const gpsLabel = liveFix
+    ? `GPS ${preferences.formatter.formatAccuracy(liveFix.accuracyM)}`
+    : LOCATION_LABELS[location.status];
+  const batteryLabel = device.battery
+    ? `${Math.round(device.battery.level * 100)} %`
+    : 'Unknown';
+  const networkLabel = device.isOnline ? 'Online' : 'Offline';
+
+  return (
+    <Touchable
+      aria-label={`Ready to go: ${gpsLabel}, battery ${batteryLabel}, ${networkLabel}`}
+      onPress={() => navigation.navigate('Readiness')}
+      style={styles.strip}
+    >
+      <View style={styles.chips}>
+        <ChipRow>
+          <Chip
+            icon={liveFix ? 'crosshairs-gps' : 'crosshairs-question'}
+            label={gpsLabel}
+            tone={
+              liveFix && liveFix.accuracyM <= MAX_ACCURACY_M
+                ? 'success'
+                : 'warning'
+            }
+          />
+          <Chip
+            icon={
+              device.isBatteryLow
+                ? 'battery-alert-variant-outline'
+                : 'battery-70'
+            }
+            label={batteryLabel}
+            tone={device.isBatteryLow ? 'danger' : 'neutral'}
+          />
+          <Chip
+            icon={device.isOnline ? 'cloud-outline' : 'cloud-off-outline'}
+            label={networkLabel}
+          />
+        </ChipRow>
+      </View>
+      <Icon name="chevron-right" color="textMuted" />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  strip: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: SPACING.sm,
+    marginBottom: -SPACING.md,
+  },
+  chips: { flex: 1 },
+});
