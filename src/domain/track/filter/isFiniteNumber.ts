@@ -1,0 +1,3 @@
+export function isFiniteNumber(value: number | null): value is number {
+  return Number.isFinite(value);
+}
