@@ -34,7 +34,7 @@ export class RecordRepository<Value> {
       this.definition.schema,
     );
     // A value that was saved during the read is newer than the stored one.
-    if (this.value === valueBeforeRead) {
+    if (this.value === valueBeforeRead && !this.isUnreadable) {
       this.setValue(storedValue);
     }
   }
