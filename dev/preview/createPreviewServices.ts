@@ -1,0 +1,19 @@
+import type { Services } from '../../src/services/Services';
+import { createFakeServices } from '../fakes/createFakeServices';
+import { BrowserDocumentPicker } from './services/BrowserDocumentPicker';
+import { BrowserSharing } from './services/BrowserSharing';
+import { BrowserStorage } from './services/BrowserStorage';
+
+/**
+ * The fakes, plus what a browser can really do. A browser service extends its
+ * fake, so that scenarios can set its state.
+ */
+export function createPreviewServices() {
+  const fakes = createFakeServices();
+  return {
+    ...fakes,
+    documentPicker: new BrowserDocumentPicker(),
+    sharing: new BrowserSharing(),
+    storage: new BrowserStorage(),
+  } satisfies Services;
+}

@@ -1,0 +1,13 @@
+<!doctype html>
+<html lang="en-GB">
+  <head>
+    <meta charset="utf-8" />
+    <title>Backbearing preview</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./index.css" />
+  </head>
+  <body>
+    <iframe title="Phone"></iframe>
+    <script type="module" src="./panelEntry.ts"></script>
+  </body>
+</html>

@@ -1,0 +1,3 @@
+document
+  .querySelector('iframe')
+  ?.setAttribute('src', `phone.html${location.search}`);

@@ -1,0 +1,16 @@
+<!doctype html>
+<html lang="en-GB">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover"
+    />
+    <title>Backbearing</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./phone.css" />
+  </head>
+  <body>
+    <script type="module" src="./phoneEntry.ts"></script>
+  </body>
+</html>

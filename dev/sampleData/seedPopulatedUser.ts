@@ -1,0 +1,7 @@
+import type { FakeServices } from '../fakes/createFakeServices';
+import { seedSettings } from './seedRecords';
+
+/** The records of a user who has been on a few hikes. One call per area. */
+export async function seedPopulatedUser(services: FakeServices): Promise<void> {
+  seedSettings(services);
+}
