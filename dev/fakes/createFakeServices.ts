@@ -8,7 +8,9 @@ import { FakeLifecycle } from './FakeLifecycle';
 import { FakeLinks } from './FakeLinks';
 import { FakeLocationSource } from './FakeLocationSource';
 import { FakeNetwork } from './FakeNetwork';
+import { FakeOrientationSensor } from './FakeOrientationSensor';
 import { FakePermissions } from './FakePermissions';
+import { FakePressureSensor } from './FakePressureSensor';
 import { FakeSharing } from './FakeSharing';
 import { FakeStorage } from './FakeStorage';
 
@@ -22,7 +24,9 @@ export function createFakeServices(clock = new FakeClock()) {
     links: new FakeLinks(),
     location: new FakeLocationSource(clock),
     network: new FakeNetwork(),
+    orientation: new FakeOrientationSensor(clock),
     permissions: new FakePermissions(),
+    pressure: new FakePressureSensor(clock),
     sharing: new FakeSharing(),
     storage: new FakeStorage(),
     DateTimePicker: FakeDateTimePicker,

@@ -9,7 +9,9 @@ import type { KeyValueStorage } from './KeyValueStorage';
 import type { Links } from './Links';
 import type { LocationSource } from './LocationSource';
 import type { Network } from './Network';
+import type { OrientationSensor } from './OrientationSensor';
 import type { Permissions } from './Permissions';
+import type { PressureSensor } from './PressureSensor';
 import type { Sharing } from './Sharing';
 
 /** Everything that reaches the hardware or the OS. The entry point builds it. */
@@ -21,7 +23,9 @@ export interface Services {
   links: Links;
   location: LocationSource;
   network: Network;
+  orientation: OrientationSensor;
   permissions: Permissions;
+  pressure: PressureSensor;
   sharing: Sharing;
   storage: KeyValueStorage;
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -1,0 +1,88 @@
+import {
+  accelerometer,
+  magnetometer,
+  orientation,
+  setUpdateIntervalForType,
+  type SensorData,
+} from 'react-native-sensors';
+import { computeAttitudeFromVectors } from '../../domain/compass/attitude';
+import type { OrientationSample } from '../../domain/compass/OrientationSample';
+import type { Quaternion } from '../../domain/compass/quaternion';
+import { computeMagnitude } from '../../domain/compass/vector';
+import type { OrientationSensor } from '../../services/OrientationSensor';
+import type { Unsubscribe } from '../../utils/EventEmitter';
+import {
+  ORIENTATION_INTERVAL_MS,
+  parseAccuracy,
+  parseQuaternion,
+} from './orientationEvents';
+
+/** An older magnetometer event would give a frozen heading in the fallback. */
+const MAX_FIELD_AGE_MS = 1000;
+
+/**
+ * The rotation vector, or the accelerometer and magnetometer on a phone that
+ * lacks it. Accuracy and field strength always come from the magnetometer.
+ */
+export class AndroidOrientationSensor implements OrientationSensor {
+  watchOrientation(
+    onSample: (sample: OrientationSample) => void,
+    onAbsent: () => void,
+  ): Unsubscribe {
+    let field: SensorData | null = null;
+
+    function emitSample(attitude: Quaternion | null): void {
+      if (attitude !== null && field !== null) {
+        onSample({
+          attitude,
+          accuracy: parseAccuracy(field.accuracy),
+          fieldStrengthUt: computeMagnitude(field),
+        });
+      }
+    }
+
+    function handleAcceleration(acceleration: SensorData): void {
+      if (
+        field !== null &&
+        acceleration.timestamp - field.timestamp <= MAX_FIELD_AGE_MS
+      ) {
+        emitSample(computeAttitudeFromVectors(acceleration, field));
+      }
+    }
+
+    function startFallback(): void {
+      setUpdateIntervalForType('accelerometer', ORIENTATION_INTERVAL_MS);
+      subscriptions.push(
+        accelerometer.subscribe({
+          next: handleAcceleration,
+          error: handleAbsence,
+        }),
+      );
+    }
+
+    function handleAbsence(): void {
+      stopWatch();
+      onAbsent();
+    }
+
+    function stopWatch(): void {
+      subscriptions.forEach((subscription) => subscription.unsubscribe());
+    }
+
+    setUpdateIntervalForType('magnetometer', ORIENTATION_INTERVAL_MS);
+    setUpdateIntervalForType('orientation', ORIENTATION_INTERVAL_MS);
+    const subscriptions = [
+      magnetometer.subscribe({
+        next: (event) => {
+          field = event;
+        },
+        error: handleAbsence,
+      }),
+      orientation.subscribe({
+        next: (event) => emitSample(parseQuaternion(event)),
+        error: startFallback,
+      }),
+    ];
+    return stopWatch;
+  }
+}
