@@ -4,6 +4,7 @@ import { FakeClock } from './FakeClock';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeDevice } from './FakeDevice';
 import { FakeDocumentPicker } from './FakeDocumentPicker';
+import { FakeForegroundService } from './FakeForegroundService';
 import { FakeLifecycle } from './FakeLifecycle';
 import { FakeLinks } from './FakeLinks';
 import { FakeLocationSource } from './FakeLocationSource';
@@ -20,6 +21,7 @@ export function createFakeServices(clock = new FakeClock()) {
     clock,
     device: new FakeDevice(),
     documentPicker: new FakeDocumentPicker(),
+    foregroundService: new FakeForegroundService(),
     lifecycle: new FakeLifecycle(),
     links: new FakeLinks(),
     location: new FakeLocationSource(clock),

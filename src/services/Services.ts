@@ -5,6 +5,7 @@ import type { Clock } from './Clock';
 import type { DateTimePickerProps } from './DateTimePickerProps';
 import type { Device } from './Device';
 import type { DocumentPicker } from './DocumentPicker';
+import type { ForegroundService } from './ForegroundService';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { Links } from './Links';
 import type { LocationSource } from './LocationSource';
@@ -19,6 +20,7 @@ export interface Services {
   clock: Clock;
   device: Device;
   documentPicker: DocumentPicker;
+  foregroundService: ForegroundService;
   lifecycle: AppLifecycle;
   links: Links;
   location: LocationSource;

@@ -5,6 +5,7 @@ import { logError } from '../utils/logError';
 import { AlertStore } from './AlertStore';
 import { DeviceStore } from './DeviceStore';
 import { EntitlementStore } from './EntitlementStore';
+import { ForegroundServiceStore } from './ForegroundServiceStore';
 import { LocationStore } from './location/LocationStore';
 import { PermissionStore } from './PermissionStore';
 import { PreferencesStore } from './PreferencesStore';
@@ -36,6 +37,7 @@ export class AppStores {
   readonly preferences: PreferencesStore;
   readonly permissions: PermissionStore;
   readonly entitlement: EntitlementStore;
+  readonly foregroundService: ForegroundServiceStore;
   readonly location: LocationStore;
   readonly waypoints: WaypointStore;
   private readonly registeredStores: StoreLifecycle[] = [];
@@ -50,6 +52,7 @@ export class AppStores {
     this.preferences = this.register(new PreferencesStore(this));
     this.permissions = this.register(new PermissionStore(this));
     this.entitlement = this.register(new EntitlementStore(this));
+    this.foregroundService = this.register(new ForegroundServiceStore(this));
     this.location = this.register(new LocationStore(this));
     this.waypoints = this.register(new WaypointStore(this));
     makeObservable(this, { isReady: observable });
