@@ -3,9 +3,11 @@ import type { Services } from '../services/Services';
 import { Database } from '../storage/Database';
 import { logError } from '../utils/logError';
 import { AlertStore } from './AlertStore';
+import { DaylightStore } from './DaylightStore';
 import { DeviceStore } from './DeviceStore';
 import { EntitlementStore } from './EntitlementStore';
 import { ForegroundServiceStore } from './ForegroundServiceStore';
+import { HeadingStore } from './heading/HeadingStore';
 import { LocationStore } from './location/LocationStore';
 import { PermissionStore } from './PermissionStore';
 import { PreferencesStore } from './PreferencesStore';
@@ -39,6 +41,8 @@ export class AppStores {
   readonly entitlement: EntitlementStore;
   readonly foregroundService: ForegroundServiceStore;
   readonly location: LocationStore;
+  readonly heading: HeadingStore;
+  readonly daylight: DaylightStore;
   readonly waypoints: WaypointStore;
   private readonly registeredStores: StoreLifecycle[] = [];
 
@@ -54,6 +58,8 @@ export class AppStores {
     this.entitlement = this.register(new EntitlementStore(this));
     this.foregroundService = this.register(new ForegroundServiceStore(this));
     this.location = this.register(new LocationStore(this));
+    this.heading = this.register(new HeadingStore(this));
+    this.daylight = this.register(new DaylightStore(this));
     this.waypoints = this.register(new WaypointStore(this));
     makeObservable(this, { isReady: observable });
   }
