@@ -1,0 +1,40 @@
+import { CoordinateParseError } from '../CoordinateParseError';
+import { NOTATION_NAMES } from '../notations';
+import { DETAIL_LABELS } from '../positionText';
+
+const COORDINATE_LABEL = Object.values(NOTATION_NAMES).join('|').toUpperCase();
+const DETAIL_LABEL = Object.values(DETAIL_LABELS).join('|').toUpperCase();
+
+/** A value also ends at the next label, because pasting can drop line breaks. */
+const LABELLED_VALUE_PATTERN = new RegExp(
+  `(?:${COORDINATE_LABEL}):\\s*(.*?)(?=(?:${COORDINATE_LABEL}|${DETAIL_LABEL}):|$)`,
+  'gm',
+);
+const WARNING_PATTERN = new RegExp(`\\((?:${DETAIL_LABEL}):[^()]*\\)`, 'g');
+const OTHER_DATUM_PATTERN = /DATUM:(?!\s*WGS[ -]?84)/;
+const FORMAT_PREFIX_PATTERN = /^(?:MGRS|USNG|UTM|PLUS CODE):? ?/;
+/** Zero-width and text direction marks, which messaging apps insert. */
+const INVISIBLE_PATTERN = /[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g;
+const DASH_PATTERN = /[\u2010-\u2015\u2212]/g;
+
+function normalizeValue(text: string): string {
+  return text
+    .replace(INVISIBLE_PATTERN, '')
+    .replace(DASH_PATTERN, '-')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(FORMAT_PREFIX_PATTERN, '');
+}
+
+/**
+ * Returns the labelled values of a share text, or else the whole text, in the
+ * form that the parsers expect: upper case, with single spaces.
+ */
+export function extractCoordinateTexts(text: string): string[] {
+  const upperCaseText = text.toUpperCase().replace(WARNING_PATTERN, '');
+  if (OTHER_DATUM_PATTERN.test(upperCaseText)) {
+    throw new CoordinateParseError('unsupportedDatum');
+  }
+  const values = [...upperCaseText.matchAll(LABELLED_VALUE_PATTERN)].map(([, value = '']) => value);
+  return (values.length > 0 ? values : [upperCaseText]).map(normalizeValue).filter((value) => value !== '');
+}
