@@ -1,16 +1,26 @@
 import { formatMgrs } from '../../src/domain/coordinates/mgrs';
 import { parseCoordinate } from '../../src/domain/coordinates/parseCoordinate';
-import { convertFromUtm, convertToUtm, formatUtm } from '../../src/domain/coordinates/utm';
+import {
+  convertFromUtm,
+  convertToUtm,
+  formatUtm,
+} from '../../src/domain/coordinates/utm';
 import { computeDistanceM } from '../../src/domain/geodesy/greatCircle';
 import { readReferenceCsv } from './referenceData';
 
-const rows = readReferenceCsv('utm_mgrs/points.csv').map((row) => ({ ...row, lat: Number(row.lat), lon: Number(row.lon) }));
+const rows = readReferenceCsv('utm_mgrs/points.csv').map((row) => ({
+  ...row,
+  lat: Number(row.lat),
+  lon: Number(row.lon),
+}));
 const utmRows = rows.filter((row) => row.system === 'UTM');
 const upsRows = rows.filter((row) => row.system === 'UPS');
 
 describe('UTM and MGRS against GeographicLib', () => {
   it('formats every MGRS reference', () => {
-    const references = utmRows.map((row) => formatMgrs(row).replaceAll(' ', ''));
+    const references = utmRows.map((row) =>
+      formatMgrs(row).replaceAll(' ', ''),
+    );
 
     expect(references).toEqual(utmRows.map((row) => row.mgrs));
   });
@@ -34,14 +44,24 @@ describe('UTM and MGRS against GeographicLib', () => {
 
   it('inverts every UTM coordinate within 1 cm', () => {
     const errorsM = utmRows.map((row) =>
-      computeDistanceM(row, convertFromUtm(Number(row.zone), row.hemisphere === 'N', Number(row.easting_m), Number(row.northing_m))),
+      computeDistanceM(
+        row,
+        convertFromUtm(
+          Number(row.zone),
+          row.hemisphere === 'N',
+          Number(row.easting_m),
+          Number(row.northing_m),
+        ),
+      ),
     );
 
     expect(Math.max(...errorsM)).toBeLessThan(0.01);
   });
 
   it('parses every MGRS reference within half the diagonal of its cell', () => {
-    const errorsM = utmRows.map((row) => computeDistanceM(row, parseCoordinate(row.mgrs)));
+    const errorsM = utmRows.map((row) =>
+      computeDistanceM(row, parseCoordinate(row.mgrs)),
+    );
 
     expect(Math.max(...errorsM)).toBeLessThan(0.72);
   });

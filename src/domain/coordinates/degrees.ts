@@ -5,7 +5,9 @@ const MILLIMINUTES_PER_DEGREE = 60_000;
 
 function formatDegrees(angleDeg: number): string {
   // Rounding first avoids "-0.00000".
-  return Number(angleDeg.toFixed(DEGREE_FRACTION_DIGITS)).toFixed(DEGREE_FRACTION_DIGITS);
+  return Number(angleDeg.toFixed(DEGREE_FRACTION_DIGITS)).toFixed(
+    DEGREE_FRACTION_DIGITS,
+  );
 }
 
 function formatDegreesAndMinutes(magnitudeDeg: number): string {
@@ -16,7 +18,10 @@ function formatDegreesAndMinutes(magnitudeDeg: number): string {
   return `${degrees}°${minutes.toFixed(3).padStart(6, '0')}'`;
 }
 
-function formatWithHemispheres({ lat, lon }: LatLon, formatMagnitude: (magnitudeDeg: number) => string): string {
+function formatWithHemispheres(
+  { lat, lon }: LatLon,
+  formatMagnitude: (magnitudeDeg: number) => string,
+): string {
   const latText = formatMagnitude(Math.abs(lat)) + (lat < 0 ? 'S' : 'N');
   const lonText = formatMagnitude(Math.abs(lon)) + (lon < 0 ? 'W' : 'E');
   return `${latText} ${lonText}`;
@@ -29,7 +34,10 @@ export function formatDecimalDegrees({ lat, lon }: LatLon): string {
 
 /** `51.50070°N 0.12460°W`, for speech, where a minus sign is easily missed. */
 export function formatHemisphereDegrees(position: LatLon): string {
-  return formatWithHemispheres(position, (magnitudeDeg) => `${formatDegrees(magnitudeDeg)}°`);
+  return formatWithHemispheres(
+    position,
+    (magnitudeDeg) => `${formatDegrees(magnitudeDeg)}°`,
+  );
 }
 
 /** `51°30.042'N 0°07.476'W`. */

@@ -1,5 +1,12 @@
 import type { LatLon } from '../geodesy/LatLon';
-import { convertFromUtm, convertToUtm, estimateBandNorthingM, formatGridZone, isInBand, isNorthernBand } from './utm';
+import {
+  convertFromUtm,
+  convertToUtm,
+  estimateBandNorthingM,
+  formatGridZone,
+  isInBand,
+  isNorthernBand,
+} from './utm';
 
 export const SQUARE_SIZE_M = 100_000;
 
@@ -39,23 +46,31 @@ export function formatMgrs(position: LatLon): string | null {
     return null;
   }
   const { zone, eastingM, northingM } = utm;
-  const columnIndex = getFirstColumnIndex(zone) + Math.floor(eastingM / SQUARE_SIZE_M) - 1;
-  const rowIndex = (getFirstRowIndex(zone) + Math.floor(northingM / SQUARE_SIZE_M)) % ROW_COUNT;
-  const square = COLUMN_LETTERS.charAt(columnIndex) + ROW_LETTERS.charAt(rowIndex);
+  const columnIndex =
+    getFirstColumnIndex(zone) + Math.floor(eastingM / SQUARE_SIZE_M) - 1;
+  const rowIndex =
+    (getFirstRowIndex(zone) + Math.floor(northingM / SQUARE_SIZE_M)) %
+    ROW_COUNT;
+  const square =
+    COLUMN_LETTERS.charAt(columnIndex) + ROW_LETTERS.charAt(rowIndex);
   return `${formatGridZone(utm)} ${square} ${formatSquareOffset(eastingM)} ${formatSquareOffset(northingM)}`;
 }
 
 /** Null when the zone and band contain no such square. */
 export function convertFromMgrs(mgrs: MgrsCoordinate): LatLon | null {
   const { zone, band } = mgrs;
-  const columnIndex = COLUMN_LETTERS.indexOf(mgrs.columnLetter) - getFirstColumnIndex(zone);
+  const columnIndex =
+    COLUMN_LETTERS.indexOf(mgrs.columnLetter) - getFirstColumnIndex(zone);
   const rowIndex = ROW_LETTERS.indexOf(mgrs.rowLetter);
   if (columnIndex < 0 || columnIndex >= COLUMNS_PER_ZONE || rowIndex < 0) {
     return null;
   }
   // Row letters repeat every 2,000 km, and the band selects the repetition.
-  const cycleNorthingM = (rowIndex - getFirstRowIndex(zone)) * SQUARE_SIZE_M + mgrs.northingM;
-  const cycleCount = Math.round((estimateBandNorthingM(band) - cycleNorthingM) / ROW_CYCLE_M);
+  const cycleNorthingM =
+    (rowIndex - getFirstRowIndex(zone)) * SQUARE_SIZE_M + mgrs.northingM;
+  const cycleCount = Math.round(
+    (estimateBandNorthingM(band) - cycleNorthingM) / ROW_CYCLE_M,
+  );
   const position = convertFromUtm(
     zone,
     isNorthernBand(band),

@@ -33,34 +33,55 @@ export interface FormattedCoordinate {
 }
 
 /** Null for MGRS and UTM in the UPS regions. */
-export function formatCoordinate(position: LatLon, notation: Notation): FormattedCoordinate | null {
+export function formatCoordinate(
+  position: LatLon,
+  notation: Notation,
+): FormattedCoordinate | null {
   const value = FORMATTERS[notation](position);
   if (value === null) {
     return null;
   }
   // Band S spans 32°N to 40°N, but many tools write S for "south".
   const isBandS = notation === 'utm' && convertToUtm(position)?.band === 'S';
-  return { notation, name: NOTATION_NAMES[notation], value, qualifier: isBandS ? 'northern hemisphere' : null };
+  return {
+    notation,
+    name: NOTATION_NAMES[notation],
+    value,
+    qualifier: isBandS ? 'northern hemisphere' : null,
+  };
 }
 
 /** Every notation that exists at `position`, in the user's order. */
-export function formatAllCoordinates(position: LatLon, coordOrder: readonly CoordinateFormat[]): FormattedCoordinate[] {
+export function formatAllCoordinates(
+  position: LatLon,
+  coordOrder: readonly CoordinateFormat[],
+): FormattedCoordinate[] {
   return coordOrder
-    .flatMap<Notation>((format) => (format === 'latLon' ? [format, 'decimalMinutes'] : format))
+    .flatMap<Notation>((format) =>
+      format === 'latLon' ? [format, 'decimalMinutes'] : format,
+    )
     .map((notation) => formatCoordinate(position, notation))
     .filter((coordinate) => coordinate !== null);
 }
 
 /** The first format in `coordOrder` that exists at `position`. */
-export function formatPreferredCoordinate(position: LatLon, coordOrder: readonly CoordinateFormat[]): FormattedCoordinate {
+export function formatPreferredCoordinate(
+  position: LatLon,
+  coordOrder: readonly CoordinateFormat[],
+): FormattedCoordinate {
   const [coordinate] = formatAllCoordinates(position, coordOrder);
   if (coordinate === undefined) {
-    throw new RangeError(`coordOrder [${coordOrder.join(', ')}] has no format for lat ${position.lat}`);
+    throw new RangeError(
+      `coordOrder [${coordOrder.join(', ')}] has no format for lat ${position.lat}`,
+    );
   }
   return coordinate;
 }
 
 /** `MGRS` or `UTM · northern hemisphere`. */
-export function formatCoordinateTitle({ name, qualifier }: FormattedCoordinate): string {
+export function formatCoordinateTitle({
+  name,
+  qualifier,
+}: FormattedCoordinate): string {
   return qualifier === null ? name : `${name} · ${qualifier}`;
 }

@@ -16,7 +16,10 @@ const MAX_VALUE_LENGTH = 300;
 /** Covers the rounding of the printed formats. */
 const AGREEMENT_TOLERANCE_M = 5;
 
-function recognizeValue(text: string, reference?: LatLon): RecognizedCoordinate {
+function recognizeValue(
+  text: string,
+  reference?: LatLon,
+): RecognizedCoordinate {
   if (text.length > MAX_VALUE_LENGTH) {
     throw new CoordinateParseError('tooLong');
   }
@@ -27,7 +30,9 @@ function recognizeValue(text: string, reference?: LatLon): RecognizedCoordinate 
     parseUtm(text, reference) ??
     parseLatLon(text, reference);
   if (coordinate === null) {
-    throw new CoordinateParseError(/HTTPS?:/.test(text) ? 'webLink' : 'unknownFormat');
+    throw new CoordinateParseError(
+      /HTTPS?:/.test(text) ? 'webLink' : 'unknownFormat',
+    );
   }
   return coordinate;
 }
@@ -36,7 +41,10 @@ function recognizeValue(text: string, reference?: LatLon): RecognizedCoordinate 
  * As `parseCoordinate`, and also names the format. When `text` holds several
  * labelled values, they must agree, and the most precise is returned.
  */
-export function recognizeCoordinate(text: string, referencePosition?: LatLon): RecognizedCoordinate {
+export function recognizeCoordinate(
+  text: string,
+  referencePosition?: LatLon,
+): RecognizedCoordinate {
   if (text.length > MAX_TEXT_LENGTH) {
     throw new CoordinateParseError('tooLong');
   }
@@ -47,7 +55,9 @@ export function recognizeCoordinate(text: string, referencePosition?: LatLon): R
     throw new CoordinateParseError('empty');
   }
   const hasConflict = others.some(
-    ({ position, cellSizeM }) => computeDistanceM(mostPrecise.position, position) > cellSizeM + AGREEMENT_TOLERANCE_M,
+    ({ position, cellSizeM }) =>
+      computeDistanceM(mostPrecise.position, position) >
+      cellSizeM + AGREEMENT_TOLERANCE_M,
   );
   if (hasConflict) {
     throw new CoordinateParseError('conflictingPositions');
@@ -60,6 +70,9 @@ export function recognizeCoordinate(text: string, referencePosition?: LatLon): R
  * `referencePosition` completes a short Plus Code, tells UTM band S from
  * "south" and reveals swapped axes.
  */
-export function parseCoordinate(text: string, referencePosition?: LatLon): LatLon {
+export function parseCoordinate(
+  text: string,
+  referencePosition?: LatLon,
+): LatLon {
   return recognizeCoordinate(text, referencePosition).position;
 }

@@ -34,8 +34,13 @@ export interface PlusCodeCell extends LatLon {
 
 /** The 10-digit code, such as `9C3XGV2G+75`. */
 export function encodePlusCode({ lat, lon }: LatLon): string {
-  let row = clamp(Math.floor(lat * CELLS_PER_DEGREE) + LAT_CELL_COUNT / 2, 0, LAT_CELL_COUNT - 1);
-  let column = (Math.floor(lon * CELLS_PER_DEGREE) + LON_CELL_COUNT / 2) % LON_CELL_COUNT;
+  let row = clamp(
+    Math.floor(lat * CELLS_PER_DEGREE) + LAT_CELL_COUNT / 2,
+    0,
+    LAT_CELL_COUNT - 1,
+  );
+  let column =
+    (Math.floor(lon * CELLS_PER_DEGREE) + LON_CELL_COUNT / 2) % LON_CELL_COUNT;
   if (column < 0) {
     column += LON_CELL_COUNT;
   }
@@ -63,7 +68,10 @@ export function isShortPlusCode(code: string): boolean {
 
 export function decodePlusCode(fullCode: string): PlusCodeCell {
   const paddingIndex = fullCode.indexOf('0');
-  const digitCount = paddingIndex >= 0 ? paddingIndex : Math.min(fullCode.length - 1, MAX_DIGIT_COUNT);
+  const digitCount =
+    paddingIndex >= 0
+      ? paddingIndex
+      : Math.min(fullCode.length - 1, MAX_DIGIT_COUNT);
   const digits = fullCode.replace('+', '');
   let row = 0;
   let column = 0;
@@ -83,17 +91,28 @@ export function decodePlusCode(fullCode: string): PlusCodeCell {
     heightDeg /= GRID_ROW_COUNT;
     widthDeg /= GRID_COLUMN_COUNT;
   }
-  return { lat: (row + 0.5) * heightDeg - 90, lon: (column + 0.5) * widthDeg - 180, heightDeg };
+  return {
+    lat: (row + 0.5) * heightDeg - 90,
+    lon: (column + 0.5) * widthDeg - 180,
+    heightDeg,
+  };
 }
 
 /** Of the cells that share `shortCode`, returns the nearest to `reference`. */
-export function decodeShortPlusCode(shortCode: string, reference: LatLon): PlusCodeCell {
+export function decodeShortPlusCode(
+  shortCode: string,
+  reference: LatLon,
+): PlusCodeCell {
   const omittedDigitCount = SEPARATOR_INDEX - shortCode.indexOf('+');
   const periodDeg = BASE ** (2 - omittedDigitCount / 2);
-  const cell = decodePlusCode(encodePlusCode(reference).slice(0, omittedDigitCount) + shortCode);
-  const roundToPeriod = (offsetDeg: number) => Math.round(offsetDeg / periodDeg) * periodDeg;
+  const cell = decodePlusCode(
+    encodePlusCode(reference).slice(0, omittedDigitCount) + shortCode,
+  );
+  const roundToPeriod = (offsetDeg: number) =>
+    Math.round(offsetDeg / periodDeg) * periodDeg;
   const lat = cell.lat + roundToPeriod(reference.lat - cell.lat);
-  const lon = cell.lon + roundToPeriod(normalizeSignedAngle(reference.lon - cell.lon));
+  const lon =
+    cell.lon + roundToPeriod(normalizeSignedAngle(reference.lon - cell.lon));
   return {
     lat: Math.abs(lat) <= 90 ? lat : cell.lat,
     lon: normalizeSignedAngle(lon),

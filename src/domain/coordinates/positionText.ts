@@ -1,7 +1,11 @@
 import dayjs from 'dayjs';
 import type { Formatter } from '../../utils/Formatter';
 import { formatAge } from '../../utils/timeFormat';
-import { isStaleFix, MAX_ACCURACY_M, type LocationFix } from '../geodesy/LocationFix';
+import {
+  isStaleFix,
+  MAX_ACCURACY_M,
+  type LocationFix,
+} from '../geodesy/LocationFix';
 import type { CoordinateFormat } from './CoordinateFormat';
 import { formatAllCoordinates, type FormattedCoordinate } from './notations';
 
@@ -16,10 +20,15 @@ export const DETAIL_LABELS = {
 
 /** `3 s ago`, or `age unknown` when the clock was set back after the fix. */
 export function formatFixAge(fix: LocationFix, nowMs: number): string {
-  return fix.timeMs > nowMs && isStaleFix(fix, nowMs) ? 'age unknown' : formatAge(nowMs - fix.timeMs);
+  return fix.timeMs > nowMs && isStaleFix(fix, nowMs)
+    ? 'age unknown'
+    : formatAge(nowMs - fix.timeMs);
 }
 
-function formatQualifiedValue({ value, qualifier }: FormattedCoordinate): string {
+function formatQualifiedValue({
+  value,
+  qualifier,
+}: FormattedCoordinate): string {
   return qualifier === null ? value : `${value} (${qualifier})`;
 }
 
@@ -32,7 +41,12 @@ function formatAccuracyDetail(fix: LocationFix, formatter: Formatter): string {
 }
 
 /** One value, followed by a warning when the fix is stale or poor. */
-export function formatCopyText(coordinate: FormattedCoordinate, fix: LocationFix, formatter: Formatter, nowMs: number): string {
+export function formatCopyText(
+  coordinate: FormattedCoordinate,
+  fix: LocationFix,
+  formatter: Formatter,
+  nowMs: number,
+): string {
   const parts = [formatQualifiedValue(coordinate)];
   if (isStaleFix(fix, nowMs)) {
     parts.push(`(${formatStaleWarning(fix, nowMs)})`);
@@ -44,14 +58,23 @@ export function formatCopyText(coordinate: FormattedCoordinate, fix: LocationFix
 }
 
 /** The time is absolute, because a message can arrive hours after it is sent. */
-export function formatShareText(fix: LocationFix, coordOrder: readonly CoordinateFormat[], formatter: Formatter, nowMs: number): string {
-  const lines = isStaleFix(fix, nowMs) ? ['Last known position', formatStaleWarning(fix, nowMs)] : ['My position'];
+export function formatShareText(
+  fix: LocationFix,
+  coordOrder: readonly CoordinateFormat[],
+  formatter: Formatter,
+  nowMs: number,
+): string {
+  const lines = isStaleFix(fix, nowMs)
+    ? ['Last known position', formatStaleWarning(fix, nowMs)]
+    : ['My position'];
   for (const coordinate of formatAllCoordinates(fix, coordOrder)) {
     lines.push(`${coordinate.name}: ${formatQualifiedValue(coordinate)}`);
   }
   lines.push(formatAccuracyDetail(fix, formatter));
   if (fix.altM !== null) {
-    lines.push(`${DETAIL_LABELS.elevation}: ${formatter.formatLength(fix.altM).text}`);
+    lines.push(
+      `${DETAIL_LABELS.elevation}: ${formatter.formatLength(fix.altM).text}`,
+    );
   }
   lines.push(
     `${DETAIL_LABELS.time}: ${dayjs(fix.timeMs).format('D MMM YYYY HH:mm [UTC]Z')}`,

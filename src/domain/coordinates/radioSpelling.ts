@@ -7,7 +7,9 @@ const LETTER_WORDS =
 const DIGIT_WORDS = 'Zero Wun Too Tree Fower Fife Six Seven Ait Niner';
 
 const GRID_WORDS: Record<string, string> = {
-  ...Object.fromEntries(LETTER_WORDS.split(' ').map((word) => [word.charAt(0), word])),
+  ...Object.fromEntries(
+    LETTER_WORDS.split(' ').map((word) => [word.charAt(0), word]),
+  ),
   ...Object.fromEntries(DIGIT_WORDS.split(' ').entries()),
   '+': 'Plus',
 };
@@ -29,12 +31,28 @@ interface SpellingRule {
   words: Record<string, string>;
 }
 
-const ANGLE_RULE: SpellingRule = { groupPattern: /\S+/g, groupLabels: ['Latitude', 'Longitude'], words: ANGLE_WORDS };
+const ANGLE_RULE: SpellingRule = {
+  groupPattern: /\S+/g,
+  groupLabels: ['Latitude', 'Longitude'],
+  words: ANGLE_WORDS,
+};
 
 const SPELLING_RULES: Record<Notation, SpellingRule> = {
-  plusCode: { groupPattern: /.{3,4}/g, groupLabels: ['First four', 'Next four', 'Ending'], words: GRID_WORDS },
-  mgrs: { groupPattern: /^\S+ \S+|\d+/g, groupLabels: ['Zone and square', 'Easting', 'Northing'], words: GRID_WORDS },
-  utm: { groupPattern: /\S+/g, groupLabels: ['Zone and band', 'Easting', 'Northing'], words: GRID_WORDS },
+  plusCode: {
+    groupPattern: /.{3,4}/g,
+    groupLabels: ['First four', 'Next four', 'Ending'],
+    words: GRID_WORDS,
+  },
+  mgrs: {
+    groupPattern: /^\S+ \S+|\d+/g,
+    groupLabels: ['Zone and square', 'Easting', 'Northing'],
+    words: GRID_WORDS,
+  },
+  utm: {
+    groupPattern: /\S+/g,
+    groupLabels: ['Zone and band', 'Easting', 'Northing'],
+    words: GRID_WORDS,
+  },
   latLon: ANGLE_RULE,
   decimalMinutes: ANGLE_RULE,
 };
@@ -45,12 +63,18 @@ export interface SpokenGroup {
 }
 
 /** Splits `coordinate` into the groups that are read between pauses. */
-export function spellCoordinate({ notation, value }: FormattedCoordinate, position: LatLon): SpokenGroup[] {
+export function spellCoordinate(
+  { notation, value }: FormattedCoordinate,
+  position: LatLon,
+): SpokenGroup[] {
   const { groupPattern, groupLabels, words } = SPELLING_RULES[notation];
-  const spokenText = notation === 'latLon' ? formatHemisphereDegrees(position) : value;
+  const spokenText =
+    notation === 'latLon' ? formatHemisphereDegrees(position) : value;
   const groupTexts = spokenText.match(groupPattern) ?? [];
   return groupLabels.map((label, index) => ({
     label,
-    characters: [...(groupTexts[index] ?? '').replace(' ', '')].map((symbol) => ({ symbol, word: words[symbol] ?? symbol })),
+    characters: [...(groupTexts[index] ?? '').replace(' ', '')].map(
+      (symbol) => ({ symbol, word: words[symbol] ?? symbol }),
+    ),
   }));
 }

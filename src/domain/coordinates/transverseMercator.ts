@@ -1,5 +1,6 @@
 // The series and symbols are those of Snyder, "Map Projections: A Working
 // Manual" (USGS, 1987), with the meridian arc expanded in the third flattening.
+// The inverse adds a seventh-order term for the wide zones of Svalbard.
 import type { LatLon } from '../geodesy/LatLon';
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -28,7 +29,10 @@ export interface ProjectedPoint {
   yM: number;
 }
 
-export function projectPosition(latDeg: number, lonOffsetDeg: number): ProjectedPoint {
+export function projectPosition(
+  latDeg: number,
+  lonOffsetDeg: number,
+): ProjectedPoint {
   const lat = latDeg * RADIANS_PER_DEGREE;
   const sinLat = Math.sin(lat);
   const cosLat = Math.cos(lat);
@@ -45,11 +49,15 @@ export function projectPosition(latDeg: number, lonOffsetDeg: number): Projected
   const term6 = (61 + t * (t - 58) + 600 * c - 330 * EP2) / 720;
   const meridianArcM =
     RECTIFYING_RADIUS_M *
-    (lat + ARC_SIN_2 * Math.sin(2 * lat) + ARC_SIN_4 * Math.sin(4 * lat) + ARC_SIN_6 * Math.sin(6 * lat));
+    (lat +
+      ARC_SIN_2 * Math.sin(2 * lat) +
+      ARC_SIN_4 * Math.sin(4 * lat) +
+      ARC_SIN_6 * Math.sin(6 * lat));
 
   return {
     xM: radiusM * a * (1 + a2 * (term3 + a2 * term5)),
-    yM: meridianArcM + radiusM * tanLat * a2 * (0.5 + a2 * (term4 + a2 * term6)),
+    yM:
+      meridianArcM + radiusM * tanLat * a2 * (0.5 + a2 * (term4 + a2 * term6)),
   };
 }
 
@@ -57,7 +65,10 @@ export function projectPosition(latDeg: number, lonOffsetDeg: number): Projected
 export function unprojectPoint(xM: number, yM: number): LatLon {
   const mu = yM / RECTIFYING_RADIUS_M;
   const footpointLat =
-    mu + FOOTPOINT_SIN_2 * Math.sin(2 * mu) + FOOTPOINT_SIN_4 * Math.sin(4 * mu) + FOOTPOINT_SIN_6 * Math.sin(6 * mu);
+    mu +
+    FOOTPOINT_SIN_2 * Math.sin(2 * mu) +
+    FOOTPOINT_SIN_4 * Math.sin(4 * mu) +
+    FOOTPOINT_SIN_6 * Math.sin(6 * mu);
   const sinLat = Math.sin(footpointLat);
   const cosLat = Math.cos(footpointLat);
   const tanLat = sinLat / cosLat;
@@ -71,8 +82,11 @@ export function unprojectPoint(xM: number, yM: number): LatLon {
   const term4 = (5 + 3 * t + c * (10 - 4 * c) - 9 * EP2) / 24;
   const term5 = (5 + t * (28 + 24 * t) - c * (2 + 3 * c) + 8 * EP2) / 120;
   const term6 = (61 + t * (90 + 45 * t) + c * (298 - 3 * c) - 252 * EP2) / 720;
-  const latCorrection = ((tanLat * w2) / (1 - E2)) * d2 * (0.5 - d2 * (term4 - d2 * term6));
-  const lonOffset = (d * (1 - d2 * (term3 - d2 * term5))) / cosLat;
+  const term7 = (61 + t * (662 + t * (1320 + 720 * t))) / 5040;
+  const latCorrection =
+    ((tanLat * w2) / (1 - E2)) * d2 * (0.5 - d2 * (term4 - d2 * term6));
+  const lonOffset =
+    (d * (1 - d2 * (term3 - d2 * (term5 - d2 * term7)))) / cosLat;
 
   return {
     lat: (footpointLat - latCorrection) / RADIANS_PER_DEGREE,

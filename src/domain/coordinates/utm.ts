@@ -42,7 +42,10 @@ export function convertToUtm(position: LatLon): UtmCoordinate | null {
   if (lat < MIN_LAT || lat >= MAX_LAT) {
     return null;
   }
-  const lon = position.lon >= -180 && position.lon < 180 ? position.lon : normalizeSignedAngle(position.lon);
+  const lon =
+    position.lon >= -180 && position.lon < 180
+      ? position.lon
+      : normalizeSignedAngle(position.lon);
   const zone = getZone(lat, lon);
   const { xM, yM } = projectPosition(lat, lon - getCentralMeridianDeg(zone));
   const bandIndex = Math.floor((Math.floor(lat) - MIN_LAT) / BAND_HEIGHT_DEG);
@@ -51,7 +54,10 @@ export function convertToUtm(position: LatLon): UtmCoordinate | null {
     // Band X is 12° high.
     band: BAND_LETTERS[bandIndex] ?? 'X',
     eastingM: FALSE_EASTING_M + Math.floor(xM),
-    northingM: lat < 0 ? FALSE_NORTHING_M + Math.min(Math.floor(yM), -1) : Math.floor(yM),
+    northingM:
+      lat < 0
+        ? FALSE_NORTHING_M + Math.min(Math.floor(yM), -1)
+        : Math.floor(yM),
   };
 }
 
@@ -72,7 +78,10 @@ export function convertFromUtm(
     lat <= MAX_LAT + EDGE_TOLERANCE_DEG &&
     Math.abs(lonOffsetDeg) <= MAX_LON_OFFSET_DEG;
   return isOnGrid
-    ? { lat, lon: normalizeSignedAngle(getCentralMeridianDeg(zone) + lonOffsetDeg) }
+    ? {
+        lat,
+        lon: normalizeSignedAngle(getCentralMeridianDeg(zone) + lonOffsetDeg),
+      }
     : null;
 }
 
@@ -94,7 +103,9 @@ export function estimateBandNorthingM(band: string): number {
 export function isInBand(lat: number, band: string): boolean {
   const southLat = getBandSouthLat(band);
   const northLat = band === 'X' ? MAX_LAT : southLat + BAND_HEIGHT_DEG;
-  return lat >= southLat - EDGE_TOLERANCE_DEG && lat <= northLat + EDGE_TOLERANCE_DEG;
+  return (
+    lat >= southLat - EDGE_TOLERANCE_DEG && lat <= northLat + EDGE_TOLERANCE_DEG
+  );
 }
 
 /** `30U` or `04Q`. */

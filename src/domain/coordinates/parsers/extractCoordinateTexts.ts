@@ -35,6 +35,10 @@ export function extractCoordinateTexts(text: string): string[] {
   if (OTHER_DATUM_PATTERN.test(upperCaseText)) {
     throw new CoordinateParseError('unsupportedDatum');
   }
-  const values = [...upperCaseText.matchAll(LABELLED_VALUE_PATTERN)].map(([, value = '']) => value);
-  return (values.length > 0 ? values : [upperCaseText]).map(normalizeValue).filter((value) => value !== '');
+  const values = [...upperCaseText.matchAll(LABELLED_VALUE_PATTERN)].map(
+    ([, value = '']) => value,
+  );
+  return (values.length > 0 ? values : [upperCaseText])
+    .map(normalizeValue)
+    .filter((value) => value !== '');
 }

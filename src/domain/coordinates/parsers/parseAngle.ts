@@ -17,7 +17,9 @@ export interface ParsedAngle {
 /** Parses one signed angle that has no hemisphere letter. */
 export function parseAngle(text: string): ParsedAngle {
   const magnitudeText = text.replace(/^[+-]/, '');
-  const match = ANGLE_PATTERNS.map((pattern) => pattern.exec(magnitudeText)).find((result) => result !== null);
+  const match = ANGLE_PATTERNS.map((pattern) =>
+    pattern.exec(magnitudeText),
+  ).find((result) => result !== null);
   if (match === undefined) {
     throw new CoordinateParseError('invalidAngle');
   }
@@ -27,5 +29,8 @@ export function parseAngle(text: string): ParsedAngle {
     throw new CoordinateParseError('minutesOutOfRange');
   }
   const magnitudeDeg = degrees + minutes / 60 + seconds / 3600;
-  return { valueDeg: text.startsWith('-') ? -magnitudeDeg : magnitudeDeg, componentCount: components.length };
+  return {
+    valueDeg: text.startsWith('-') ? -magnitudeDeg : magnitudeDeg,
+    componentCount: components.length,
+  };
 }

@@ -41,7 +41,10 @@ function resolveCommas(text: string): string {
     return text.replace(unspacedPair, '$1.$2,$3.$4');
   }
   const isSingleComma = text.match(/\d,(?=\d)/g)?.length === 1;
-  if (/\d,\d+,\d/.test(text) || (isSingleComma && !HEMISPHERE_PATTERN.test(text))) {
+  if (
+    /\d,\d+,\d/.test(text) ||
+    (isSingleComma && !HEMISPHERE_PATTERN.test(text))
+  ) {
     throw new CoordinateParseError('ambiguousComma');
   }
   return text.replace(/(\d),(?=\d)/g, '$1.');
@@ -65,13 +68,23 @@ function getFormatName(componentCount: number): string {
   if (componentCount === 1) {
     return 'Decimal degrees';
   }
-  return componentCount === 2 ? NOTATION_NAMES.decimalMinutes : 'Degrees, minutes and seconds';
+  return componentCount === 2
+    ? NOTATION_NAMES.decimalMinutes
+    : 'Degrees, minutes and seconds';
 }
 
 /** Null when `text` holds anything but angles and their labels. */
-export function parseLatLon(text: string, reference?: LatLon): RecognizedCoordinate | null {
-  const symbolText = SYMBOL_REPLACEMENTS.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text);
-  const anglesText = symbolText.replace(LAT_FIRST_PATTERN, '$1;$2').replace(LON_FIRST_PATTERN, '$2;$1');
+export function parseLatLon(
+  text: string,
+  reference?: LatLon,
+): RecognizedCoordinate | null {
+  const symbolText = SYMBOL_REPLACEMENTS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  );
+  const anglesText = symbolText
+    .replace(LAT_FIRST_PATTERN, '$1;$2')
+    .replace(LON_FIRST_PATTERN, '$2;$1');
   if (!ANGLE_CHARACTERS_PATTERN.test(anglesText) || !/\d/.test(anglesText)) {
     return null;
   }
@@ -79,12 +92,20 @@ export function parseLatLon(text: string, reference?: LatLon): RecognizedCoordin
   const lat = parseAngle(latText);
   const lon = parseAngle(lonText);
 
-  const areAxesNamed = anglesText !== symbolText || HEMISPHERE_PATTERN.test(anglesText);
+  const areAxesNamed =
+    anglesText !== symbolText || HEMISPHERE_PATTERN.test(anglesText);
   const areDegreesMarked = latText.includes('°') && lonText.includes('°');
-  if (!areAxesNamed && !areDegreesMarked && lat.componentCount !== lon.componentCount) {
+  if (
+    !areAxesNamed &&
+    !areDegreesMarked &&
+    lat.componentCount !== lon.componentCount
+  ) {
     throw new CoordinateParseError('ambiguousAxes');
   }
-  if (!areAxesNamed && areAxesSwapped({ lat: lat.valueDeg, lon: lon.valueDeg }, reference)) {
+  if (
+    !areAxesNamed &&
+    areAxesSwapped({ lat: lat.valueDeg, lon: lon.valueDeg }, reference)
+  ) {
     throw new CoordinateParseError('swappedAxes');
   }
   return {

@@ -14,8 +14,15 @@ function splitDigits(text: string): [easting: string, northing: string] {
   const axisLength = digits.length / 2;
   const isEvenlySplit =
     groups.length === 1 ||
-    groups.some((_, index) => groups.slice(0, index).join('').length === axisLength);
-  if (!Number.isInteger(axisLength) || axisLength < 2 || axisLength > 5 || !isEvenlySplit) {
+    groups.some(
+      (_, index) => groups.slice(0, index).join('').length === axisLength,
+    );
+  if (
+    !Number.isInteger(axisLength) ||
+    axisLength < 2 ||
+    axisLength > 5 ||
+    !isEvenlySplit
+  ) {
     throw new CoordinateParseError('invalidMgrsDigits');
   }
   return [digits.slice(0, axisLength), digits.slice(axisLength)];
@@ -30,7 +37,14 @@ export function parseMgrs(text: string): RecognizedCoordinate | null {
     }
     return null;
   }
-  const [, zone = '', band = '', columnLetter = '', rowLetter = '', digits = ''] = match;
+  const [
+    ,
+    zone = '',
+    band = '',
+    columnLetter = '',
+    rowLetter = '',
+    digits = '',
+  ] = match;
   const [easting, northing] = splitDigits(digits);
   const cellSizeM = SQUARE_SIZE_M / 10 ** easting.length;
   const position = convertFromMgrs({

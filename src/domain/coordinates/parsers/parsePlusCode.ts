@@ -2,19 +2,35 @@ import { METRES_PER_DEGREE_LATITUDE } from '../../geodesy/greatCircle';
 import type { LatLon } from '../../geodesy/LatLon';
 import { CoordinateParseError } from '../CoordinateParseError';
 import { NOTATION_NAMES } from '../notations';
-import { decodePlusCode, decodeShortPlusCode, isFullPlusCode, isShortPlusCode, type PlusCodeCell } from '../plusCode';
+import {
+  decodePlusCode,
+  decodeShortPlusCode,
+  isFullPlusCode,
+  isShortPlusCode,
+  type PlusCodeCell,
+} from '../plusCode';
 import type { RecognizedCoordinate } from './RecognizedCoordinate';
 
 const CODE_PATTERN = /^([A-Z\d ]*\+ ?[A-Z\d]*)(?:[ ,]+([^\d\s+,.-].*))?$/;
 /** `45 +23` is a latitude and a signed longitude. */
 const SIGNED_PAIR_PATTERN = /^\d{1,2} \+/;
 
-function describeCell({ lat, lon, heightDeg }: PlusCodeCell, formatName: string): RecognizedCoordinate {
-  return { position: { lat, lon }, formatName, cellSizeM: heightDeg * METRES_PER_DEGREE_LATITUDE };
+function describeCell(
+  { lat, lon, heightDeg }: PlusCodeCell,
+  formatName: string,
+): RecognizedCoordinate {
+  return {
+    position: { lat, lon },
+    formatName,
+    cellSizeM: heightDeg * METRES_PER_DEGREE_LATITUDE,
+  };
 }
 
 /** Null when `text` does not have the shape of a Plus Code. */
-export function parsePlusCode(text: string, reference?: LatLon): RecognizedCoordinate | null {
+export function parsePlusCode(
+  text: string,
+  reference?: LatLon,
+): RecognizedCoordinate | null {
   const match = CODE_PATTERN.exec(text);
   if (match === null || SIGNED_PAIR_PATTERN.test(text)) {
     return null;
@@ -34,5 +50,8 @@ export function parsePlusCode(text: string, reference?: LatLon): RecognizedCoord
   if (reference === undefined) {
     throw new CoordinateParseError('missingReference');
   }
-  return describeCell(decodeShortPlusCode(code, reference), 'Short Plus Code, nearest match');
+  return describeCell(
+    decodeShortPlusCode(code, reference),
+    'Short Plus Code, nearest match',
+  );
 }

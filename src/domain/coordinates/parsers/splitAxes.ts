@@ -21,20 +21,26 @@ function replaceHemisphereWithSign(text: string): string {
 }
 
 function splitAtHemispheres(text: string): AxisTexts {
-  const match = LETTERS_BEFORE_PATTERN.exec(text) ?? LETTERS_AFTER_PATTERN.exec(text);
+  const match =
+    LETTERS_BEFORE_PATTERN.exec(text) ?? LETTERS_AFTER_PATTERN.exec(text);
   const parts = match?.slice(1) ?? [];
   const latText = parts.find((part) => /[NS]/.test(part));
   const lonText = parts.find((part) => /[EW]/.test(part));
   if (latText === undefined || lonText === undefined) {
     throw new CoordinateParseError('invalidHemispheres');
   }
-  return [replaceHemisphereWithSign(latText), replaceHemisphereWithSign(lonText)];
+  return [
+    replaceHemisphereWithSign(latText),
+    replaceHemisphereWithSign(lonText),
+  ];
 }
 
 /** The longitude starts at the next sign or degree mark, or else halfway. */
 function splitAtSpaces(text: string): AxisTexts {
   const components = text.split(' ');
-  const markedIndex = components.findIndex((component, index) => index > 0 && /^[+-]|°$/.test(component));
+  const markedIndex = components.findIndex(
+    (component, index) => index > 0 && /^[+-]|°$/.test(component),
+  );
   if (markedIndex < 0 && (components.length < 2 || text.includes('°'))) {
     throw new CoordinateParseError('missingAxis');
   }
@@ -42,7 +48,10 @@ function splitAtSpaces(text: string): AxisTexts {
   if (!Number.isInteger(lonIndex)) {
     throw new CoordinateParseError('ambiguousAxes');
   }
-  return [components.slice(0, lonIndex).join(' '), components.slice(lonIndex).join(' ')];
+  return [
+    components.slice(0, lonIndex).join(' '),
+    components.slice(lonIndex).join(' '),
+  ];
 }
 
 /** Every comma in `text` is a separator. */
@@ -53,7 +62,9 @@ export function splitAxes(text: string): AxisTexts {
   if (/\d-|[\d°'"] - /.test(text)) {
     throw new CoordinateParseError('ambiguousDash');
   }
-  const [latText = '', lonText, ...extraParts] = text.replace(/([+-]) /g, '$1').split(/ ?[,;][ ,;]*/);
+  const [latText = '', lonText, ...extraParts] = text
+    .replace(/([+-]) /g, '$1')
+    .split(/ ?[,;][ ,;]*/);
   if (extraParts.length > 0) {
     throw new CoordinateParseError('ambiguousAxes');
   }
