@@ -12,20 +12,23 @@ import { flushMicrotasks } from '../fakes/FakeClock';
 import { createFix } from '../fakes/FakeLocationSource';
 import type { Scenario } from '../scenarios/Scenario';
 import { setUpScenario } from '../scenarios/setUpScenario';
-import { ClockDriver } from './ClockDriver';
 import { createPreviewServices } from './createPreviewServices';
+import { runClockInRealTime } from './runClockInRealTime';
 import { SimulatedReceiver } from './SimulatedReceiver';
 
 /** The hardware and the OS. Its state outlives each launch of the app. */
 export class SimulatedPhone {
   readonly services = createPreviewServices();
-  readonly clockDriver = new ClockDriver(this.services.clock);
   readonly receiver = new SimulatedReceiver(this.services);
   stores!: AppStores;
   navigation = createNavigationContainerRef<RouteParams>();
   private root: Root | null = null;
 
-  constructor(private readonly container: HTMLElement) {}
+  constructor(private readonly container: HTMLElement) {
+    runClockInRealTime(this.services.clock, () =>
+      this.receiver.isReplaying ? this.receiver.replaySpeed : 1,
+    );
+  }
 
   /** Replaces the stored records with the scenario's, and launches the app. */
   async loadScenario(scenario: Scenario): Promise<void> {
@@ -53,6 +56,15 @@ export class SimulatedPhone {
     simulateProcessExit(this.services);
     await this.launchApp();
     this.receiver.start();
+  }
+
+  /** Leaves the app, applies `change` and returns, as a visit to the system settings does. */
+  changeSystemSetting(change: () => void): void {
+    const { lifecycle } = this.services;
+    const wasForeground = lifecycle.isForeground();
+    lifecycle.setForeground(false);
+    change();
+    lifecycle.setForeground(wasForeground);
   }
 
   private async launchApp(): Promise<void> {

@@ -12,6 +12,8 @@ export class SimulatedReceiver {
   fix = createFix();
   replayPoints: readonly ReplayPoint[] = [];
   replayedPointCount = 0;
+  /** The clock's speed during a replay. */
+  replaySpeed = 60;
   private isReplayPaused = false;
   private cancelTimer: Unsubscribe | null = null;
 
@@ -19,10 +21,12 @@ export class SimulatedReceiver {
     private readonly services: Pick<FakeServices, 'clock' | 'location'>,
   ) {}
 
+  get hasReplayPointsLeft(): boolean {
+    return this.replayedPointCount < this.replayPoints.length;
+  }
+
   get isReplaying(): boolean {
-    return (
-      !this.isReplayPaused && this.replayedPointCount < this.replayPoints.length
-    );
+    return this.hasReplayPointsLeft && !this.isReplayPaused;
   }
 
   /** A process exit clears the clock's timers, so call this after every launch. */

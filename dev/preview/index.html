@@ -8,6 +8,7 @@
   </head>
   <body>
     <iframe title="Phone"></iframe>
+    <aside aria-label="Control panel"></aside>
     <script type="module" src="./panelEntry.ts"></script>
   </body>
 </html>

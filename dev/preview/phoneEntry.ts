@@ -12,6 +12,8 @@ declare global {
   }
 }
 
+const CLOCK_STORAGE_KEY = 'simulatedNowMs';
+
 function getScenario(name: string): Scenario {
   const scenario = SCENARIOS.find((candidate) => candidate.name === name);
   if (!scenario) {
@@ -26,7 +28,7 @@ async function startPhone(container: HTMLElement): Promise<SimulatedPhone> {
   const query = new URLSearchParams(location.search);
   const scenarioName = query.get('scenario');
   const phone = new SimulatedPhone(container);
-  const { device, storage } = phone.services;
+  const { clock, device, storage } = phone.services;
   device.fontScale = Number(query.get('fontScale') ?? 1);
   // As on a phone, the fonts are available before the first layout.
   await Promise.all([...document.fonts].map((font) => font.load()));
@@ -35,12 +37,19 @@ async function startPhone(container: HTMLElement): Promise<SimulatedPhone> {
     await storage.loadEntries();
   }
   if (storage.entries.size > 0) {
+    // The clock resumes, so that no stored record is in the future.
+    clock.setWallClock(
+      Number(localStorage.getItem(CLOCK_STORAGE_KEY) ?? clock.getNowMs()),
+    );
     await phone.relaunch();
   } else {
     await phone.loadScenario(
       getScenario(scenarioName ?? DEFAULT_SCENARIO.name),
     );
   }
+  window.addEventListener('pagehide', () =>
+    localStorage.setItem(CLOCK_STORAGE_KEY, String(clock.getNowMs())),
+  );
   return phone;
 }
 

@@ -1,7 +1,10 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { FakeStorage } from '../../fakes/FakeStorage';
 
-/** Writes through to AsyncStorage, which uses IndexedDB in a browser. */
+/**
+ * Copies each write to AsyncStorage, which uses IndexedDB in a browser. The copy
+ * is not awaited, because minutes of simulated time could pass meanwhile.
+ */
 export class BrowserStorage extends FakeStorage {
   private readonly asyncStorage = createAsyncStorage('backbearing');
 
@@ -24,11 +27,11 @@ export class BrowserStorage extends FakeStorage {
 
   override async setMany(entries: Record<string, string>): Promise<void> {
     await super.setMany(entries);
-    await this.asyncStorage.setMany(entries);
+    void this.asyncStorage.setMany(entries);
   }
 
   override async removeMany(keys: string[]): Promise<void> {
     await super.removeMany(keys);
-    await this.asyncStorage.removeMany(keys);
+    void this.asyncStorage.removeMany(keys);
   }
 }
