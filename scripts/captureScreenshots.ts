@@ -1,11 +1,12 @@
 // Usage: npm run screenshots -- [NAME_PREFIX…] [--variants light,small]
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { chromium, type Page } from '@playwright/test';
+import { chromium, type Browser, type Page } from '@playwright/test';
 import {
   CONTEXT_OPTIONS,
   getLaunchOptions,
 } from '../dev/preview/browserOptions';
+import { serveProductionBuild } from '../dev/preview/serveProductionBuild';
 import {
   captureScenario,
   OUTPUT_DIRECTORY,
@@ -16,10 +17,6 @@ import {
 import { getVariant, VARIANTS, type Variant } from './screenshots/variants';
 import { writeContactSheet } from './screenshots/writeContactSheet';
 
-const VITE_OPTIONS = {
-  configFile: 'dev/preview/vite.config.mts',
-  logLevel: 'error',
-} as const;
 const SCREENSHOTS_PER_SHEET = 5;
 
 function reportFailure(source: string, error: unknown): void {
@@ -97,23 +94,21 @@ async function main(): Promise<void> {
     options: { variants: { type: 'string' } },
   });
   const variants = values.variants?.split(',').map(getVariant) ?? VARIANTS;
-  const launchOptions = getLaunchOptions();
 
-  // Vite is an ES module, and tsx runs this file as CommonJS.
-  const vite = await import('vite');
-  await vite.build(VITE_OPTIONS);
-  const browser = await chromium.launch(launchOptions);
-  const server = await vite.preview({ ...VITE_OPTIONS, preview: { port: 0 } });
+  const launchOptions = getLaunchOptions();
+  const server = await serveProductionBuild();
+  let browser: Browser | undefined;
   try {
+    browser = await chromium.launch(launchOptions);
     const page = await browser.newPage({
       ...CONTEXT_OPTIONS,
-      baseURL: server.resolvedUrls?.local[0],
+      baseURL: server.url,
     });
     page.on('pageerror', (error) => reportFailure(page.url(), error));
     const scenarios = await listScenarios(page, positionals);
     await writeContactSheets(await captureScenarios(page, scenarios, variants));
   } finally {
-    await browser.close();
+    await browser?.close();
     await server.close();
   }
 }

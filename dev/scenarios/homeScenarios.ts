@@ -28,5 +28,10 @@ export const HOME_SCENARIOS: Scenario[] = [
   { name: 'home/lowBattery', setUp: setLowBattery },
   { name: 'home/saveFailed', run: saveToFullDisk },
   { name: 'home/alerts', run: saveToFullDisk, steps: [{ press: 'Alerts' }] },
-  { name: 'home/noAlerts', records: 'empty', steps: [{ press: 'Alerts' }] },
+  {
+    name: 'home/noAlerts',
+    records: 'empty',
+    fix: null,
+    steps: [{ press: 'Alerts' }],
+  },
 ];
