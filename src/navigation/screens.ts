@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 import { HomeScreen } from '../screens/Home/HomeScreen';
+import { PositionScreen } from '../screens/Position/PositionScreen';
+import { RadioReadoutScreen } from '../screens/RadioReadout/RadioReadoutScreen';
 import type { RouteName, ScreenProps } from './routes';
 
 type ScreenRegistry = {
@@ -9,4 +11,6 @@ type ScreenRegistry = {
 /** With Metro's inline requires, a screen's module loads when it first opens. */
 export const SCREENS: ScreenRegistry = {
   Home: () => HomeScreen,
+  Position: () => PositionScreen,
+  RadioReadout: () => RadioReadoutScreen,
 };

@@ -1,0 +1,65 @@
+import type { PermissionStatus } from '../../src/services/Permissions';
+import { MS_PER_MINUTE } from '../../src/utils/timeConstants';
+import type { FakeServices } from '../fakes/createFakeServices';
+import type { Scenario } from './Scenario';
+
+type ScenarioOptions = Omit<Scenario, 'name'>;
+
+const POSITION: ScenarioOptions = { route: 'Position', records: 'empty' };
+const NO_FIX: ScenarioOptions = { ...POSITION, fix: null };
+const READOUT: ScenarioOptions = { route: 'RadioReadout', records: 'empty' };
+
+const STALE_FIX: ScenarioOptions = {
+  fix: null,
+  run: ({ services }) =>
+    services.location.emitFix({
+      timeMs: services.clock.getNowMs() - 14 * MS_PER_MINUTE,
+    }),
+};
+
+function createPermissionSetUp(status: PermissionStatus) {
+  return ({ permissions }: FakeServices) => {
+    permissions.statuses.location = status;
+  };
+}
+
+export const POSITION_SCENARIOS: Scenario[] = [
+  { name: 'position/live', ...POSITION },
+  { name: 'position/stale', ...POSITION, ...STALE_FIX },
+  {
+    name: 'position/longestValues',
+    ...POSITION,
+    fix: { lat: -43.95588, lon: -176.55973, accuracyM: 85, altM: null },
+  },
+  { name: 'position/polar', ...POSITION, fix: { lat: 86.2, lon: 31.7 } },
+  {
+    name: 'position/approximate',
+    ...POSITION,
+    fix: { accuracyM: 2000, altM: null },
+    setUp: createPermissionSetUp('approximate'),
+  },
+  { name: 'position/waiting', ...NO_FIX },
+  {
+    name: 'position/notAsked',
+    ...NO_FIX,
+    setUp: createPermissionSetUp('notAsked'),
+  },
+  {
+    name: 'position/denied',
+    ...NO_FIX,
+    setUp: createPermissionSetUp('denied'),
+  },
+  {
+    name: 'position/servicesOff',
+    ...NO_FIX,
+    setUp: ({ location }) => location.setServicesEnabled(false),
+  },
+  { name: 'position/help', ...POSITION, steps: [{ press: 'About Position' }] },
+  { name: 'radioReadout/plusCode', ...READOUT },
+  { name: 'radioReadout/mgrs', ...READOUT, steps: [{ press: 'MGRS' }] },
+  { name: 'radioReadout/utm', ...READOUT, steps: [{ press: 'UTM' }] },
+  { name: 'radioReadout/degrees', ...READOUT, steps: [{ press: 'Degrees' }] },
+  { name: 'radioReadout/minutes', ...READOUT, steps: [{ press: 'Minutes' }] },
+  { name: 'radioReadout/stale', ...READOUT, ...STALE_FIX },
+  { name: 'radioReadout/waiting', ...READOUT, fix: null },
+];

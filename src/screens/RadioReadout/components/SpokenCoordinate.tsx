@@ -1,0 +1,70 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { ListCard } from '../../../components/ListCard';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import {
+  formatAllCoordinates,
+  formatCoordinateTitle,
+  formatPreferredCoordinate,
+  type Notation,
+} from '../../../domain/coordinates/notations';
+import { spellCoordinate } from '../../../domain/coordinates/radioSpelling';
+import type { LatLon } from '../../../domain/geodesy/LatLon';
+import { useStores } from '../../../hooks/useStores';
+import { SPACING } from '../../../theme/metrics';
+import { SpokenGroupRow } from './SpokenGroupRow';
+
+const OPTION_LABELS: Record<Notation, string> = {
+  plusCode: 'Plus',
+  mgrs: 'MGRS',
+  utm: 'UTM',
+  latLon: 'Degrees',
+  decimalMinutes: 'Minutes',
+};
+
+/** `position` in one format at a time, with the control that selects it. */
+export const SpokenCoordinate = observer(function SpokenCoordinate({
+  position,
+}: {
+  position: LatLon;
+}) {
+  const { coordOrder } = useStores().preferences.settings;
+  const [selectedNotation, setSelectedNotation] = useState<Notation | null>(
+    null,
+  );
+  const coordinates = formatAllCoordinates(position, coordOrder);
+  const coordinate =
+    coordinates.find(({ notation }) => notation === selectedNotation) ??
+    formatPreferredCoordinate(position, coordOrder);
+
+  return (
+    <>
+      <SegmentedControl
+        label="Format"
+        options={coordinates.map(({ notation }) => ({
+          value: notation,
+          label: OPTION_LABELS[notation],
+        }))}
+        selectedValue={coordinate.notation}
+        onChange={setSelectedNotation}
+      />
+      <ListCard>
+        <AppText
+          role="heading"
+          variant="heading"
+          color="accentText"
+          style={styles.title}
+        >
+          {formatCoordinateTitle(coordinate)}
+        </AppText>
+        {spellCoordinate(coordinate, position).map((group) => (
+          <SpokenGroupRow key={group.label} {...group} />
+        ))}
+      </ListCard>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({ title: { paddingVertical: SPACING.sm } });
