@@ -4,12 +4,11 @@ import type { LocationFix } from '../geodesy/LocationFix';
 import { FixValidator } from './filter/FixValidator';
 import { getReportedSpeedMps } from './filter/PositionSmoother';
 import { SegmentFilter } from './filter/SegmentFilter';
+import { computeMovingTimeMs } from './movingTime';
 import type { TrackPoint } from './TrackPoint';
 
-/** A step slower than this includes a rest, which is not moving time. */
-const MIN_MOVING_SPEED_MPS = 0.25;
 /** The derived speed is 0 once no point has been committed for this long. */
-const SPEED_TIMEOUT_MS = 20_000;
+const SPEED_TIMEOUT_MS = 45_000;
 
 /** What a relaunch needs to continue a trip in a new segment. */
 export interface TrackAccumulatorState {
@@ -92,6 +91,15 @@ export class TrackAccumulator {
     return this.closeSegment();
   }
 
+  /** Returns the result of `endSegment` without ending it, for a periodic save. */
+  previewSegmentEnd(): { points: TrackPoint[]; state: TrackAccumulatorState } {
+    const points = this.segment?.getFinalPoints() ?? [];
+    const copy = new TrackAccumulator(this.state);
+    copy.lastPoint = this.lastPoint;
+    copy.commitPoints(points);
+    return { points, state: copy.state };
+  }
+
   getState(): TrackAccumulatorState {
     return { ...this.state };
   }
@@ -100,14 +108,14 @@ export class TrackAccumulator {
     fix: LocationFix,
     barometricAltM: number | null,
   ): TrackPoint[] {
-    const flushedPoints = this.closeSegment();
+    const finalPoints = this.closeSegment();
     this.segment = new SegmentFilter(
       this.state.nextSegmentIndex,
       fix,
       barometricAltM,
     );
     this.state.nextSegmentIndex += 1;
-    return [...flushedPoints, ...this.commitPoints([this.segment.firstPoint])];
+    return [...finalPoints, ...this.commitPoints([this.segment.firstPoint])];
   }
 
   private extendSegment(
@@ -123,7 +131,7 @@ export class TrackAccumulator {
   }
 
   private closeSegment(): TrackPoint[] {
-    const points = this.commitPoints(this.segment?.flushPoints() ?? []);
+    const points = this.commitPoints(this.segment?.getFinalPoints() ?? []);
     this.segment = null;
     this.lastFix = null;
     this.lastPoint = null;
@@ -143,10 +151,9 @@ export class TrackAccumulator {
 
   private addStep(from: TrackPoint, to: TrackPoint): void {
     const distanceM = computeDistanceM(from, to);
-    const durationS = (to.timeMs - from.timeMs) / MS_PER_SECOND;
-    const movingTimeS = Math.min(durationS, distanceM / MIN_MOVING_SPEED_MPS);
+    const durationMs = to.timeMs - from.timeMs;
     this.state.distanceM += distanceM;
-    this.state.movingTimeMs += Math.round(movingTimeS * MS_PER_SECOND);
-    this.lastStepSpeedMps = distanceM / durationS;
+    this.state.movingTimeMs += computeMovingTimeMs(distanceM, durationMs);
+    this.lastStepSpeedMps = (distanceM / durationMs) * MS_PER_SECOND;
   }
 }

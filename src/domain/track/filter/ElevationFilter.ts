@@ -1,7 +1,7 @@
-import { clamp } from '../../../utils/numbers';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../../utils/timeConstants';
 import type { LocationFix } from '../../geodesy/LocationFix';
 import { ExponentialAverage } from './ExponentialAverage';
+import { Hysteresis } from './Hysteresis';
 import { isFiniteNumber } from './isFiniteNumber';
 
 const BAROMETER_TIME_CONSTANT_MS = 4000;
@@ -10,9 +10,9 @@ const BAROMETER_THRESHOLD_M = 3;
 const MAX_WEATHER_DRIFT_M_PER_HOUR = 35;
 const OFFSET_TIME_CONSTANT_MS = 15 * MS_PER_MINUTE;
 
-const GPS_TIME_CONSTANT_MS = 30_000;
-const MIN_GPS_THRESHOLD_M = 6;
-const GPS_THRESHOLD_PER_ACCURACY = 2.2;
+const GPS_TIME_CONSTANT_MS = 60_000;
+const MIN_GPS_THRESHOLD_M = 10;
+const GPS_THRESHOLD_PER_ACCURACY = 2.6;
 
 /** Estimates the elevation of one segment, and the changes that count. */
 export class ElevationFilter {
@@ -21,8 +21,8 @@ export class ElevationFilter {
   private readonly offset = new ExponentialAverage(OFFSET_TIME_CONSTANT_MS);
   /** Null while there are no barometer samples. */
   private barometricAltitude: ExponentialAverage | null = null;
-  /** The last accepted altitude, on the scale of the source in use. */
-  private levelM: number | null = null;
+  /** Replaced when the source changes, since the two altitudes differ. */
+  private hysteresis = new Hysteresis();
   private lastTimeMs = 0;
 
   get altM(): number | null {
@@ -57,44 +57,37 @@ export class ElevationFilter {
       this.barometricAltitude = new ExponentialAverage(
         BAROMETER_TIME_CONSTANT_MS,
       );
-      this.levelM = null;
+      this.hysteresis = new Hysteresis();
     }
     if (isFiniteNumber(fix.altM)) {
       this.offset.addSample(fix.altM - barometricAltM, fix.timeMs);
     }
     const altM = this.barometricAltitude.addSample(barometricAltM, fix.timeMs);
-    if (!isMoving && this.levelM !== null) {
+    if (!isMoving) {
       // At rest a slow change is weather. A faster one is a vertical climb.
       const maxDriftM =
         (MAX_WEATHER_DRIFT_M_PER_HOUR * (fix.timeMs - this.lastTimeMs)) /
         MS_PER_HOUR;
-      this.levelM += clamp(altM - this.levelM, -maxDriftM, maxDriftM);
+      this.hysteresis.discountDrift(maxDriftM);
     }
-    return this.applyHysteresis(altM, BAROMETER_THRESHOLD_M);
+    return this.hysteresis.addAltitude(altM, BAROMETER_THRESHOLD_M);
   }
 
   private measureGpsChange(fix: LocationFix, isMoving: boolean): number {
     if (this.barometricAltitude !== null) {
       this.barometricAltitude = null;
-      this.levelM = null;
+      this.hysteresis = new Hysteresis();
     }
     const altM = this.gpsAltitude.value;
     if (altM === null || !isFiniteNumber(fix.altM) || !isMoving) {
       return 0;
     }
-    return this.applyHysteresis(
+    const accuracyM = isFiniteNumber(fix.altAccuracyM)
+      ? fix.altAccuracyM
+      : fix.accuracyM;
+    return this.hysteresis.addAltitude(
       altM,
-      Math.max(MIN_GPS_THRESHOLD_M, GPS_THRESHOLD_PER_ACCURACY * fix.accuracyM),
+      Math.max(MIN_GPS_THRESHOLD_M, GPS_THRESHOLD_PER_ACCURACY * accuracyM),
     );
-  }
-
-  private applyHysteresis(altM: number, thresholdM: number): number {
-    this.levelM ??= altM;
-    const changeM = altM - this.levelM;
-    if (Math.abs(changeM) <= thresholdM) {
-      return 0;
-    }
-    this.levelM = altM;
-    return changeM;
   }
 }

@@ -45,10 +45,9 @@ export class FixValidator {
       return [{ fix, startsSegment: false }];
     }
 
-    const candidates =
-      lastCandidate && isReachable(lastCandidate, fix)
-        ? [...this.candidates, fix]
-        : [fix];
+    const candidates = isContinuous(lastCandidate, fix)
+      ? [...this.candidates, fix]
+      : [fix];
     const contradictsTrack =
       lastFix !== null &&
       candidates.some((candidate) => !isReachable(lastFix, candidate));
@@ -63,7 +62,7 @@ export class FixValidator {
     this.candidates = [];
     return candidates.map((candidate, index) => ({
       fix: candidate,
-      startsSegment: !isContinuous(candidates[index - 1], candidate),
+      startsSegment: index === 0,
     }));
   }
 }

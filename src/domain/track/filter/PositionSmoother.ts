@@ -10,11 +10,7 @@ import { isFiniteNumber } from './isFiniteNumber';
 /** One velocity sample does not describe a longer interval. */
 const MAX_PREDICTION_INTERVAL_MS = 3000;
 const PREDICTED_TIME_CONSTANT_MS = 15_000;
-const TIME_CONSTANT_MS_PER_ACCURACY_M = 700;
-
-export interface SmoothedPosition extends LatLon {
-  usesVelocity: boolean;
-}
+const TIME_CONSTANT_MS_PER_ACCURACY_M = 200;
 
 /**
  * Advances the position by the receiver's speed and course, when it reports
@@ -29,7 +25,7 @@ export class PositionSmoother {
     this.timeMs = firstFix.timeMs;
   }
 
-  addFix(fix: LocationFix): SmoothedPosition {
+  addFix(fix: LocationFix): LatLon {
     const intervalMs = fix.timeMs - this.timeMs;
     const prediction = predictPosition(this.position, fix, intervalMs);
     const timeConstantMs = prediction
@@ -42,7 +38,6 @@ export class PositionSmoother {
       lon: normalizeSignedAngle(
         lon + weight * normalizeSignedAngle(fix.lon - lon),
       ),
-      usesVelocity: prediction !== null,
     };
     this.position = position;
     this.timeMs = fix.timeMs;
@@ -63,12 +58,12 @@ function predictPosition(
   intervalMs: number,
 ): LatLon | null {
   const speedMps = getReportedSpeedMps(fix);
-  if (
-    !speedMps ||
-    !isFiniteNumber(fix.courseDeg) ||
-    intervalMs > MAX_PREDICTION_INTERVAL_MS
-  ) {
+  if (speedMps === null || intervalMs > MAX_PREDICTION_INTERVAL_MS) {
     return null;
+  }
+  if (!isFiniteNumber(fix.courseDeg)) {
+    // A receiver at rest reports no course.
+    return speedMps === 0 ? position : null;
   }
   const distanceM = (speedMps * intervalMs) / MS_PER_SECOND;
   return computeDestination(position, fix.courseDeg, distanceM);

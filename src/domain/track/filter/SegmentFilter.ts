@@ -3,6 +3,7 @@ import type { LocationFix } from '../../geodesy/LocationFix';
 import type { TrackPoint } from '../TrackPoint';
 import { ElevationFilter } from './ElevationFilter';
 import { MovementDetector } from './MovementDetector';
+import { PathSimplifier } from './PathSimplifier';
 import { PositionSmoother } from './PositionSmoother';
 
 /** Storage and GPX keep 7 decimals, so distance is measured on those values. */
@@ -18,6 +19,7 @@ export class SegmentFilter {
   readonly firstPoint: TrackPoint;
   private readonly elevation = new ElevationFilter();
   private readonly smoother: PositionSmoother;
+  private readonly simplifier: PathSimplifier;
   private readonly movement: MovementDetector;
   private lastFix: LocationFix;
 
@@ -30,6 +32,7 @@ export class SegmentFilter {
     this.elevation.addFix(firstFix, barometricAltM, false);
     this.firstPoint = this.createPoint(firstFix);
     this.smoother = new PositionSmoother(firstFix);
+    this.simplifier = new PathSimplifier(this.firstPoint);
     this.movement = new MovementDetector(this.firstPoint);
   }
 
@@ -42,16 +45,21 @@ export class SegmentFilter {
       isMoving,
     );
     const position = this.smoother.addFix(fix);
-    const points = this.movement.addPoint(
-      this.createPoint(position),
-      position.usesVelocity,
-    );
+    const points = this.simplifier
+      .addPoint(this.createPoint(position))
+      .flatMap((vertex) => this.movement.addPoint(vertex));
     return { points, elevationChangeM };
   }
 
   /** Ends at the measured position, because the smoothed one lags behind it. */
-  flushPoints(): TrackPoint[] {
-    return this.movement.flushPoints(this.createPoint(this.lastFix));
+  getFinalPoints(): TrackPoint[] {
+    if (!this.movement.isMoving(this.lastFix.timeMs)) {
+      return [];
+    }
+    return [
+      ...this.movement.getPendingPoints(),
+      ...this.simplifier.getVerticesTo(this.createPoint(this.lastFix)),
+    ];
   }
 
   private createPoint({ lat, lon }: LatLon): TrackPoint {
