@@ -1,20 +1,16 @@
-import { getMoonTimes } from 'suncalc';
-import { MS_PER_DAY, MS_PER_MINUTE } from '../../utils/timeConstants';
+import { getMoonTimes, type MoonTimes } from 'suncalc';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../utils/timeConstants';
 import type { LatLon } from '../geodesy/LatLon';
 import { computeSunEvents, type SunEvents } from './sunEvents';
 
 /**
- * suncalc returns only the first event of each kind in 24 hours, but at high
- * latitudes there can be two. There are never two in 12 hours.
+ * suncalc returns one event of each kind per 24-hour window, but at high
+ * latitudes there can be two. Overlapping windows find both.
  */
-const MOON_WINDOW_MS = MS_PER_DAY / 2;
+const MOON_WINDOW_STEP_MS = MS_PER_DAY / 2;
 
-const MOON_EVENT_NAMES = [
-  ['moonrise', 'rise'],
-  ['moonset', 'set'],
-  ['moonTransit', 'transit'],
-  ['moonAntiTransit', 'lowerTransit'],
-] as const;
+/** Results closer than this are one event, found in two windows. */
+const DUPLICATE_TOLERANCE_MS = MS_PER_HOUR;
 
 /** Each array holds epoch milliseconds in ascending order and can be empty. */
 interface MoonEvents {
@@ -27,42 +23,30 @@ interface MoonEvents {
 export type DayEvents = SunEvents & MoonEvents;
 
 /** suncalc searches from midnight, so this passes the UTC offset at which `startMs` is midnight. */
-function findNextMoonTimes({ lat, lon }: LatLon, startMs: number) {
+function computeMoonWindow({ lat, lon }: LatLon, startMs: number) {
   const utcOffsetMinutes = -(startMs % MS_PER_DAY) / MS_PER_MINUTE;
   const noon = new Date(startMs + MS_PER_DAY / 2);
   return getMoonTimes(noon, lat, lon, utcOffsetMinutes);
 }
 
-function computeMoonEvents(
-  position: LatLon,
-  startMs: number,
-  endMs: number,
-): MoonEvents {
-  const events: MoonEvents = {
-    moonrise: [],
-    moonset: [],
-    moonTransit: [],
-    moonAntiTransit: [],
-  };
-  for (
-    let windowStartMs = startMs;
-    windowStartMs < endMs;
-    windowStartMs += MOON_WINDOW_MS
-  ) {
-    const windowEndMs = Math.min(windowStartMs + MOON_WINDOW_MS, endMs);
-    const moonTimes = findNextMoonTimes(position, windowStartMs);
-    for (const [eventName, suncalcName] of MOON_EVENT_NAMES) {
-      const timeMs = moonTimes[suncalcName]?.getTime();
-      if (
-        timeMs !== undefined &&
-        timeMs >= windowStartMs &&
-        timeMs < windowEndMs
-      ) {
-        events[eventName].push(timeMs);
-      }
-    }
+function computeMoonEvents(position: LatLon, startMs: number, endMs: number): MoonEvents {
+  const windows: MoonTimes[] = [];
+  for (let windowStartMs = startMs - MOON_WINDOW_STEP_MS; windowStartMs < endMs; windowStartMs += MOON_WINDOW_STEP_MS) {
+    windows.push(computeMoonWindow(position, windowStartMs));
   }
-  return events;
+  const selectTimes = (name: 'rise' | 'set' | 'transit' | 'lowerTransit') =>
+    windows
+      .flatMap((moonTimes) => moonTimes[name]?.getTime() ?? [])
+      .sort((firstMs, secondMs) => firstMs - secondMs)
+      .filter((timeMs, index, timesMs) => timeMs - (timesMs[index - 1] ?? -Infinity) > DUPLICATE_TOLERANCE_MS)
+      .filter((timeMs) => timeMs >= startMs && timeMs < endMs);
+
+  return {
+    moonrise: selectTimes('rise'),
+    moonset: selectTimes('set'),
+    moonTransit: selectTimes('transit'),
+    moonAntiTransit: selectTimes('lowerTransit'),
+  };
 }
 
 /**

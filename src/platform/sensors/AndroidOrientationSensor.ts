@@ -17,7 +17,7 @@ import {
   parseQuaternion,
 } from './orientationEvents';
 
-/** An older magnetometer event would give a frozen heading in the fallback. */
+/** Without magnetometer events the heading drifts, or in the fallback freezes. */
 const MAX_FIELD_AGE_MS = 1000;
 
 /**
@@ -31,22 +31,15 @@ export class AndroidOrientationSensor implements OrientationSensor {
   ): Unsubscribe {
     let field: SensorData | null = null;
 
-    function emitSample(attitude: Quaternion | null): void {
-      if (attitude !== null && field !== null) {
-        onSample({
-          attitude,
-          accuracy: parseAccuracy(field.accuracy),
-          fieldStrengthUt: computeMagnitude(field),
-        });
+    function emitSample(attitude: Quaternion | null, timeMs: number): void {
+      if (attitude !== null && field !== null && timeMs - field.timestamp <= MAX_FIELD_AGE_MS) {
+        onSample({ attitude, accuracy: parseAccuracy(field.accuracy), fieldStrengthUt: computeMagnitude(field) });
       }
     }
 
-    function handleAcceleration(acceleration: SensorData): void {
-      if (
-        field !== null &&
-        acceleration.timestamp - field.timestamp <= MAX_FIELD_AGE_MS
-      ) {
-        emitSample(computeAttitudeFromVectors(acceleration, field));
+    function handleAcceleration(event: SensorData): void {
+      if (field !== null) {
+        emitSample(computeAttitudeFromVectors(event, field), event.timestamp);
       }
     }
 
@@ -79,7 +72,7 @@ export class AndroidOrientationSensor implements OrientationSensor {
         error: handleAbsence,
       }),
       orientation.subscribe({
-        next: (event) => emitSample(parseQuaternion(event)),
+        next: (event) => emitSample(parseQuaternion(event), event.timestamp),
         error: startFallback,
       }),
     ];
