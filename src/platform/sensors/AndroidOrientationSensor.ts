@@ -1,10 +1,4 @@
-import {
-  accelerometer,
-  magnetometer,
-  orientation,
-  setUpdateIntervalForType,
-  type SensorData,
-} from 'react-native-sensors';
+import type { SensorData } from 'react-native-sensors';
 import { computeAttitudeFromVectors } from '../../domain/compass/attitude';
 import type { OrientationSample } from '../../domain/compass/OrientationSample';
 import type { Quaternion } from '../../domain/compass/quaternion';
@@ -16,6 +10,7 @@ import {
   parseAccuracy,
   parseQuaternion,
 } from './orientationEvents';
+import { watchSensor } from './watchSensor';
 
 /** Without magnetometer events the heading drifts, or in the fallback freezes. */
 const MAX_FIELD_AGE_MS = 1000;
@@ -44,13 +39,7 @@ export class AndroidOrientationSensor implements OrientationSensor {
     }
 
     function startFallback(): void {
-      setUpdateIntervalForType('accelerometer', ORIENTATION_INTERVAL_MS);
-      subscriptions.push(
-        accelerometer.subscribe({
-          next: handleAcceleration,
-          error: handleAbsence,
-        }),
-      );
+      subscriptions.push(watchSensor('accelerometer', ORIENTATION_INTERVAL_MS, handleAcceleration, handleAbsence));
     }
 
     function handleAbsence(): void {
@@ -59,22 +48,12 @@ export class AndroidOrientationSensor implements OrientationSensor {
     }
 
     function stopWatch(): void {
-      subscriptions.forEach((subscription) => subscription.unsubscribe());
+      subscriptions.forEach((unsubscribe) => unsubscribe());
     }
 
-    setUpdateIntervalForType('magnetometer', ORIENTATION_INTERVAL_MS);
-    setUpdateIntervalForType('orientation', ORIENTATION_INTERVAL_MS);
     const subscriptions = [
-      magnetometer.subscribe({
-        next: (event) => {
-          field = event;
-        },
-        error: handleAbsence,
-      }),
-      orientation.subscribe({
-        next: (event) => emitSample(parseQuaternion(event), event.timestamp),
-        error: startFallback,
-      }),
+      watchSensor('magnetometer', ORIENTATION_INTERVAL_MS, (event) => { field = event; }, handleAbsence),
+      watchSensor('orientation', ORIENTATION_INTERVAL_MS, (event) => emitSample(parseQuaternion(event), event.timestamp), startFallback),
     ];
     return stopWatch;
   }

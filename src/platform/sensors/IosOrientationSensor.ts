@@ -1,4 +1,4 @@
-import { orientation, setUpdateIntervalForType } from 'react-native-sensors';
+import type { OrientationData } from 'react-native-sensors';
 import { convertNorthWestUpAttitude } from '../../domain/compass/attitude';
 import type { OrientationSample } from '../../domain/compass/OrientationSample';
 import { computeMagnitude } from '../../domain/compass/vector';
@@ -9,6 +9,7 @@ import {
   parseAccuracy,
   parseQuaternion,
 } from './orientationEvents';
+import { watchSensor } from './watchSensor';
 
 /**
  * Core Motion's device motion. The library's patch adds the north reference and
@@ -19,9 +20,7 @@ export class IosOrientationSensor implements OrientationSensor {
     onSample: (sample: OrientationSample) => void,
     onAbsent: () => void,
   ): Unsubscribe {
-    setUpdateIntervalForType('orientation', ORIENTATION_INTERVAL_MS);
-    const subscription = orientation.subscribe({
-      next: (event) => {
+    function handleEvent(event: OrientationData): void {
         const attitude = parseQuaternion(event);
         if (attitude !== null && event.magneticField !== undefined) {
           onSample({
@@ -31,9 +30,8 @@ export class IosOrientationSensor implements OrientationSensor {
             fieldStrengthUt: computeMagnitude(event.magneticField),
           });
         }
-      },
-      error: () => onAbsent(),
-    });
-    return () => subscription.unsubscribe();
+    }
+
+    return watchSensor('orientation', ORIENTATION_INTERVAL_MS, handleEvent, onAbsent);
   }
 }

@@ -1,4 +1,3 @@
-import { barometer, setUpdateIntervalForType } from 'react-native-sensors';
 import type { Clock } from '../../services/Clock';
 import {
   FIRST_PRESSURE_TIMEOUT_MS,
@@ -6,8 +5,9 @@ import {
   type PressureSensor,
 } from '../../services/PressureSensor';
 import type { Unsubscribe } from '../../utils/EventEmitter';
+import { watchSensor } from './watchSensor';
 
-/** Android applies the interval when the sensor starts. iOS ignores it. */
+/** Android only. The interval is fixed on iOS. */
 const SAMPLE_INTERVAL_MS = 1000;
 
 export class NativePressureSensor implements PressureSensor {
@@ -21,22 +21,21 @@ export class NativePressureSensor implements PressureSensor {
       () => onError('timeout'),
       FIRST_PRESSURE_TIMEOUT_MS,
     );
-    setUpdateIntervalForType('barometer', SAMPLE_INTERVAL_MS);
-    const subscription = barometer.subscribe({
-      next: ({ pressure }) => {
+    const stopSensor = watchSensor('barometer', SAMPLE_INTERVAL_MS,
+      ({ pressure }) => {
         if (Number.isFinite(pressure) && pressure > 0) {
           cancelTimeout();
           onPressure(pressure);
         }
       },
-      error: () => {
+      () => {
         cancelTimeout();
         onError('absent');
       },
-    });
+    );
     return () => {
       cancelTimeout();
-      subscription.unsubscribe();
+      stopSensor();
     };
   }
 }

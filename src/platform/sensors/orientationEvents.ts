@@ -5,7 +5,6 @@ import {
   type Quaternion,
 } from '../../domain/compass/quaternion';
 
-/** Set it before subscribing: Android applies it when the sensor starts. */
 export const ORIENTATION_INTERVAL_MS = 33;
 
 const ACCURACY_LEVELS = ['unreliable', 'low', 'medium', 'high'] as const;

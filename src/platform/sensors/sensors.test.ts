@@ -1,11 +1,6 @@
-import { DeviceEventEmitter } from 'react-native';
-import * as nativeSensors from 'react-native-sensors/src/rnsensors';
 import { FakeClock, flushMicrotasks } from '../../../dev/fakes/FakeClock';
 import { computeHeadingDeg } from '../../domain/compass/attitude';
 import { FIRST_PRESSURE_TIMEOUT_MS } from '../../services/PressureSensor';
-import { AndroidOrientationSensor } from './AndroidOrientationSensor';
-import { IosOrientationSensor } from './IosOrientationSensor';
-import { NativePressureSensor } from './NativePressureSensor';
 
 // Only the native calls are mocked, so the library's patched observables run.
 jest.mock('react-native-sensors/src/rnsensors', () => {
@@ -22,12 +17,18 @@ const FACE_UP_ACCELERATION = { x: 0, y: 0, z: 9.81, timestamp: 0 };
 const FIELD = { x: -30, y: 0, z: -40, accuracy: 2, timestamp: 0 };
 
 const WATCHERS = {
-  ios: (onValue, onError) => new IosOrientationSensor().watchOrientation(onValue, onError),
-  android: (onValue, onError) => new AndroidOrientationSensor().watchOrientation(onValue, onError),
-  pressure: (onValue, onError, clock) => new NativePressureSensor(clock).watchPressure(onValue, onError),
+  ios: (onValue, onError) => createAdapter('IosOrientationSensor').watchOrientation(onValue, onError),
+  android: (onValue, onError) => createAdapter('AndroidOrientationSensor').watchOrientation(onValue, onError),
+  pressure: (onValue, onError, clock) => createAdapter('NativePressureSensor', clock).watchPressure(onValue, onError),
 };
 
+let nativeSensors;
 let stopWatch;
+
+function createAdapter(className, clock) {
+  const Adapter = jest.requireActual(`./${className}`)[className];
+  return new Adapter(clock);
+}
 
 async function startWatch(adapterName, absentTypes = []) {
   nativeSensors.isAvailable.mockImplementation((type) => (absentTypes.includes(type) ? Promise.reject(new Error(`No ${type} found`)) : Promise.resolve()));
@@ -40,13 +41,17 @@ async function startWatch(adapterName, absentTypes = []) {
 }
 
 function emitEvent(sensorName, event) {
+  const { DeviceEventEmitter } = jest.requireActual('react-native');
   DeviceEventEmitter.emit(`RNSensors${sensorName}`, event);
 }
 
-afterEach(() => {
-  stopWatch();
-  jest.clearAllMocks();
+// The library's observables are module state, and they retain an error.
+beforeEach(() => {
+  jest.resetModules();
+  nativeSensors = jest.requireMock('react-native-sensors/src/rnsensors');
 });
+
+afterEach(() => stopWatch());
 
 describe.each(Object.keys(WATCHERS))('%s adapter', (adapterName) => {
   it('sets the interval before the sensor starts', async () => {
@@ -123,6 +128,16 @@ describe('AndroidOrientationSensor', () => {
     emitEvent('Orientation', IDENTITY);
 
     expect(values).toEqual([{ attitude: { w: 1, x: 0, y: 0, z: 0 }, accuracy: expected, fieldStrengthUt: 50 }]);
+  });
+
+  it('starts the fallback again for a second watch', async () => {
+    await startWatch('android', ['orientation']);
+    stopWatch();
+    nativeSensors.start.mockClear();
+
+    await startWatch('android', ['orientation']);
+
+    expect(nativeSensors.start).toHaveBeenCalledWith('accelerometer');
   });
 
   it('uses the accelerometer when there is no rotation vector', async () => {
