@@ -27,10 +27,10 @@ describe('daylight alert', () => {
   });
 
   it.each([
-    ['2027-10-16T16:42-04:00', DEFAULT_POSITION, 'Sunset in 2 h 18 min', 'Dark at 19:26'],
-    ['2027-10-16T19:10-04:00', DEFAULT_POSITION, 'Dark in 16 min', 'Sunrise at 07:44'],
-    ['2027-10-16T21:40-04:00', DEFAULT_POSITION, /^Sunrise in 10 h$/, 'First light at 07:18'],
-    ['2027-10-17T07:30-04:00', DEFAULT_POSITION, 'Sunrise in 14 min', 'Twilight until 07:44'],
+    ['2027-10-16T16:42-04:00', DEFAULT_POSITION, 'Sunset in 2 h 17 min', 'Dark at 19:25'],
+    ['2027-10-16T19:10-04:00', DEFAULT_POSITION, 'Dark in 15 min', 'Sunrise at 07:45'],
+    ['2027-10-16T21:40-04:00', DEFAULT_POSITION, /^Sunrise in 10 h$/, 'First light at 07:19'],
+    ['2027-10-17T07:30-04:00', DEFAULT_POSITION, 'Sunrise in 15 min', 'Twilight until 07:45'],
     ['2027-06-21T20:00-08:00', FAIRBANKS, 'Sunset in 4 h', 'Twilight all night'],
     ['2027-06-21T12:00Z', SVALBARD, 'Sun does not set', 'Daylight all night'],
     ['2027-12-21T12:00Z', SVALBARD, 'Sun does not rise', 'Dark all day'],

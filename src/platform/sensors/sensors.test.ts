@@ -11,7 +11,7 @@ jest.mock('react-native-sensors/src/rnsensors', () => {
   return { isAvailable: jest.fn(), setUpdateInterval: jest.fn(), start: jest.fn(), stop: jest.fn() };
 });
 
-const IDENTITY = { qw: 1, qx: 0, qy: 0, qz: 0 };
+const IDENTITY = { qw: 1, qx: 0, qy: 0, qz: 0, timestamp: 0 };
 const FACE_UP_ACCELERATION = { x: 0, y: 0, z: 9.81, timestamp: 0 };
 /** North is to the left, so the top edge points east. */
 const FIELD = { x: -30, y: 0, z: -40, accuracy: 2, timestamp: 0 };
