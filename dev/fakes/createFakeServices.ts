@@ -9,6 +9,7 @@ import { FakeLifecycle } from './FakeLifecycle';
 import { FakeLinks } from './FakeLinks';
 import { FakeLocationSource } from './FakeLocationSource';
 import { FakeNetwork } from './FakeNetwork';
+import { FakeNotifications } from './FakeNotifications';
 import { FakeOrientationSensor } from './FakeOrientationSensor';
 import { FakePermissions } from './FakePermissions';
 import { FakePressureSensor } from './FakePressureSensor';
@@ -26,6 +27,7 @@ export function createFakeServices(clock = new FakeClock()) {
     links: new FakeLinks(),
     location: new FakeLocationSource(clock),
     network: new FakeNetwork(),
+    notifications: new FakeNotifications(clock),
     orientation: new FakeOrientationSensor(clock),
     permissions: new FakePermissions(),
     pressure: new FakePressureSensor(clock),

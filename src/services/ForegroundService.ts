@@ -1,11 +1,8 @@
+import type { NotificationContent } from './Notifications';
+
 export type ForegroundServiceType = 'location' | 'mediaPlayback';
 
-export interface ForegroundNotification {
-  title: string;
-  body: string;
-  /** One of `DEEP_LINKS`, opened by a press. */
-  url: string;
-}
+export type ForegroundNotification = NotificationContent;
 
 export interface ForegroundServiceOptions {
   notification: ForegroundNotification;

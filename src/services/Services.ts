@@ -10,6 +10,7 @@ import type { KeyValueStorage } from './KeyValueStorage';
 import type { Links } from './Links';
 import type { LocationSource } from './LocationSource';
 import type { Network } from './Network';
+import type { Notifications } from './Notifications';
 import type { OrientationSensor } from './OrientationSensor';
 import type { Permissions } from './Permissions';
 import type { PressureSensor } from './PressureSensor';
@@ -25,6 +26,7 @@ export interface Services {
   links: Links;
   location: LocationSource;
   network: Network;
+  notifications: Notifications;
   orientation: OrientationSensor;
   permissions: Permissions;
   pressure: PressureSensor;

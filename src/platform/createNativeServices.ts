@@ -1,0 +1,35 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import type { Services } from '../services/Services';
+import { createLinks } from './createLinks';
+import { createLocationSource } from './createLocationSource';
+import { createNetwork } from './createNetwork';
+import { createSharing } from './createSharing';
+import { createStorage } from './createStorage';
+import { createForegroundService } from './notifications/createForegroundService';
+import { phoneNotifications } from './notifications/phoneNotifications';
+import { createPermissions } from './permissions/createPermissions';
+import { PhoneDateTimePicker } from './PhoneDateTimePicker';
+import { phoneDevice } from './phoneDevice';
+import { phoneDocumentPicker } from './phoneDocumentPicker';
+import { phoneLifecycle } from './phoneLifecycle';
+import { systemClock } from './systemClock';
+
+/** Also registers Notifee's background handlers, so call it as the bundle loads. */
+export function createNativeServices(): Services {
+  return {
+    clock: systemClock,
+    device: phoneDevice,
+    documentPicker: phoneDocumentPicker,
+    foregroundService: createForegroundService(),
+    lifecycle: phoneLifecycle,
+    links: createLinks(),
+    location: createLocationSource(),
+    network: createNetwork(),
+    notifications: phoneNotifications,
+    permissions: createPermissions(),
+    sharing: createSharing(),
+    storage: createStorage(),
+    DateTimePicker: PhoneDateTimePicker,
+    SheetTextInput: BottomSheetTextInput,
+  };
+}

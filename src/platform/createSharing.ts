@@ -1,0 +1,65 @@
+import {
+  appendFile,
+  CachesDirectoryPath,
+  exists,
+  mkdir,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+import Clipboard from '@react-native-clipboard/clipboard';
+import Share from 'react-native-share';
+import type { SharedFile, Sharing } from '../services/Sharing';
+import { logError } from '../utils/logError';
+import { sanitizeFileName } from './sanitizeFileName';
+
+/** The library's Android file provider serves only the cache directory. */
+const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`;
+
+export function createSharing(): Sharing {
+  // A receiver may read its file after the sheet closes, so files last until the next launch.
+  const cleanup = deleteExports().catch((error: unknown) =>
+    logError(`Deleting ${EXPORT_DIRECTORY}`, error),
+  );
+  let exportCount = 0;
+
+  return {
+    copyText: (text) => Clipboard.setString(text),
+
+    async shareText(message) {
+      await Share.open({ message, failOnCancel: false });
+    },
+
+    async shareFile(file) {
+      await cleanup;
+      exportCount += 1;
+      const path = await writeExport(
+        `${EXPORT_DIRECTORY}/${exportCount}`,
+        file,
+      );
+      await Share.open({
+        url: encodeURI(`file://${path}`),
+        type: file.mimeType,
+        failOnCancel: false,
+      });
+    },
+  };
+}
+
+async function deleteExports(): Promise<void> {
+  if (await exists(EXPORT_DIRECTORY)) {
+    await unlink(EXPORT_DIRECTORY);
+  }
+}
+
+async function writeExport(
+  directory: string,
+  file: SharedFile,
+): Promise<string> {
+  const path = `${directory}/${sanitizeFileName(file.baseName)}.${file.extension}`;
+  await mkdir(directory);
+  await writeFile(path, '', 'utf8');
+  for await (const chunk of file.chunks) {
+    await appendFile(path, chunk, 'utf8');
+  }
+  return path;
+}

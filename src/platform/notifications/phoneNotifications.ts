@@ -1,0 +1,63 @@
+import notifee, {
+  AlarmType,
+  AndroidNotificationSetting,
+  TriggerType,
+  type Notification,
+  type TimestampTrigger,
+} from '@notifee/react-native';
+import type {
+  LocalNotification,
+  NotificationKind,
+  Notifications,
+} from '../../services/Notifications';
+import { buildNotification } from './buildNotification';
+import { NOTIFICATION_KINDS } from './notificationKinds';
+
+export const phoneNotifications: Notifications = {
+  async display(notification) {
+    await notifee.displayNotification(await prepareNotification(notification));
+  },
+
+  async schedule(notification, timeMs) {
+    await notifee.createTriggerNotification(
+      await prepareNotification(notification),
+      await buildTrigger(notification.kind, timeMs),
+    );
+  },
+
+  async cancel(ids) {
+    await Promise.all(ids.map((id) => notifee.cancelNotification(id)));
+  },
+
+  getScheduledIds: () => notifee.getTriggerNotificationIds(),
+};
+
+async function prepareNotification(
+  notification: LocalNotification,
+): Promise<Notification> {
+  const { channel, android, ios } = NOTIFICATION_KINDS[notification.kind];
+  await notifee.createChannel(channel);
+  // Android 7 has no channels and reads these from the notification.
+  const { id: channelId, importance, sound } = channel;
+  return buildNotification(notification.id, notification, {
+    android: { ...android, channelId, importance, ...(sound && { sound }) },
+    ios,
+  });
+}
+
+async function buildTrigger(
+  kind: NotificationKind,
+  timestamp: number,
+): Promise<TimestampTrigger> {
+  const trigger: TimestampTrigger = { type: TriggerType.TIMESTAMP, timestamp };
+  const { android } = await notifee.getNotificationSettings();
+  // Without the permission Notifee silently drops an exact alarm. A WorkManager job is late at worst.
+  if (android.alarm === AndroidNotificationSetting.DISABLED) {
+    return trigger;
+  }
+  const type =
+    kind === 'alarm'
+      ? AlarmType.SET_ALARM_CLOCK
+      : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
+  return { ...trigger, alarmManager: { type } };
+}
