@@ -1,5 +1,6 @@
 import { TextInput } from 'react-native';
 import type { Services } from '../../src/services/Services';
+import { FakeAudioPlayer } from './FakeAudioPlayer';
 import { FakeClock } from './FakeClock';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeDevice } from './FakeDevice';
@@ -15,10 +16,12 @@ import { FakePermissions } from './FakePermissions';
 import { FakePressureSensor } from './FakePressureSensor';
 import { FakeSharing } from './FakeSharing';
 import { FakeStorage } from './FakeStorage';
+import { FakeTorch } from './FakeTorch';
 
 /** A simulated phone: offline, with every permission granted and no records. */
 export function createFakeServices(clock = new FakeClock()) {
   return {
+    audio: new FakeAudioPlayer(clock),
     clock,
     device: new FakeDevice(),
     documentPicker: new FakeDocumentPicker(),
@@ -33,6 +36,7 @@ export function createFakeServices(clock = new FakeClock()) {
     pressure: new FakePressureSensor(clock),
     sharing: new FakeSharing(),
     storage: new FakeStorage(),
+    torch: new FakeTorch(clock),
     DateTimePicker: FakeDateTimePicker,
     SheetTextInput: TextInput,
   } satisfies Services;

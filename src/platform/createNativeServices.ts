@@ -1,5 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { Services } from '../services/Services';
+import { createAudioPlayer } from './createAudioPlayer';
 import { createLinks } from './createLinks';
 import { createLocationSource } from './createLocationSource';
 import { createNetwork } from './createNetwork';
@@ -12,11 +13,15 @@ import { PhoneDateTimePicker } from './PhoneDateTimePicker';
 import { phoneDevice } from './phoneDevice';
 import { phoneDocumentPicker } from './phoneDocumentPicker';
 import { phoneLifecycle } from './phoneLifecycle';
+import { createOrientationSensor } from './sensors/createOrientationSensor';
+import { NativePressureSensor } from './sensors/NativePressureSensor';
+import NativeTorch from './specs/NativeTorch';
 import { systemClock } from './systemClock';
 
 /** Also registers Notifee's background handlers, so call it as the bundle loads. */
 export function createNativeServices(): Services {
   return {
+    audio: createAudioPlayer(),
     clock: systemClock,
     device: phoneDevice,
     documentPicker: phoneDocumentPicker,
@@ -26,9 +31,12 @@ export function createNativeServices(): Services {
     location: createLocationSource(),
     network: createNetwork(),
     notifications: phoneNotifications,
+    orientation: createOrientationSensor(),
     permissions: createPermissions(),
+    pressure: new NativePressureSensor(systemClock),
     sharing: createSharing(),
     storage: createStorage(),
+    torch: NativeTorch,
     DateTimePicker: PhoneDateTimePicker,
     SheetTextInput: BottomSheetTextInput,
   };

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
 import type { AppLifecycle } from './AppLifecycle';
+import type { AudioPlayer } from './AudioPlayer';
 import type { Clock } from './Clock';
 import type { DateTimePickerProps } from './DateTimePickerProps';
 import type { Device } from './Device';
@@ -15,9 +16,11 @@ import type { OrientationSensor } from './OrientationSensor';
 import type { Permissions } from './Permissions';
 import type { PressureSensor } from './PressureSensor';
 import type { Sharing } from './Sharing';
+import type { Torch } from './Torch';
 
 /** Everything that reaches the hardware or the OS. The entry point builds it. */
 export interface Services {
+  audio: AudioPlayer;
   clock: Clock;
   device: Device;
   documentPicker: DocumentPicker;
@@ -32,6 +35,7 @@ export interface Services {
   pressure: PressureSensor;
   sharing: Sharing;
   storage: KeyValueStorage;
+  torch: Torch;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   SheetTextInput: ComponentType<TextInputProps>;
 }

@@ -3,6 +3,7 @@ import type { Services } from '../services/Services';
 import { Database } from '../storage/Database';
 import { logError } from '../utils/logError';
 import { AlertStore } from './AlertStore';
+import { AudioStore } from './audio/AudioStore';
 import { DaylightStore } from './DaylightStore';
 import { DeviceStore } from './DeviceStore';
 import { EntitlementStore } from './EntitlementStore';
@@ -12,6 +13,7 @@ import { LocationStore } from './location/LocationStore';
 import { PermissionStore } from './PermissionStore';
 import { PreferencesStore } from './PreferencesStore';
 import { TimeStore } from './TimeStore';
+import { TorchStore } from './TorchStore';
 import { WaypointStore } from './WaypointStore';
 
 export const MAINTENANCE_DELAY_MS = 3000;
@@ -40,6 +42,8 @@ export class AppStores {
   readonly permissions: PermissionStore;
   readonly entitlement: EntitlementStore;
   readonly foregroundService: ForegroundServiceStore;
+  readonly audio: AudioStore;
+  readonly torch: TorchStore;
   readonly location: LocationStore;
   readonly heading: HeadingStore;
   readonly daylight: DaylightStore;
@@ -57,6 +61,8 @@ export class AppStores {
     this.permissions = this.register(new PermissionStore(this));
     this.entitlement = this.register(new EntitlementStore(this));
     this.foregroundService = this.register(new ForegroundServiceStore(this));
+    this.audio = this.register(new AudioStore(this));
+    this.torch = this.register(new TorchStore(this));
     this.location = this.register(new LocationStore(this));
     this.heading = this.register(new HeadingStore(this));
     this.daylight = this.register(new DaylightStore(this));

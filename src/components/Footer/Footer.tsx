@@ -4,6 +4,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { FontScaleLimit } from '../../theme/FontScaleLimit';
 import { SPACING } from '../../theme/metrics';
 import { AlertSlot } from './AlertSlot';
+import { LightButton } from './LightButton';
 import { SosButton } from './SosButton';
 
 /** The alert list shows the same text at the full system size. */
@@ -21,6 +22,7 @@ export function Footer() {
     >
       <FontScaleLimit maxFontScale={MAX_FOOTER_FONT_SCALE}>
         <AlertSlot />
+        <LightButton />
         <SosButton />
       </FontScaleLimit>
     </View>

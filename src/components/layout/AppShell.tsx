@@ -4,6 +4,7 @@ import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { ErrorBoundary } from '../ErrorBoundary';
 import { Footer } from '../Footer/Footer';
+import { ScreenLight } from './ScreenLight';
 
 /** Places the footer under every screen, and keeps screens above the keyboard. */
 export function AppShell({ children }: PropsWithChildren) {
@@ -16,6 +17,7 @@ export function AppShell({ children }: PropsWithChildren) {
       <ErrorBoundary renderFallback={() => null}>
         {!isKeyboardVisible && <Footer />}
       </ErrorBoundary>
+      <ScreenLight />
     </KeyboardAvoidingView>
   );
 }

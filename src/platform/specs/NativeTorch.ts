@@ -1,0 +1,8 @@
+import { TurboModuleRegistry, type TurboModule } from 'react-native';
+
+export interface Spec extends TurboModule {
+  isAvailable(): Promise<boolean>;
+  setEnabled(isEnabled: boolean): Promise<void>;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>('NativeTorch');
