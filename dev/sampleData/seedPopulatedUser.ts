@@ -1,7 +1,9 @@
 import type { FakeServices } from '../fakes/createFakeServices';
 import { seedSettings } from './seedRecords';
+import { seedSampleTrips } from './seedTrips';
 
 /** The records of a user who has been on a few hikes. One call per area. */
 export async function seedPopulatedUser(services: FakeServices): Promise<void> {
   seedSettings(services);
+  await seedSampleTrips(services);
 }

@@ -1,7 +1,10 @@
 import type { ComponentType } from 'react';
 import { HomeScreen } from '../screens/Home/HomeScreen';
+import { OdometerScreen } from '../screens/Odometer/OdometerScreen';
 import { PositionScreen } from '../screens/Position/PositionScreen';
 import { RadioReadoutScreen } from '../screens/RadioReadout/RadioReadoutScreen';
+import { TripDetailScreen } from '../screens/TripDetail/TripDetailScreen';
+import { TripsScreen } from '../screens/Trips/TripsScreen';
 import type { RouteName, ScreenProps } from './routes';
 
 type ScreenRegistry = {
@@ -13,4 +16,7 @@ export const SCREENS: ScreenRegistry = {
   Home: () => HomeScreen,
   Position: () => PositionScreen,
   RadioReadout: () => RadioReadoutScreen,
+  Odometer: () => OdometerScreen,
+  TripDetail: () => TripDetailScreen,
+  Trips: () => TripsScreen,
 };

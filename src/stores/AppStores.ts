@@ -1,6 +1,7 @@
 import { makeObservable, observable, runInAction } from 'mobx';
 import type { Services } from '../services/Services';
 import { Database } from '../storage/Database';
+import { PointChunkRepository } from '../storage/PointChunkRepository';
 import { logError } from '../utils/logError';
 import { AlertStore } from './AlertStore';
 import { AudioStore } from './audio/AudioStore';
@@ -14,6 +15,8 @@ import { PermissionStore } from './PermissionStore';
 import { PreferencesStore } from './PreferencesStore';
 import { TimeStore } from './TimeStore';
 import { TorchStore } from './TorchStore';
+import { TripRecordingStore } from './trips/TripRecordingStore';
+import { TripStore } from './trips/TripStore';
 import { WaypointStore } from './WaypointStore';
 
 export const MAINTENANCE_DELAY_MS = 3000;
@@ -48,6 +51,9 @@ export class AppStores {
   readonly heading: HeadingStore;
   readonly daylight: DaylightStore;
   readonly waypoints: WaypointStore;
+  readonly pointChunks: PointChunkRepository;
+  readonly recording: TripRecordingStore;
+  readonly trips: TripStore;
   private readonly registeredStores: StoreLifecycle[] = [];
 
   constructor(readonly services: Services) {
@@ -67,6 +73,9 @@ export class AppStores {
     this.heading = this.register(new HeadingStore(this));
     this.daylight = this.register(new DaylightStore(this));
     this.waypoints = this.register(new WaypointStore(this));
+    this.pointChunks = this.register(new PointChunkRepository(this.database));
+    this.recording = this.register(new TripRecordingStore(this));
+    this.trips = this.register(new TripStore(this));
     makeObservable(this, { isReady: observable });
   }
 

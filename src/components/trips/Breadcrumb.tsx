@@ -1,0 +1,126 @@
+import { useMemo } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Svg, { G, Path } from 'react-native-svg';
+import type { LatLon } from '../../domain/geodesy/LatLon';
+import type { Polyline } from '../../domain/track/simplifyTrack';
+import {
+  decimateLines,
+  fitViewport,
+  toSvgPath,
+} from '../../domain/track/trackDrawing';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { RADIUS, SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
+import { AppText } from '../AppText';
+import { BreadcrumbGrid } from './BreadcrumbGrid';
+import { BreadcrumbMarker, type MarkerKind } from './BreadcrumbMarker';
+
+const MAX_VERTEX_COUNT = 1200;
+const PADDING_PX = 32;
+
+interface BreadcrumbProps {
+  lines: readonly Polyline[];
+  /** The newest points of a live track. Without it, the end of `lines` is marked as the finish. */
+  tail?: Polyline;
+  /** The user's position, which is kept in view. */
+  position?: LatLon | null;
+  /** A position on the track, such as the scrubbed one. */
+  highlightedPosition?: LatLon | null;
+  /** Shown while there is nothing to draw. */
+  emptyText: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A track drawn north-up on a scaled grid. It needs no map. */
+export function Breadcrumb({
+  lines,
+  tail,
+  position,
+  highlightedPosition,
+  emptyText,
+  style,
+}: BreadcrumbProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [size, handleLayout] = useLayoutSize();
+
+  const drawing = useMemo(() => {
+    const drawnLines = [...decimateLines(lines, MAX_VERTEX_COUNT), tail ?? []];
+    const vertices = drawnLines.flat();
+    const visiblePositions = position ? [...vertices, position] : vertices;
+    if (visiblePositions.length === 0) {
+      return null;
+    }
+    const viewport = fitViewport(visiblePositions, size, PADDING_PX);
+    return {
+      viewport,
+      path: toSvgPath(drawnLines, viewport, 1),
+      start: vertices[0],
+      end: vertices[vertices.length - 1],
+    };
+  }, [lines, tail, position, size]);
+
+  function renderMarker(kind: MarkerKind, markerPosition?: LatLon | null) {
+    return (
+      drawing &&
+      markerPosition && (
+        <BreadcrumbMarker
+          kind={kind}
+          {...drawing.viewport.toPixel(markerPosition)}
+        />
+      )
+    );
+  }
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={drawing ? 'Breadcrumb trail, north at the top' : emptyText}
+      style={[styles.frame, style]}
+      onLayout={handleLayout}
+    >
+      {drawing === null && (
+        <AppText color="textMuted" align="center" style={styles.emptyText}>
+          {emptyText}
+        </AppText>
+      )}
+      {drawing !== null && size.width > 0 && (
+        <Svg style={StyleSheet.absoluteFill} {...size}>
+          <BreadcrumbGrid
+            {...size}
+            metresPerPixel={drawing.viewport.metresPerPixel}
+          />
+          <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+            <Path d={drawing.path} stroke={colors.surface} strokeWidth={8} />
+            <Path
+              d={drawing.path}
+              stroke={colors.accentText}
+              strokeWidth={4.5}
+            />
+            <Path d={drawing.path} stroke={colors.accent} strokeWidth={3} />
+          </G>
+          {renderMarker('finish', tail ? null : drawing.end)}
+          {renderMarker('start', drawing.start)}
+          {renderMarker('highlight', highlightedPosition)}
+          {renderMarker('position', position)}
+        </Svg>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: {
+    flexGrow: 1,
+    minHeight: 180,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceMuted,
+  },
+  emptyText: { padding: SPACING.xl },
+}));

@@ -1,0 +1,28 @@
+import type { Trip } from '../../storage/records/trip';
+import type { Formatter } from '../../utils/Formatter';
+import { MS_PER_HOUR } from '../../utils/timeConstants';
+import { formatTimer } from '../../utils/timeFormat';
+
+/** Spread into a `Figure` whose value is unknown. */
+export const UNKNOWN_FIGURE = { value: '–' };
+
+/** `4:12 h` from one hour, and `42:05 min` below it. */
+export function formatDurationFigure(durationMs: number): {
+  value: string;
+  unit: string;
+} {
+  const timer = formatTimer(durationMs);
+  return durationMs < MS_PER_HOUR
+    ? { value: timer, unit: 'min' }
+    : { value: timer.slice(0, timer.lastIndexOf(':')), unit: 'h' };
+}
+
+/** `Today at 09:15` or `14 October at 09:15`. */
+export function formatTripStart(
+  trip: Trip,
+  formatter: Formatter,
+  nowMs: number,
+): string {
+  const text = formatter.formatDateTime(Date.parse(trip.startedAt), nowMs);
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

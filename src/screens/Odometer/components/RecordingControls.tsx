@@ -1,0 +1,55 @@
+import { observer } from 'mobx-react-lite';
+import { Button } from '../../../components/Button';
+import { Columns } from '../../../components/Columns';
+import { RetraceButton } from '../../../components/trips/RetraceButton';
+import { useStores } from '../../../hooks/useStores';
+
+export const RecordingControls = observer(function RecordingControls({
+  onStop,
+}: {
+  onStop(): void;
+}) {
+  const { permissions, recording } = useStores();
+  const permission = permissions.getStatus('location');
+
+  async function handleStart(): Promise<void> {
+    await permissions.requestPermission('location');
+    if (permissions.getStatus('location') === 'granted') {
+      recording.startTrip();
+    }
+  }
+
+  if (recording.trip === null) {
+    return (
+      <Button
+        label="Start"
+        icon="play"
+        isDisabled={permission !== 'granted' && permission !== 'notAsked'}
+        onPress={handleStart}
+      />
+    );
+  }
+  // Pause is not in the row where Start was, so that a double tap on Start cannot pause the trip.
+  return (
+    <>
+      {recording.isRecording ? (
+        <Button
+          label="Pause"
+          icon="pause"
+          onPress={() => recording.pauseTrip()}
+        />
+      ) : (
+        <Button
+          label="Resume"
+          icon="play"
+          variant="success"
+          onPress={() => recording.resumeTrip()}
+        />
+      )}
+      <Columns>
+        <RetraceButton trip={recording.trip} />
+        <Button label="Stop" icon="stop" variant="secondary" onPress={onStop} />
+      </Columns>
+    </>
+  );
+});

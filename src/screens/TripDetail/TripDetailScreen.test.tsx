@@ -1,0 +1,74 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { seedTrip } from '../../../dev/sampleData/seedTrips';
+import { createTestServices } from '../../../test/support/launchStores';
+import { pressButton, renderApp } from '../../../test/support/renderApp';
+import { createWalkPoints } from '../../../test/support/trips/createWalkPoints';
+
+/** A climb from 800 m to 860 m over 600 m. */
+async function renderTripDetail(services = createTestServices()) {
+  await seedTrip(
+    services,
+    { id: 'ridge', name: 'Ridge' },
+    createWalkPoints(601, (index) => ({ altM: 800 + index / 10 })),
+  );
+  const app = await renderApp({
+    services,
+    route: 'TripDetail',
+    params: { tripId: 'ridge' },
+  });
+  const chart = await screen.findByLabelText(/^Elevation chart/);
+  return { ...app, chart };
+}
+
+describe('TripDetailScreen', () => {
+  it('selects the highest point at first', async () => {
+    await renderTripDetail();
+
+    expect(screen.getByText('860 m at 600 m')).toBeVisible();
+  });
+
+  it('shows the scrubbed point', async () => {
+    const { chart } = await renderTripDetail();
+    fireEvent(chart, 'layout', {
+      nativeEvent: { layout: { width: 300, height: 140 } },
+    });
+
+    fireEvent(chart, 'responderMove', { nativeEvent: { locationX: 129 } });
+
+    expect(screen.getByText('830 m at 300 m')).toBeVisible();
+  });
+
+  it('renames the trip', async () => {
+    const { services } = await renderTripDetail();
+
+    await pressButton('Trip options');
+    await pressButton('Rename');
+    fireEvent.changeText(screen.getByLabelText('Name'), ' North ridge ');
+    await pressButton('Save');
+
+    await renderApp({ services, route: 'Trips' });
+    expect(await screen.findByText('North ridge')).toBeVisible();
+  });
+
+  it('deletes the trip only after confirmation', async () => {
+    const { stores } = await renderTripDetail();
+    await pressButton('Trip options');
+    await pressButton('Delete');
+    expect(stores.trips.savedTrips).toHaveLength(1);
+
+    await pressButton('Delete trip');
+
+    expect(stores.trips.savedTrips).toEqual([]);
+  });
+
+  it('reports a damaged chunk', async () => {
+    const services = createTestServices();
+    services.storage.damagedKeys.add('points:trip:ridge:1');
+
+    await renderTripDetail(services);
+
+    expect(
+      screen.getByText('Part of this track could not be opened'),
+    ).toBeVisible();
+  });
+});

@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { Icon } from '../../../components/Icon';
+import { THUMBNAIL_SIZE } from '../../../domain/track/trackDrawing';
+import type { Trip } from '../../../storage/records/trip';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { RADIUS } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/theme';
+
+const SIZE_PX = 72;
+
+export function TripThumbnail({ trip }: { trip: Trip }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden style={styles.frame}>
+      {trip.thumbnailPath === '' || trip.distanceM === 0 ? (
+        <Icon name="map-marker-path" color="accentText" />
+      ) : (
+        <Svg
+          width={SIZE_PX}
+          height={SIZE_PX}
+          viewBox={`0 0 ${THUMBNAIL_SIZE} ${THUMBNAIL_SIZE}`}
+        >
+          <Path
+            d={trip.thumbnailPath}
+            fill="none"
+            stroke={colors.accentText}
+            strokeWidth={3.5}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        </Svg>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: {
+    width: SIZE_PX,
+    height: SIZE_PX,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.small,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));
