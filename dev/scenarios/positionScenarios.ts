@@ -61,5 +61,11 @@ export const POSITION_SCENARIOS: Scenario[] = [
   { name: 'radioReadout/degrees', ...READOUT, steps: [{ press: 'Degrees' }] },
   { name: 'radioReadout/minutes', ...READOUT, steps: [{ press: 'Minutes' }] },
   { name: 'radioReadout/stale', ...READOUT, ...STALE_FIX },
+  {
+    name: 'radioReadout/moved',
+    ...READOUT,
+    ...STALE_FIX,
+    fix: { lat: 36.4995 },
+  },
   { name: 'radioReadout/waiting', ...READOUT, fix: null },
 ];

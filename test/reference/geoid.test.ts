@@ -15,7 +15,7 @@ describe('getGeoidHeightM against the 15-arcminute EGM96 grid', () => {
     expect(totalErrorM / errorsM.length).toBeLessThan(0.5);
   });
 
-  it('has a maximum error below 6 m', () => {
-    expect(Math.max(...errorsM)).toBeLessThan(6);
+  it('has a maximum error below 3 m', () => {
+    expect(Math.max(...errorsM)).toBeLessThan(3);
   });
 });

@@ -73,6 +73,11 @@ export const CoordinateList = observer(function CoordinateList({
 
 const styles = StyleSheet.create({
   list: { gap: SPACING.sm },
-  card: { flexDirection: 'row', alignItems: 'center', gap: 0, paddingRight: 0 },
-  values: { flex: 1, gap: 2 },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    paddingHorizontal: SPACING.xs,
+  },
+  values: { flex: 1, gap: 2, marginLeft: SPACING.md },
 });

@@ -39,14 +39,15 @@ function parseText(text: string, reference: LatLon | null): ParseResult {
 /** The state of a `CoordinateField`. Call it from an observer, inside any `Sheet`. */
 export function useCoordinateInput(initialPosition?: LatLon): CoordinateInput {
   const { location } = useStores();
-  const [text, setText] = useState(
-    initialPosition ? formatHemisphereDegrees(initialPosition) : '',
-  );
+  const initialText = initialPosition
+    ? formatHemisphereDegrees(initialPosition)
+    : '';
+  const [text, setText] = useState(initialText);
   const result = parseText(text, location.lastFix);
-  return {
-    ...result,
-    text,
-    setText,
-    position: result.recognized?.position ?? null,
-  };
+  // `initialText` is rounded, so parsing it would move an unedited position.
+  const position =
+    initialPosition && text === initialText
+      ? { lat: initialPosition.lat, lon: initialPosition.lon }
+      : (result.recognized?.position ?? null);
+  return { ...result, text, setText, position };
 }

@@ -57,9 +57,25 @@ const SPELLING_RULES: Record<Notation, SpellingRule> = {
   decimalMinutes: ANGLE_RULE,
 };
 
+interface SpokenCharacter {
+  symbol: string;
+  word: string;
+}
+
 export interface SpokenGroup {
   label: string;
-  characters: { symbol: string; word: string }[];
+  /** An angle continues on a second line after its decimal point. */
+  lines: SpokenCharacter[][];
+}
+
+function spellLines(
+  text: string,
+  words: Record<string, string>,
+): SpokenCharacter[][] {
+  const lines = text.replace(' ', '').replace('.', '.\n').split('\n');
+  return lines.map((line) =>
+    [...line].map((symbol) => ({ symbol, word: words[symbol] ?? symbol })),
+  );
 }
 
 /** Splits `coordinate` into the groups that are read between pauses. */
@@ -73,8 +89,6 @@ export function spellCoordinate(
   const groupTexts = spokenText.match(groupPattern) ?? [];
   return groupLabels.map((label, index) => ({
     label,
-    characters: [...(groupTexts[index] ?? '').replace(' ', '')].map(
-      (symbol) => ({ symbol, word: words[symbol] ?? symbol }),
-    ),
+    lines: spellLines(groupTexts[index] ?? '', words),
   }));
 }

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
-import { Button } from '../../components/Button';
+import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import { Hint } from '../../components/Hint';
 import type { HelpTopic } from '../../components/layout/HelpButton';
@@ -12,6 +12,7 @@ import { useSharedResource } from '../../hooks/useSharedResource';
 import { useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/routes';
 import { SpokenCoordinate } from './components/SpokenCoordinate';
+import { UpdatePrompt } from './components/UpdatePrompt';
 
 const HELP_TOPICS: HelpTopic[] = [
   {
@@ -57,21 +58,31 @@ export const RadioReadoutScreen = observer(function RadioReadoutScreen({
       </Screen>
     );
   }
+
+  const newerFix =
+    givenFix === undefined && currentFix !== fix ? currentFix : null;
   return (
-    <Screen title="Radio read-out" helpTopics={HELP_TOPICS}>
+    <Screen
+      title="Radio read-out"
+      helpTopics={HELP_TOPICS}
+      actions={
+        newerFix && (
+          <UpdatePrompt
+            frozenFix={fix}
+            newerFix={newerFix}
+            onUpdate={updateFix}
+          />
+        )
+      }
+    >
       <FixChips fix={fix} />
       <SpokenCoordinate position={fix} />
-      <Hint icon="lock-outline">
-        This position holds still while you read. Ask them to read it back.
-      </Hint>
-      {givenFix === undefined && (
-        <Button
-          label="Update position"
-          icon="refresh"
-          variant="secondary"
-          isDisabled={currentFix === frozenFix}
-          onPress={updateFix}
-        />
+      {givenFix === undefined && notice !== null ? (
+        <Banner {...notice} />
+      ) : (
+        <Hint icon="lock-outline">
+          This position holds still while you read. Ask them to read it back.
+        </Hint>
       )}
     </Screen>
   );

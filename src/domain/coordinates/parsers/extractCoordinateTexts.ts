@@ -13,6 +13,7 @@ const LABELLED_VALUE_PATTERN = new RegExp(
 const WARNING_PATTERN = new RegExp(`\\((?:${DETAIL_LABEL}):[^()]*\\)`, 'g');
 const OTHER_DATUM_PATTERN = /DATUM:(?!\s*WGS[ -]?84)/;
 const FORMAT_PREFIX_PATTERN = /^(?:MGRS|USNG|UTM|PLUS CODE):? ?/;
+const DATUM_SUFFIX_PATTERN = /,? \(?WGS[ -]?84\)?$/;
 /** Zero-width and text direction marks, which messaging apps insert. */
 const INVISIBLE_PATTERN = /[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g;
 const DASH_PATTERN = /[\u2010-\u2015\u2212]/g;
@@ -23,7 +24,8 @@ function normalizeValue(text: string): string {
     .replace(DASH_PATTERN, '-')
     .replace(/\s+/g, ' ')
     .trim()
-    .replace(FORMAT_PREFIX_PATTERN, '');
+    .replace(FORMAT_PREFIX_PATTERN, '')
+    .replace(DATUM_SUFFIX_PATTERN, '');
 }
 
 /**

@@ -9,12 +9,14 @@ import { HEMISPHERE_PATTERN, splitAxes } from './splitAxes';
 
 /** Applied in order. */
 const SYMBOL_REPLACEMENTS: [RegExp, string][] = [
+  [/(\d) ?D ?(\d+) ?M ?([\d.,]+) ?S(?= ?[NSEW])/g, '$1°$2\'$3"'],
   [/[º˚]|DEG(?:REES?)?/g, '°'],
   [/[′’‘´`ʹʼ]|MIN(?:UTES?)?/g, "'"],
   [/[″”“ʺ]|''|SEC(?:ONDS?)?/g, '"'],
   [/(N)ORTH|(S)OUTH|(E)AST|(W)EST/g, '$1$2$3$4'],
   [/LAT(?:ITUDE)?/g, 'LAT'],
   [/LONGITUDE|LONG|LNG/g, 'LON'],
+  [/^LAT[ ,/]*LON/, ''],
   [/[()[\]:=]/g, ' '],
   [/\//g, ';'],
   [/ ?([°'"])/g, '$1 '],

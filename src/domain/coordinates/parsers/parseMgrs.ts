@@ -4,7 +4,7 @@ import { NOTATION_NAMES } from '../notations';
 import { parseBand, parseZone } from './parseGridZone';
 import type { RecognizedCoordinate } from './RecognizedCoordinate';
 
-const MGRS_PATTERN = /^(\d{1,2}) ?([A-Z]) ?([A-Z]) ?([A-Z]) ?([\d ,]*)$/;
+const MGRS_PATTERN = /^(\d ?\d?) ?([A-Z]) ?([A-Z]) ?([A-Z]) ?([\d ,]*)$/;
 const ZONELESS_PATTERN = /^(?:[ABYZ] ?)?[A-Z]{2} ?\d[\d ]{3,}$/;
 
 /** Spaces may fall anywhere, provided that one divides the digits in half. */
@@ -48,7 +48,7 @@ export function parseMgrs(text: string): RecognizedCoordinate | null {
   const [easting, northing] = splitDigits(digits);
   const cellSizeM = SQUARE_SIZE_M / 10 ** easting.length;
   const position = convertFromMgrs({
-    zone: parseZone(zone),
+    zone: parseZone(zone.replace(' ', '')),
     band: parseBand(band),
     columnLetter,
     rowLetter,

@@ -11,7 +11,9 @@ import {
 } from '../plusCode';
 import type { RecognizedCoordinate } from './RecognizedCoordinate';
 
-const CODE_PATTERN = /^([A-Z\d ]*\+ ?[A-Z\d]*)(?:[ ,]+([^\d\s+,.-].*))?$/;
+/** Captures a code, which may contain spaces, and any place name after it. */
+const CODE_PATTERN =
+  /^([A-Z\d ]*\+ ?[A-Z\d]*(?: [A-Z\d])*)(?:[ ,]+([^\d\s+,.-].*))?$/;
 /** `45 +23` is a latitude and a signed longitude. */
 const SIGNED_PAIR_PATTERN = /^\d{1,2} \+/;
 

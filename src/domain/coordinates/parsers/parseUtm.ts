@@ -105,6 +105,6 @@ export function parseUtm(
   return {
     position,
     formatName: `UTM, ${position.lat < 0 ? 'southern' : 'northern'} hemisphere`,
-    cellSizeM: 0,
+    cellSizeM: 1,
   };
 }

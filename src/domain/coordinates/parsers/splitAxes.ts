@@ -7,6 +7,8 @@ export const HEMISPHERE_PATTERN = /[NSEW]/;
 
 const LETTERS_BEFORE_PATTERN = /^([NSEW][^NSEW]+)([NSEW][^NSEW]+)$/;
 const LETTERS_AFTER_PATTERN = /^([^NSEW]+[NSEW])([^NSEW]+[NSEW])$/;
+/** `51 30.042` could be two angles, or one in degrees and minutes. */
+const SINGLE_ANGLE_PATTERN = /^[+-]?\d+ [0-5]?\d\.\d+$/;
 
 function replaceHemisphereWithSign(text: string): string {
   const magnitudeText = text
@@ -45,7 +47,7 @@ function splitAtSpaces(text: string): AxisTexts {
     throw new CoordinateParseError('missingAxis');
   }
   const lonIndex = markedIndex < 0 ? components.length / 2 : markedIndex;
-  if (!Number.isInteger(lonIndex)) {
+  if (!Number.isInteger(lonIndex) || SINGLE_ANGLE_PATTERN.test(text)) {
     throw new CoordinateParseError('ambiguousAxes');
   }
   return [

@@ -20,8 +20,8 @@ const OPTION_LABELS: Record<Notation, string> = {
   plusCode: 'Plus',
   mgrs: 'MGRS',
   utm: 'UTM',
-  latLon: 'Degrees',
-  decimalMinutes: 'Minutes',
+  latLon: 'Deg',
+  decimalMinutes: 'Deg min',
 };
 
 /** `position` in one format at a time, with the control that selects it. */

@@ -1,36 +1,51 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import type { SpokenGroup } from '../../../domain/coordinates/radioSpelling';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { SPACING } from '../../../theme/metrics';
 
-export function SpokenGroupRow({ label, characters }: SpokenGroup) {
-  const words = characters.map(({ word }) => word).join(', ');
+/** Fits the longest word, "November". */
+const MAX_CHARACTER_WIDTH = 72;
+
+export function SpokenGroupRow({ label, lines }: SpokenGroup) {
+  const styles = useStyles();
+  const words = lines.flat().map(({ word }) => word);
   return (
     <View
       accessible
       role="group"
-      aria-label={`${label}: ${words}`}
+      aria-label={`${label}: ${words.join(', ')}`}
       style={styles.group}
     >
       <AppText variant="label" color="textMuted">
         {label}
       </AppText>
-      <View style={styles.characters}>
-        {characters.map(({ symbol, word }, index) => (
-          <View key={index} style={styles.character}>
-            <AppText variant="coordinateLarge">{symbol}</AppText>
-            <AppText variant="captionStrong" color="accentText">
-              {word}
-            </AppText>
-          </View>
-        ))}
-      </View>
+      {lines.map((characters, lineIndex) => (
+        <View key={lineIndex} style={styles.line}>
+          {characters.map(({ symbol, word }, index) => (
+            <View key={index} style={styles.character}>
+              <AppText variant="coordinateLarge">{symbol}</AppText>
+              <AppText variant="captionStrong" color="accentText">
+                {word}
+              </AppText>
+            </View>
+          ))}
+        </View>
+      ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ fontScale }) => ({
   group: { paddingVertical: SPACING.sm },
-  characters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  character: { minWidth: 36, alignItems: 'center' },
-});
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xs * fontScale,
+  },
+  character: {
+    flexGrow: 1,
+    maxWidth: MAX_CHARACTER_WIDTH * fontScale,
+    alignItems: 'center',
+  },
+}));
