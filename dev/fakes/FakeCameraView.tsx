@@ -26,7 +26,13 @@ function Landscape() {
   return (
     <View style={StyleSheet.absoluteFill}>
       <Gradient topColor="successSurface" bottomColor="surface" />
-      <Svg style={StyleSheet.absoluteFill} width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
+      <Svg
+        style={StyleSheet.absoluteFill}
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        preserveAspectRatio="none"
+      >
         <Path d="M0 84L22 74L41 82L68 70L100 83V100H0Z" fill={colors.tileTop} />
         <Path d="M0 92Q30 82 55 90T100 88V100H0Z" fill={colors.tileBottom} />
       </Svg>
@@ -38,7 +44,12 @@ function Landscape() {
 export function createFakeCameraView() {
   const hardware = new FakeCameraHardware();
 
-  function FakeCameraView({ ref, isActive, isTorchOn, onError }: CameraViewProps) {
+  function FakeCameraView({
+    ref,
+    isActive,
+    isTorchOn,
+    onError,
+  }: CameraViewProps) {
     useImperativeHandle(ref, () => hardware);
 
     useEffect(() => {

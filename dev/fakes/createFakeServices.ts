@@ -1,6 +1,7 @@
 import { TextInput } from 'react-native';
 import type { Services } from '../../src/services/Services';
 import { FakeAudioPlayer } from './FakeAudioPlayer';
+import { createFakeCameraView } from './FakeCameraView';
 import { FakeClock } from './FakeClock';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeDevice } from './FakeDevice';
@@ -37,6 +38,7 @@ export function createFakeServices(clock = new FakeClock()) {
     sharing: new FakeSharing(),
     storage: new FakeStorage(),
     torch: new FakeTorch(clock),
+    CameraView: createFakeCameraView(),
     DateTimePicker: FakeDateTimePicker,
     SheetTextInput: TextInput,
   } satisfies Services;

@@ -1,5 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { Services } from '../services/Services';
+import { PhoneCameraView } from './camera/PhoneCameraView';
 import { createAudioPlayer } from './createAudioPlayer';
 import { createLinks } from './createLinks';
 import { createLocationSource } from './createLocationSource';
@@ -37,6 +38,7 @@ export function createNativeServices(): Services {
     sharing: createSharing(),
     storage: createStorage(),
     torch: NativeTorch,
+    CameraView: PhoneCameraView,
     DateTimePicker: PhoneDateTimePicker,
     SheetTextInput: BottomSheetTextInput,
   };

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
 import type { AppLifecycle } from './AppLifecycle';
 import type { AudioPlayer } from './AudioPlayer';
+import type { CameraViewProps } from './CameraViewProps';
 import type { Clock } from './Clock';
 import type { DateTimePickerProps } from './DateTimePickerProps';
 import type { Device } from './Device';
@@ -36,6 +37,7 @@ export interface Services {
   sharing: Sharing;
   storage: KeyValueStorage;
   torch: Torch;
+  CameraView: ComponentType<CameraViewProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   SheetTextInput: ComponentType<TextInputProps>;
 }

@@ -7,7 +7,10 @@ const FAIRBANKS = { lat: 64.84, lon: -147.72 };
 const TROMSO = { lat: 69.65, lon: 18.96 };
 const SVALBARD = { lat: 78.22, lon: 15.63 };
 
-async function launchAt(time = '2027-10-16T16:42-04:00', position = DEFAULT_POSITION) {
+async function launchAt(
+  time = '2027-10-16T16:42-04:00',
+  position = DEFAULT_POSITION,
+) {
   const { services, stores } = await launchStores();
   services.clock.setWallClock(Date.parse(time));
   stores.location.acquire('instrument');
@@ -27,11 +30,36 @@ describe('daylight alert', () => {
   });
 
   it.each([
-    ['2027-10-16T16:42-04:00', DEFAULT_POSITION, 'Sunset in 2 h 17 min', 'Dark at 19:25'],
-    ['2027-10-16T19:10-04:00', DEFAULT_POSITION, 'Dark in 15 min', 'Sunrise at 07:45'],
-    ['2027-10-16T21:40-04:00', DEFAULT_POSITION, /^Sunrise in 10 h$/, 'First light at 07:19'],
-    ['2027-10-17T07:30-04:00', DEFAULT_POSITION, 'Sunrise in 15 min', 'Twilight until 07:45'],
-    ['2027-06-21T20:00-08:00', FAIRBANKS, 'Sunset in 4 h', 'Twilight all night'],
+    [
+      '2027-10-16T16:42-04:00',
+      DEFAULT_POSITION,
+      'Sunset in 2 h 17 min',
+      'Dark at 19:25',
+    ],
+    [
+      '2027-10-16T19:10-04:00',
+      DEFAULT_POSITION,
+      'Dark in 15 min',
+      'Sunrise at 07:45',
+    ],
+    [
+      '2027-10-16T21:40-04:00',
+      DEFAULT_POSITION,
+      /^Sunrise in 10 h$/,
+      'First light at 07:19',
+    ],
+    [
+      '2027-10-17T07:30-04:00',
+      DEFAULT_POSITION,
+      'Sunrise in 15 min',
+      'Twilight until 07:45',
+    ],
+    [
+      '2027-06-21T20:00-08:00',
+      FAIRBANKS,
+      'Sunset in 4 h',
+      'Twilight all night',
+    ],
     ['2027-06-21T12:00Z', SVALBARD, 'Sun does not set', 'Daylight all night'],
     ['2027-12-21T12:00Z', SVALBARD, 'Sun does not rise', 'Dark all day'],
     ['2027-12-21T05:00Z', TROMSO, 'Sun does not rise', 'First light at'],
@@ -39,7 +67,10 @@ describe('daylight alert', () => {
   ])('at %s and %j reads "%s", "%s"', async (time, position, title, detail) => {
     const { stores } = await launchAt(time, position);
 
-    expect(findDaylightAlert(stores)).toMatchObject({ title: expect.stringMatching(title), detail: expect.stringMatching(detail) });
+    expect(findDaylightAlert(stores)).toMatchObject({
+      title: expect.stringMatching(title),
+      detail: expect.stringMatching(detail),
+    });
   });
 
   it('changes at sunset without a new fix', async () => {
@@ -79,7 +110,8 @@ describe('getDaylight', () => {
     await services.clock.skipBy(MS_PER_MINUTE);
     services.location.emitFix({ lon: DEFAULT_POSITION.lon - 15 });
 
-    const shiftMs = stores.daylight.getDaylight().nextSunsetMs - previous.nextSunsetMs;
+    const shiftMs =
+      stores.daylight.getDaylight().nextSunsetMs - previous.nextSunsetMs;
     expect(shiftMs / MS_PER_HOUR).toBeCloseTo(1, 1);
   });
 

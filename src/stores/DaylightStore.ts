@@ -6,8 +6,8 @@ import {
   type Daylight,
 } from '../domain/astronomy/daylight';
 import { computeDistanceM } from '../domain/geodesy/greatCircle';
-import type { LatLon } from '../domain/geodesy/LatLon';
 import { isRegionUncertain } from '../domain/geodesy/isRegionUncertain';
+import type { LatLon } from '../domain/geodesy/LatLon';
 import { MS_PER_HOUR } from '../utils/timeConstants';
 import type { AppStores } from './AppStores';
 

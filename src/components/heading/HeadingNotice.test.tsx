@@ -39,7 +39,11 @@ describe('HeadingNotice', () => {
     ['Close to the magnetic pole', {}, { lat: 80, lon: -100 }],
     ['Compass is not responding', { isStalled: true }, {}],
     ['Walk to get a direction', { isPresent: false }, {}],
-    ['Using your direction of travel', { isPresent: false }, { speedMps: 1, courseDeg: 10 }],
+    [
+      'Using your direction of travel',
+      { isPresent: false },
+      { speedMps: 1, courseDeg: 10 },
+    ],
   ])('shows "%s" for sensor %j and fix %j', async (title, sensorState, fix) => {
     await renderNotice(sensorState, fix);
 

@@ -1,5 +1,9 @@
 import { getMoonTimes, type MoonTimes } from 'suncalc';
-import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../utils/timeConstants';
+import {
+  MS_PER_DAY,
+  MS_PER_HOUR,
+  MS_PER_MINUTE,
+} from '../../utils/timeConstants';
 import type { LatLon } from '../geodesy/LatLon';
 import { computeSunEvents, type SunEvents } from './sunEvents';
 
@@ -29,16 +33,27 @@ function computeMoonWindow({ lat, lon }: LatLon, startMs: number) {
   return getMoonTimes(noon, lat, lon, utcOffsetMinutes);
 }
 
-function computeMoonEvents(position: LatLon, startMs: number, endMs: number): MoonEvents {
+function computeMoonEvents(
+  position: LatLon,
+  startMs: number,
+  endMs: number,
+): MoonEvents {
   const windows: MoonTimes[] = [];
-  for (let windowStartMs = startMs - MOON_WINDOW_STEP_MS; windowStartMs < endMs; windowStartMs += MOON_WINDOW_STEP_MS) {
+  for (
+    let windowStartMs = startMs - MOON_WINDOW_STEP_MS;
+    windowStartMs < endMs;
+    windowStartMs += MOON_WINDOW_STEP_MS
+  ) {
     windows.push(computeMoonWindow(position, windowStartMs));
   }
   const selectTimes = (name: 'rise' | 'set' | 'transit' | 'lowerTransit') =>
     windows
       .flatMap((moonTimes) => moonTimes[name]?.getTime() ?? [])
       .sort((firstMs, secondMs) => firstMs - secondMs)
-      .filter((timeMs, index, timesMs) => timeMs - (timesMs[index - 1] ?? -Infinity) > DUPLICATE_TOLERANCE_MS)
+      .filter(
+        (timeMs, index, timesMs) =>
+          timeMs - (timesMs[index - 1] ?? -Infinity) > DUPLICATE_TOLERANCE_MS,
+      )
       .filter((timeMs) => timeMs >= startMs && timeMs < endMs);
 
   return {

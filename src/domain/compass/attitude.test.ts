@@ -1,12 +1,18 @@
 import fc from 'fast-check';
 import { normalizeSignedAngle } from '../geodesy/angles';
-import { computeAttitudeFromVectors, computeHeadingDeg, createAttitude } from './attitude';
+import {
+  computeAttitudeFromVectors,
+  computeHeadingDeg,
+  createAttitude,
+} from './attitude';
 import { invertRotation, rotateVector } from './quaternion';
 
 const GRAVITY = { x: 0, y: 0, z: 9.81 };
 
 function computeErrorDeg(attitude, expectedDeg) {
-  return Math.abs(normalizeSignedAngle(computeHeadingDeg(attitude) - expectedDeg));
+  return Math.abs(
+    normalizeSignedAngle(computeHeadingDeg(attitude) - expectedDeg),
+  );
 }
 
 const createAngleArbitrary = (min, max) => fc.integer({ min, max });
@@ -23,21 +29,34 @@ describe('computeHeadingDeg', () => {
   });
 
   it('is unchanged by any pitch and by up to 50° of roll', () => {
-    const angles = fc.record({ headingDeg: createAngleArbitrary(0, 360), pitchDeg: createAngleArbitrary(-180, 180), rollDeg: createAngleArbitrary(-50, 50) });
+    const angles = fc.record({
+      headingDeg: createAngleArbitrary(0, 360),
+      pitchDeg: createAngleArbitrary(-180, 180),
+      rollDeg: createAngleArbitrary(-50, 50),
+    });
 
     fc.assert(
       fc.property(angles, (value) => {
-        expect(computeErrorDeg(createAttitude(value), value.headingDeg)).toBeCloseTo(0);
+        expect(
+          computeErrorDeg(createAttitude(value), value.headingDeg),
+        ).toBeCloseTo(0);
       }),
       { seed: 1, numRuns: 500 },
     );
   });
 
-  it.each([30, 60, 70, 90, -90])('follows the camera of an upright phone rolled by %d°', (rollDeg) => {
-    const attitude = createAttitude({ headingDeg: 238, pitchDeg: 90, rollDeg });
+  it.each([30, 60, 70, 90, -90])(
+    'follows the camera of an upright phone rolled by %d°',
+    (rollDeg) => {
+      const attitude = createAttitude({
+        headingDeg: 238,
+        pitchDeg: 90,
+        rollDeg,
+      });
 
-    expect(computeHeadingDeg(attitude)).toBeCloseTo(238);
-  });
+      expect(computeHeadingDeg(attitude)).toBeCloseTo(238);
+    },
+  );
 });
 
 describe('computeAttitudeFromVectors', () => {
@@ -48,14 +67,24 @@ describe('computeAttitudeFromVectors', () => {
     const angle = createAngleArbitrary(-180, 180);
 
     fc.assert(
-      fc.property(fc.record({ headingDeg: angle, pitchDeg: angle, rollDeg: angle }), (angles) => {
-        const expected = createAttitude(angles);
-        const toDevice = invertRotation(expected);
+      fc.property(
+        fc.record({ headingDeg: angle, pitchDeg: angle, rollDeg: angle }),
+        (angles) => {
+          const expected = createAttitude(angles);
+          const toDevice = invertRotation(expected);
 
-        const { w, x, y, z } = computeAttitudeFromVectors(rotateVector(toDevice, GRAVITY), rotateVector(toDevice, fieldUt));
+          const { w, x, y, z } = computeAttitudeFromVectors(
+            rotateVector(toDevice, GRAVITY),
+            rotateVector(toDevice, fieldUt),
+          );
 
-        expect(Math.abs(w * expected.w + x * expected.x + y * expected.y + z * expected.z)).toBeCloseTo(1, 9);
-      }),
+          expect(
+            Math.abs(
+              w * expected.w + x * expected.x + y * expected.y + z * expected.z,
+            ),
+          ).toBeCloseTo(1, 9);
+        },
+      ),
       { seed: 1, numRuns: 500 },
     );
   });

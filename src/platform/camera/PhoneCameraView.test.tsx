@@ -10,8 +10,16 @@ jest.mock('react-native-vision-camera', () => ({
 }));
 
 function renderCamera() {
-  const resizedImage = { dispose: jest.fn(), saveToTemporaryFileAsync: jest.fn(async () => '/cache/photo.jpg') };
-  const image = { width: 1440, height: 1920, dispose: jest.fn(), resizeAsync: jest.fn(async () => resizedImage) };
+  const resizedImage = {
+    dispose: jest.fn(),
+    saveToTemporaryFileAsync: jest.fn(async () => '/cache/photo.jpg'),
+  };
+  const image = {
+    width: 1440,
+    height: 1920,
+    dispose: jest.fn(),
+    resizeAsync: jest.fn(async () => resizedImage),
+  };
   const photo = { dispose: jest.fn(), toImageAsync: async () => image };
   usePhotoOutput.mockReturnValue({ capturePhoto: async () => photo });
   const ref = createRef();
@@ -21,7 +29,15 @@ function renderCamera() {
   const { props } = screen.UNSAFE_getByType(Camera);
   props.ref.current = { controller: { setTorchMode } };
   const startSession = () => act(async () => props.onStarted());
-  return { ref, onError, setTorchMode, startSession, photo, image, resizedImage };
+  return {
+    ref,
+    onError,
+    setTorchMode,
+    startSession,
+    photo,
+    image,
+    resizedImage,
+  };
 }
 
 describe('PhoneCameraView', () => {
@@ -37,7 +53,9 @@ describe('PhoneCameraView', () => {
 
   it('disposes every native image when saving fails', async () => {
     const { ref, photo, image, resizedImage, startSession } = renderCamera();
-    resizedImage.saveToTemporaryFileAsync.mockRejectedValue(new Error('ENOSPC'));
+    resizedImage.saveToTemporaryFileAsync.mockRejectedValue(
+      new Error('ENOSPC'),
+    );
     await startSession();
 
     await expect(ref.current.capturePhoto()).rejects.toThrow('ENOSPC');
@@ -50,7 +68,9 @@ describe('PhoneCameraView', () => {
   it('rejects a capture before the session starts', async () => {
     const { ref } = renderCamera();
 
-    await expect(ref.current.capturePhoto()).rejects.toThrow('running camera session');
+    await expect(ref.current.capturePhoto()).rejects.toThrow(
+      'running camera session',
+    );
   });
 
   it('switches the torch on only after the session starts', async () => {

@@ -1,14 +1,27 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Camera, CommonResolutions, usePhotoOutput, type CameraRef } from 'react-native-vision-camera';
+import {
+  Camera,
+  CommonResolutions,
+  usePhotoOutput,
+  type CameraRef,
+} from 'react-native-vision-camera';
 import type { CameraViewProps } from '../../services/CameraViewProps';
 import { logError } from '../../utils/logError';
 import { captureUprightJpeg } from './captureUprightJpeg';
 
-export function PhoneCameraView({ ref, isActive, isTorchOn, onError }: CameraViewProps) {
+export function PhoneCameraView({
+  ref,
+  isActive,
+  isTorchOn,
+  onError,
+}: CameraViewProps) {
   const cameraRef = useRef<CameraRef>(null);
   const [isRunning, setIsRunning] = useState(false);
-  const photoOutput = usePhotoOutput({ targetResolution: CommonResolutions.FHD_4_3, containerFormat: 'jpeg' });
+  const photoOutput = usePhotoOutput({
+    targetResolution: CommonResolutions.FHD_4_3,
+    containerFormat: 'jpeg',
+  });
 
   useImperativeHandle(ref, () => ({
     async capturePhoto() {
@@ -23,7 +36,11 @@ export function PhoneCameraView({ ref, isActive, isTorchOn, onError }: CameraVie
   // reports a torch failure to `onError` as though the session had failed.
   useEffect(() => {
     if (isRunning) {
-      cameraRef.current?.controller?.setTorchMode(isTorchOn ? 'on' : 'off').catch((error: unknown) => logError('CameraController.setTorchMode', error));
+      cameraRef.current?.controller
+        ?.setTorchMode(isTorchOn ? 'on' : 'off')
+        .catch((error: unknown) =>
+          logError('CameraController.setTorchMode', error),
+        );
     }
   }, [isRunning, isTorchOn]);
 

@@ -9,7 +9,7 @@ async function runAndDispose<Result>(
   operation: () => Promise<Result>,
 ): Promise<Result> {
   try {
-    return await operation(resource);
+    return await operation();
   } finally {
     resource.dispose();
   }
@@ -20,10 +20,19 @@ async function runAndDispose<Result>(
  * pixels are rotated by `toImageAsync` on Android and by `resizeAsync` on iOS,
  * so a photo that is already small is resized too.
  */
-export async function captureUprightJpeg(output: CameraPhotoOutput): Promise<string> {
+export async function captureUprightJpeg(
+  output: CameraPhotoOutput,
+): Promise<string> {
   const photo = await output.capturePhoto({ flashMode: 'off' }, {});
   const image = await runAndDispose(photo, () => photo.toImageAsync());
   const scale = Math.min(1, MAX_SIDE_PX / Math.max(image.width, image.height));
-  const resizedImage = await runAndDispose(image, () => image.resizeAsync(Math.round(image.width * scale), Math.round(image.height * scale)));
-  return runAndDispose(resizedImage, () => resizedImage.saveToTemporaryFileAsync('jpg', JPEG_QUALITY_PERCENT));
+  const resizedImage = await runAndDispose(image, () =>
+    image.resizeAsync(
+      Math.round(image.width * scale),
+      Math.round(image.height * scale),
+    ),
+  );
+  return runAndDispose(resizedImage, () =>
+    resizedImage.saveToTemporaryFileAsync('jpg', JPEG_QUALITY_PERCENT),
+  );
 }

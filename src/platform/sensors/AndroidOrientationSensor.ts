@@ -27,8 +27,16 @@ export class AndroidOrientationSensor implements OrientationSensor {
     let field: SensorData | null = null;
 
     function emitSample(attitude: Quaternion | null, timeMs: number): void {
-      if (attitude !== null && field !== null && timeMs - field.timestamp <= MAX_FIELD_AGE_MS) {
-        onSample({ attitude, accuracy: parseAccuracy(field.accuracy), fieldStrengthUt: computeMagnitude(field) });
+      if (
+        attitude !== null &&
+        field !== null &&
+        timeMs - field.timestamp <= MAX_FIELD_AGE_MS
+      ) {
+        onSample({
+          attitude,
+          accuracy: parseAccuracy(field.accuracy),
+          fieldStrengthUt: computeMagnitude(field),
+        });
       }
     }
 
@@ -39,7 +47,14 @@ export class AndroidOrientationSensor implements OrientationSensor {
     }
 
     function startFallback(): void {
-      subscriptions.push(watchSensor('accelerometer', ORIENTATION_INTERVAL_MS, handleAcceleration, handleAbsence));
+      subscriptions.push(
+        watchSensor(
+          'accelerometer',
+          ORIENTATION_INTERVAL_MS,
+          handleAcceleration,
+          handleAbsence,
+        ),
+      );
     }
 
     function handleAbsence(): void {
@@ -52,8 +67,20 @@ export class AndroidOrientationSensor implements OrientationSensor {
     }
 
     const subscriptions = [
-      watchSensor('magnetometer', ORIENTATION_INTERVAL_MS, (event) => { field = event; }, handleAbsence),
-      watchSensor('orientation', ORIENTATION_INTERVAL_MS, (event) => emitSample(parseQuaternion(event), event.timestamp), startFallback),
+      watchSensor(
+        'magnetometer',
+        ORIENTATION_INTERVAL_MS,
+        (event) => {
+          field = event;
+        },
+        handleAbsence,
+      ),
+      watchSensor(
+        'orientation',
+        ORIENTATION_INTERVAL_MS,
+        (event) => emitSample(parseQuaternion(event), event.timestamp),
+        startFallback,
+      ),
     ];
     return stopWatch;
   }

@@ -21,17 +21,22 @@ export class IosOrientationSensor implements OrientationSensor {
     onAbsent: () => void,
   ): Unsubscribe {
     function handleEvent(event: OrientationData): void {
-        const attitude = parseQuaternion(event);
-        if (attitude !== null && event.magneticField !== undefined) {
-          onSample({
-            attitude: convertNorthWestUpAttitude(attitude),
-            // CMMagneticFieldCalibrationAccuracy ranges from -1 to 2.
-            accuracy: parseAccuracy(event.magneticField.accuracy + 1),
-            fieldStrengthUt: computeMagnitude(event.magneticField),
-          });
-        }
+      const attitude = parseQuaternion(event);
+      if (attitude !== null && event.magneticField !== undefined) {
+        onSample({
+          attitude: convertNorthWestUpAttitude(attitude),
+          // CMMagneticFieldCalibrationAccuracy ranges from -1 to 2.
+          accuracy: parseAccuracy(event.magneticField.accuracy + 1),
+          fieldStrengthUt: computeMagnitude(event.magneticField),
+        });
+      }
     }
 
-    return watchSensor('orientation', ORIENTATION_INTERVAL_MS, handleEvent, onAbsent);
+    return watchSensor(
+      'orientation',
+      ORIENTATION_INTERVAL_MS,
+      handleEvent,
+      onAbsent,
+    );
   }
 }

@@ -21,7 +21,9 @@ export class NativePressureSensor implements PressureSensor {
       () => onError('timeout'),
       FIRST_PRESSURE_TIMEOUT_MS,
     );
-    const stopSensor = watchSensor('barometer', SAMPLE_INTERVAL_MS,
+    const stopSensor = watchSensor(
+      'barometer',
+      SAMPLE_INTERVAL_MS,
       ({ pressure }) => {
         if (Number.isFinite(pressure) && pressure > 0) {
           cancelTimeout();

@@ -5,10 +5,23 @@ import { FIRST_PRESSURE_TIMEOUT_MS } from '../../services/PressureSensor';
 // Only the native calls are mocked, so the library's patched observables run.
 jest.mock('react-native-sensors/src/rnsensors', () => {
   const { NativeModules } = jest.requireActual('react-native');
-  for (const name of ['Accelerometer', 'Barometer', 'Magnetometer', 'Orientation']) {
-    NativeModules[`RNSensors${name}`] = { addListener: jest.fn(), removeListeners: jest.fn() };
+  for (const name of [
+    'Accelerometer',
+    'Barometer',
+    'Magnetometer',
+    'Orientation',
+  ]) {
+    NativeModules[`RNSensors${name}`] = {
+      addListener: jest.fn(),
+      removeListeners: jest.fn(),
+    };
   }
-  return { isAvailable: jest.fn(), setUpdateInterval: jest.fn(), start: jest.fn(), stop: jest.fn() };
+  return {
+    isAvailable: jest.fn(),
+    setUpdateInterval: jest.fn(),
+    start: jest.fn(),
+    stop: jest.fn(),
+  };
 });
 
 const IDENTITY = { qw: 1, qx: 0, qy: 0, qz: 0, timestamp: 0 };
@@ -17,9 +30,18 @@ const FACE_UP_ACCELERATION = { x: 0, y: 0, z: 9.81, timestamp: 0 };
 const FIELD = { x: -30, y: 0, z: -40, accuracy: 2, timestamp: 0 };
 
 const WATCHERS = {
-  ios: (onValue, onError) => createAdapter('IosOrientationSensor').watchOrientation(onValue, onError),
-  android: (onValue, onError) => createAdapter('AndroidOrientationSensor').watchOrientation(onValue, onError),
-  pressure: (onValue, onError, clock) => createAdapter('NativePressureSensor', clock).watchPressure(onValue, onError),
+  ios: (onValue, onError) =>
+    createAdapter('IosOrientationSensor').watchOrientation(onValue, onError),
+  android: (onValue, onError) =>
+    createAdapter('AndroidOrientationSensor').watchOrientation(
+      onValue,
+      onError,
+    ),
+  pressure: (onValue, onError, clock) =>
+    createAdapter('NativePressureSensor', clock).watchPressure(
+      onValue,
+      onError,
+    ),
 };
 
 let nativeSensors;
@@ -31,11 +53,19 @@ function createAdapter(className, clock) {
 }
 
 async function startWatch(adapterName, absentTypes = []) {
-  nativeSensors.isAvailable.mockImplementation((type) => (absentTypes.includes(type) ? Promise.reject(new Error(`No ${type} found`)) : Promise.resolve()));
+  nativeSensors.isAvailable.mockImplementation((type) =>
+    absentTypes.includes(type)
+      ? Promise.reject(new Error(`No ${type} found`))
+      : Promise.resolve(),
+  );
   const values = [];
   const onError = jest.fn();
   const clock = new FakeClock();
-  stopWatch = WATCHERS[adapterName]((value) => values.push(value), onError, clock);
+  stopWatch = WATCHERS[adapterName](
+    (value) => values.push(value),
+    onError,
+    clock,
+  );
   await flushMicrotasks();
   return { values, onError, clock };
 }
@@ -57,7 +87,9 @@ describe.each(Object.keys(WATCHERS))('%s adapter', (adapterName) => {
   it('sets the interval before the sensor starts', async () => {
     await startWatch(adapterName);
 
-    expect(nativeSensors.setUpdateInterval.mock.invocationCallOrder.at(-1)).toBeLessThan(nativeSensors.start.mock.invocationCallOrder[0]);
+    expect(
+      nativeSensors.setUpdateInterval.mock.invocationCallOrder.at(-1),
+    ).toBeLessThan(nativeSensors.start.mock.invocationCallOrder[0]);
   });
 
   it('stops every sensor that it started', async () => {
@@ -65,7 +97,9 @@ describe.each(Object.keys(WATCHERS))('%s adapter', (adapterName) => {
 
     stopWatch();
 
-    expect(nativeSensors.stop.mock.calls).toEqual(nativeSensors.start.mock.calls);
+    expect(nativeSensors.stop.mock.calls).toEqual(
+      nativeSensors.start.mock.calls,
+    );
   });
 
   it('starts no sensor when stopped during the availability check', async () => {
@@ -78,7 +112,11 @@ describe.each(Object.keys(WATCHERS))('%s adapter', (adapterName) => {
   });
 
   it('reports absent hardware once', async () => {
-    const { onError, clock } = await startWatch(adapterName, ['barometer', 'magnetometer', 'orientation']);
+    const { onError, clock } = await startWatch(adapterName, [
+      'barometer',
+      'magnetometer',
+      'orientation',
+    ]);
 
     await clock.advanceBy(FIRST_PRESSURE_TIMEOUT_MS);
 
@@ -92,18 +130,28 @@ describe('IosOrientationSensor', () => {
     ['flat, right edge north', IDENTITY, 270],
     ['flat, right edge south', { qw: 0, qx: 0, qy: 0, qz: 1 }, 90],
     ['upright, screen north', { qw: 0.5, qx: 0.5, qy: 0.5, qz: 0.5 }, 180],
-  ])('converts the axes of a phone held %s', async (_, quaternion, expectedDeg) => {
+  ])(
+    'converts the axes of a phone held %s',
+    async (_, quaternion, expectedDeg) => {
+      const { values } = await startWatch('ios');
+
+      emitEvent('Orientation', { ...quaternion, magneticField: FIELD });
+
+      expect(computeHeadingDeg(values[0].attitude)).toBeCloseTo(expectedDeg);
+    },
+  );
+
+  it.each([
+    [-1, 'unreliable'],
+    [0, 'low'],
+    [2, 'high'],
+  ])('reports accuracy %d as %s', async (accuracy, expected) => {
     const { values } = await startWatch('ios');
 
-    emitEvent('Orientation', { ...quaternion, magneticField: FIELD });
-
-    expect(computeHeadingDeg(values[0].attitude)).toBeCloseTo(expectedDeg);
-  });
-
-  it.each([[-1, 'unreliable'], [0, 'low'], [2, 'high']])('reports accuracy %d as %s', async (accuracy, expected) => {
-    const { values } = await startWatch('ios');
-
-    emitEvent('Orientation', { ...IDENTITY, magneticField: { ...FIELD, accuracy } });
+    emitEvent('Orientation', {
+      ...IDENTITY,
+      magneticField: { ...FIELD, accuracy },
+    });
 
     expect(values).toMatchObject([{ accuracy: expected, fieldStrengthUt: 50 }]);
   });
@@ -121,14 +169,27 @@ describe('IosOrientationSensor', () => {
 });
 
 describe('AndroidOrientationSensor', () => {
-  it.each([[-1, 'unreliable'], [1, 'low'], [3, 'high']])('combines the rotation vector with magnetometer accuracy %d as %s', async (accuracy, expected) => {
-    const { values } = await startWatch('android');
+  it.each([
+    [-1, 'unreliable'],
+    [1, 'low'],
+    [3, 'high'],
+  ])(
+    'combines the rotation vector with magnetometer accuracy %d as %s',
+    async (accuracy, expected) => {
+      const { values } = await startWatch('android');
 
-    emitEvent('Magnetometer', { ...FIELD, accuracy });
-    emitEvent('Orientation', IDENTITY);
+      emitEvent('Magnetometer', { ...FIELD, accuracy });
+      emitEvent('Orientation', IDENTITY);
 
-    expect(values).toEqual([{ attitude: { w: 1, x: 0, y: 0, z: 0 }, accuracy: expected, fieldStrengthUt: 50 }]);
-  });
+      expect(values).toEqual([
+        {
+          attitude: { w: 1, x: 0, y: 0, z: 0 },
+          accuracy: expected,
+          fieldStrengthUt: 50,
+        },
+      ]);
+    },
+  );
 
   it('starts the fallback again for a second watch', async () => {
     await startWatch('android', ['orientation']);
@@ -152,14 +213,17 @@ describe('AndroidOrientationSensor', () => {
   it.each([
     ['Orientation', IDENTITY, []],
     ['Accelerometer', FACE_UP_ACCELERATION, ['orientation']],
-  ])('drops %s events once the magnetometer stalls', async (sensorName, event, absentTypes) => {
-    const { values } = await startWatch('android', absentTypes);
+  ])(
+    'drops %s events once the magnetometer stalls',
+    async (sensorName, event, absentTypes) => {
+      const { values } = await startWatch('android', absentTypes);
 
-    emitEvent('Magnetometer', FIELD);
-    emitEvent(sensorName, { ...event, timestamp: 1500 });
+      emitEvent('Magnetometer', FIELD);
+      emitEvent(sensorName, { ...event, timestamp: 1500 });
 
-    expect(values).toEqual([]);
-  });
+      expect(values).toEqual([]);
+    },
+  );
 });
 
 describe('NativePressureSensor', () => {

@@ -1,4 +1,9 @@
-import sensors, { setUpdateIntervalForType, type BarometerData, type OrientationData, type SensorData } from 'react-native-sensors';
+import sensors, {
+  setUpdateIntervalForType,
+  type BarometerData,
+  type OrientationData,
+  type SensorData,
+} from 'react-native-sensors';
 import type { Unsubscribe } from '../../utils/EventEmitter';
 
 interface SensorEvents {
@@ -10,7 +15,10 @@ interface SensorEvents {
 
 const OBSERVABLES: {
   [Type in keyof SensorEvents]: {
-    subscribe(observer: { next(event: SensorEvents[Type]): void; error(): void }): { unsubscribe(): void };
+    subscribe(observer: {
+      next(event: SensorEvents[Type]): void;
+      error(): void;
+    }): { unsubscribe(): void };
   };
 } = sensors;
 
@@ -33,7 +41,10 @@ export function watchSensor<Type extends keyof SensorEvents>(
 
   // Android applies the interval only when the sensor starts.
   setUpdateIntervalForType(type, intervalMs);
-  const subscription = OBSERVABLES[type].subscribe({ next: onEvent, error: handleError });
+  const subscription = OBSERVABLES[type].subscribe({
+    next: onEvent,
+    error: handleError,
+  });
   return () => {
     isStopped = true;
     subscription.unsubscribe();

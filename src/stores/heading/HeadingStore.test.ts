@@ -1,5 +1,8 @@
 import { reaction } from 'mobx';
-import { createTestServices, launchStores } from '../../../test/support/launchStores';
+import {
+  createTestServices,
+  launchStores,
+} from '../../../test/support/launchStores';
 import { toMagneticBearing } from '../../domain/compass/geomagneticField';
 import { normalizeSignedAngle } from '../../domain/geodesy/angles';
 import { COMPASS_TIMEOUT_MS, COURSE_TIMEOUT_MS } from './HeadingStore';
@@ -30,7 +33,11 @@ describe('compass heading', () => {
   it('is magnetic, with no true attitude, until a position is known', async () => {
     const { samples } = await startHeading();
 
-    expect(samples.at(-1)).toEqual({ headingDeg: 0, north: 'magnetic', trueAttitude: null });
+    expect(samples.at(-1)).toEqual({
+      headingDeg: 0,
+      north: 'magnetic',
+      trueAttitude: null,
+    });
   });
 
   it('adds the declination at the last fix', async () => {
@@ -47,7 +54,9 @@ describe('compass heading', () => {
 
     location.emitFix(SEATTLE);
 
-    expect(toMagneticBearing(10, heading.geomagneticField.declinationDeg)).toBeCloseTo(355, 0);
+    expect(
+      toMagneticBearing(10, heading.geomagneticField.declinationDeg),
+    ).toBeCloseTo(355, 0);
   });
 
   it('smooths jitter across 359° to 0°', async () => {
@@ -55,7 +64,9 @@ describe('compass heading', () => {
 
     await emitHeadings(context, [357, 3, 357, 3, 357, 3, 357]);
 
-    const errorsDeg = context.samples.slice(1).map((sample) => Math.abs(normalizeSignedAngle(sample.headingDeg)));
+    const errorsDeg = context.samples
+      .slice(1)
+      .map((sample) => Math.abs(normalizeSignedAngle(sample.headingDeg)));
     expect(Math.max(...errorsDeg)).toBeLessThan(1);
   });
 
@@ -73,7 +84,10 @@ describe('compass heading', () => {
     const onReading = jest.fn();
     reaction(() => context.heading.reading, onReading);
 
-    await emitHeadings(context, Array.from({ length: 31 }, (_, index) => index * 5));
+    await emitHeadings(
+      context,
+      Array.from({ length: 31 }, (_, index) => index * 5),
+    );
 
     expect(onReading).toHaveBeenCalledTimes(4);
   });
@@ -84,7 +98,11 @@ describe('compass heading', () => {
     orientation.isStalled = true;
     await clock.advanceBy(COMPASS_TIMEOUT_MS);
 
-    expect([heading.status, heading.reading, samples.at(-1)]).toEqual(['stalled', null, null]);
+    expect([heading.status, heading.reading, samples.at(-1)]).toEqual([
+      'stalled',
+      null,
+      null,
+    ]);
   });
 
   it('resumes at the new heading after a stall', async () => {
@@ -116,7 +134,11 @@ describe('watch', () => {
     release();
     await clock.advanceBy(COMPASS_TIMEOUT_MS);
 
-    expect([orientation.watchCount, heading.status, heading.reading]).toEqual([0, 'idle', null]);
+    expect([orientation.watchCount, heading.status, heading.reading]).toEqual([
+      0,
+      'idle',
+      null,
+    ]);
   });
 });
 
@@ -135,7 +157,9 @@ describe('calibration', () => {
   });
 
   it('compares the field with the model once a position is known', async () => {
-    const { heading, location, clock } = await startHeading({ fieldStrengthUt: 30 });
+    const { heading, location, clock } = await startHeading({
+      fieldStrengthUt: 30,
+    });
 
     location.emitFix(SEATTLE);
     await clock.advanceBy(250);
@@ -147,7 +171,9 @@ describe('calibration', () => {
     [750, 'lowAccuracy'],
     [1000, 'good'],
   ])('after %d ms of good samples is %s', async (durationMs, expected) => {
-    const { heading, orientation, clock } = await startHeading({ accuracy: 'low' });
+    const { heading, orientation, clock } = await startHeading({
+      accuracy: 'low',
+    });
 
     orientation.accuracy = 'high';
     await clock.advanceBy(durationMs);
@@ -162,7 +188,10 @@ describe('GPS course', () => {
 
     location.emitFix(WALKING_FIX);
 
-    expect([heading.status, heading.reading]).toEqual(['gpsCourse', { headingDeg: 80, north: 'true' }]);
+    expect([heading.status, heading.reading]).toEqual([
+      'gpsCourse',
+      { headingDeg: 80, north: 'true' },
+    ]);
   });
 
   it('is ignored when there is a magnetometer', async () => {
@@ -173,8 +202,15 @@ describe('GPS course', () => {
     expect(heading.status).toBe('compass');
   });
 
-  it.each([{ speedMps: 0.1 }, { speedMps: null }, { courseDeg: null }, { accuracyM: 80 }])('is withdrawn by a fix with %j', async (overrides) => {
-    const { heading, location, clock } = await startHeading({ isPresent: false });
+  it.each([
+    { speedMps: 0.1 },
+    { speedMps: null },
+    { courseDeg: null },
+    { accuracyM: 80 },
+  ])('is withdrawn by a fix with %j', async (overrides) => {
+    const { heading, location, clock } = await startHeading({
+      isPresent: false,
+    });
     location.emitFix(WALKING_FIX);
 
     await clock.advanceBy(1000);
@@ -184,7 +220,9 @@ describe('GPS course', () => {
   });
 
   it('is withdrawn when fixes stop', async () => {
-    const { heading, location, clock } = await startHeading({ isPresent: false });
+    const { heading, location, clock } = await startHeading({
+      isPresent: false,
+    });
     location.emitFix(WALKING_FIX);
 
     await clock.advanceBy(COURSE_TIMEOUT_MS);
