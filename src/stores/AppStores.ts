@@ -13,6 +13,7 @@ import { HeadingStore } from './heading/HeadingStore';
 import { LocationStore } from './location/LocationStore';
 import { PermissionStore } from './PermissionStore';
 import { PreferencesStore } from './PreferencesStore';
+import { RegionStore } from './regions/RegionStore';
 import { TimeStore } from './TimeStore';
 import { TorchStore } from './TorchStore';
 import { TripRecordingStore } from './trips/TripRecordingStore';
@@ -50,6 +51,7 @@ export class AppStores {
   readonly location: LocationStore;
   readonly heading: HeadingStore;
   readonly daylight: DaylightStore;
+  readonly regions: RegionStore;
   readonly waypoints: WaypointStore;
   readonly pointChunks: PointChunkRepository;
   readonly recording: TripRecordingStore;
@@ -72,6 +74,7 @@ export class AppStores {
     this.location = this.register(new LocationStore(this));
     this.heading = this.register(new HeadingStore(this));
     this.daylight = this.register(new DaylightStore(this));
+    this.regions = this.register(new RegionStore(this));
     this.waypoints = this.register(new WaypointStore(this));
     this.pointChunks = this.register(new PointChunkRepository(this.database));
     this.recording = this.register(new TripRecordingStore(this));
