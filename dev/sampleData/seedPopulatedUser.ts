@@ -1,9 +1,13 @@
 import type { FakeServices } from '../fakes/createFakeServices';
 import { seedSettings } from './seedRecords';
+import { seedSampleRoutes } from './seedRoutes';
 import { seedSampleTrips } from './seedTrips';
+import { seedSampleWaypoints } from './seedWaypoints';
 
 /** The records of a user who has been on a few hikes. One call per area. */
 export async function seedPopulatedUser(services: FakeServices): Promise<void> {
   seedSettings(services);
   await seedSampleTrips(services);
+  await seedSampleRoutes(services);
+  seedSampleWaypoints(services);
 }

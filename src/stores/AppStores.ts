@@ -14,6 +14,7 @@ import { LocationStore } from './location/LocationStore';
 import { PermissionStore } from './PermissionStore';
 import { PreferencesStore } from './PreferencesStore';
 import { RegionStore } from './regions/RegionStore';
+import { RouteStore } from './routes/RouteStore';
 import { TimeStore } from './TimeStore';
 import { TorchStore } from './TorchStore';
 import { TripRecordingStore } from './trips/TripRecordingStore';
@@ -54,6 +55,7 @@ export class AppStores {
   readonly regions: RegionStore;
   readonly waypoints: WaypointStore;
   readonly pointChunks: PointChunkRepository;
+  readonly routes: RouteStore;
   readonly recording: TripRecordingStore;
   readonly trips: TripStore;
   private readonly registeredStores: StoreLifecycle[] = [];
@@ -77,6 +79,7 @@ export class AppStores {
     this.regions = this.register(new RegionStore(this));
     this.waypoints = this.register(new WaypointStore(this));
     this.pointChunks = this.register(new PointChunkRepository(this.database));
+    this.routes = this.register(new RouteStore(this));
     this.recording = this.register(new TripRecordingStore(this));
     this.trips = this.register(new TripStore(this));
     makeObservable(this, { isReady: observable });

@@ -25,7 +25,7 @@ export function formatFixAge(fix: LocationFix, nowMs: number): string {
     : formatAge(nowMs - fix.timeMs);
 }
 
-function formatQualifiedValue({
+export function formatQualifiedValue({
   value,
   qualifier,
 }: FormattedCoordinate): string {

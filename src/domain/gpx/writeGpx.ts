@@ -23,6 +23,7 @@ interface ExportedPoint extends LatLon {
 
 export interface ExportedWaypoint extends ExportedPoint {
   name: string;
+  description?: string;
   symbol?: string;
 }
 
@@ -56,13 +57,16 @@ function formatPoint(
 }
 
 function formatWaypoint(waypoint: ExportedWaypoint): string {
+  const description = waypoint.description
+    ? formatTextElement('desc', waypoint.description)
+    : '';
   const symbol = waypoint.symbol
     ? formatTextElement('sym', waypoint.symbol)
     : '';
   return formatPoint(
     'wpt',
     waypoint,
-    formatTextElement('name', waypoint.name) + symbol,
+    formatTextElement('name', waypoint.name) + description + symbol,
   );
 }
 

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import type { CollectionDefinition } from '../CollectionRepository';
 import type { RecordDefinition } from '../RecordRepository';
-import { idSchema, nameSchema, timestampSchema } from './fields';
+import {
+  idSchema,
+  nameSchema,
+  thumbnailPathSchema,
+  timestampSchema,
+} from './fields';
 
 const tripSchema = z.object({
   id: idSchema,
@@ -19,7 +24,7 @@ const tripSchema = z.object({
   segmentCount: z.int().nonnegative(),
   chunkCount: z.int().nonnegative(),
   /** SVG path data, so that a list reads no points. Empty until the trip is saved. */
-  thumbnailPath: z.string().regex(/^(M\d+ \d+(L\d+ \d+)*)?$/),
+  thumbnailPath: thumbnailPathSchema,
 });
 
 export type Trip = z.infer<typeof tripSchema>;

@@ -16,6 +16,8 @@ const waypointSchema = z.object({
   elevationM: z.number().nullable(),
   icon: z.string(),
   createdAt: timestampSchema,
+  /** Set only by a GPX import. */
+  description: z.string().optional(),
 });
 
 export type Waypoint = z.infer<typeof waypointSchema>;

@@ -1,0 +1,87 @@
+import { observer } from 'mobx-react-lite';
+import { StyleSheet, View } from 'react-native';
+import {
+  formatCoordinateTitle,
+  formatPreferredCoordinate,
+} from '../../domain/coordinates/notations';
+import { formatFixAge } from '../../domain/coordinates/positionText';
+import { formatBearing } from '../../domain/geodesy/angles';
+import {
+  computeBearingDeg,
+  computeDistanceM,
+} from '../../domain/geodesy/greatCircle';
+import { useStores } from '../../hooks/useStores';
+import type { Waypoint } from '../../storage/records/waypoint';
+import { SPACING } from '../../theme/metrics';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Chip, ChipRow } from '../Chip';
+import { Columns } from '../Columns';
+import { Divider } from '../Divider';
+import { Figure } from '../Figure';
+import { CoordinateText } from '../position/CoordinateText';
+import { SectionLabel } from '../SectionLabel';
+import { UNKNOWN_FIGURE } from '../trips/tripFormat';
+import { WaypointBadge } from './WaypointBadge';
+
+export const WaypointSummary = observer(function WaypointSummary({
+  waypoint,
+}: {
+  waypoint: Waypoint;
+}) {
+  const { location, preferences, time } = useStores();
+  const { formatter, settings } = preferences;
+  const fix = location.lastFix;
+  const coordinate = formatPreferredCoordinate(waypoint, settings.coordOrder);
+  const distance = fix
+    ? formatter.formatDistance(computeDistanceM(fix, waypoint))
+    : UNKNOWN_FIGURE;
+  // Within the error radius of the fix, a bearing is noise.
+  const bearing =
+    fix && computeDistanceM(fix, waypoint) > fix.accuracyM
+      ? { value: formatBearing(computeBearingDeg(fix, waypoint)), unit: 'true' }
+      : UNKNOWN_FIGURE;
+  const elevation =
+    waypoint.elevationM === null
+      ? UNKNOWN_FIGURE
+      : formatter.formatLength(waypoint.elevationM);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.position}>
+        <WaypointBadge iconId={waypoint.icon} />
+        <View style={styles.coordinate}>
+          <SectionLabel>{formatCoordinateTitle(coordinate)}</SectionLabel>
+          <CoordinateText>{coordinate.value}</CoordinateText>
+        </View>
+      </View>
+      <Divider />
+      <Columns>
+        <Figure label="Distance" {...distance} />
+        <Figure label="Bearing" {...bearing} />
+        <Figure label="Elevation" {...elevation} />
+      </Columns>
+      {fix && location.status !== 'live' && (
+        <ChipRow>
+          <Chip
+            icon="clock-alert-outline"
+            tone="warning"
+            label={`From your last position, ${formatFixAge(fix, time.nowMs)}`}
+          />
+        </ChipRow>
+      )}
+      {waypoint.description ? (
+        <>
+          <Divider />
+          <AppText selectable>{waypoint.description}</AppText>
+        </>
+      ) : null}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
+  position: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  coordinate: { flex: 1 },
+});

@@ -1,0 +1,72 @@
+import { computed, makeObservable } from 'mobx';
+import { GPX_FILE_TYPE, writeGpx } from '../../domain/gpx/writeGpx';
+import type { PathPoint } from '../../domain/track/PathPoint';
+import { CollectionRepository } from '../../storage/CollectionRepository';
+import { nameSchema } from '../../storage/records/fields';
+import {
+  getRouteKey,
+  ROUTE_COLLECTION,
+  type Route,
+} from '../../storage/records/route';
+import type { AppStores } from '../AppStores';
+
+type Dependencies = Pick<AppStores, 'services' | 'database' | 'pointChunks'>;
+
+export class RouteStore {
+  readonly repository: CollectionRepository<Route>;
+
+  constructor(private readonly stores: Dependencies) {
+    this.repository = new CollectionRepository(
+      stores.database,
+      ROUTE_COLLECTION,
+    );
+    makeObservable(this, { sortedRoutes: computed });
+  }
+
+  /** Newest import first, and by name within an import, once `repository` has loaded. */
+  get sortedRoutes(): Route[] {
+    return [...this.repository.items].sort(
+      (first, second) =>
+        Date.parse(second.createdAt) - Date.parse(first.createdAt) ||
+        first.name.localeCompare(second.name),
+    );
+  }
+
+  /** Fewer points than `pointCount` means a damaged chunk. Rejects for an unknown `routeId`. */
+  async loadPoints(routeId: string): Promise<PathPoint[]> {
+    const { database, pointChunks } = this.stores;
+    const routeKey = getRouteKey(routeId);
+    const route = await database.readRecord(routeKey, ROUTE_COLLECTION.schema);
+    if (route === null) {
+      throw new Error(
+        `routeId must name a readable route, received ${routeId}`,
+      );
+    }
+    return pointChunks.readPoints(routeKey, route.chunkCount);
+  }
+
+  /** Opens the share sheet with a GPX file. */
+  exportRoute({ id, name, kind, chunkCount }: Route): Promise<void> {
+    const { pointChunks, services } = this.stores;
+    const pointBatches = pointChunks.readChunks(getRouteKey(id), chunkCount);
+    const paths = [{ name, pointBatches }];
+    return services.sharing.shareFile({
+      ...GPX_FILE_TYPE,
+      baseName: name,
+      chunks: writeGpx(
+        kind === 'route' ? { routes: paths } : { tracks: paths },
+      ),
+    });
+  }
+
+  renameRoute(route: Route, name: string): Promise<boolean> {
+    return this.repository.save({ ...route, name: nameSchema.parse(name) });
+  }
+
+  /** If removing the record has to be retried, a later launch removes the chunks as orphans. */
+  async deleteRoute({ id, chunkCount }: Route): Promise<void> {
+    if (await this.repository.remove(id)) {
+      await this.stores.pointChunks.removeChunks(getRouteKey(id), chunkCount);
+    }
+  }
+}
