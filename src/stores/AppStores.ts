@@ -17,6 +17,7 @@ import { RegionStore } from './regions/RegionStore';
 import { RouteStore } from './routes/RouteStore';
 import { TimeStore } from './TimeStore';
 import { TorchStore } from './TorchStore';
+import { TreatmentTimeStore } from './TreatmentTimeStore';
 import { TripRecordingStore } from './trips/TripRecordingStore';
 import { TripStore } from './trips/TripStore';
 import { WaypointStore } from './WaypointStore';
@@ -58,6 +59,7 @@ export class AppStores {
   readonly routes: RouteStore;
   readonly recording: TripRecordingStore;
   readonly trips: TripStore;
+  readonly treatmentTimes: TreatmentTimeStore;
   private readonly registeredStores: StoreLifecycle[] = [];
 
   constructor(readonly services: Services) {
@@ -82,6 +84,7 @@ export class AppStores {
     this.routes = this.register(new RouteStore(this));
     this.recording = this.register(new TripRecordingStore(this));
     this.trips = this.register(new TripStore(this));
+    this.treatmentTimes = this.register(new TreatmentTimeStore(this));
     makeObservable(this, { isReady: observable });
   }
 

@@ -1,0 +1,75 @@
+import type { FirstAidGuide } from '../FirstAidGuide';
+
+export const ANAPHYLAXIS_GUIDE: FirstAidGuide = {
+  title: 'Severe allergy',
+  summary: 'Anaphylaxis: give adrenaline at once',
+  thumbnail: 'injectThigh',
+  keywords: [
+    'anaphylaxis',
+    'anaphylactic',
+    'epipen',
+    'epi pen',
+    'adrenaline',
+    'epinephrine',
+    'auto-injector',
+    'allergic reaction',
+    'swollen throat',
+    'swollen tongue',
+    'peanut',
+    'nuts',
+    'hives',
+    'wheezing',
+  ],
+  signs: [
+    'Any one of these is enough. There may be no rash.',
+    'Hard or noisy breathing, wheeze or a cough that will not stop.',
+    'Swollen tongue, tight throat or a hoarse voice.',
+    'Lasting dizziness, collapse, or a pale, floppy child.',
+    'Vomiting or belly pain after an insect sting.',
+  ],
+  procedure: {
+    steps: [
+      {
+        title: 'Lay them down',
+        text: 'Lay them flat. If breathing is hard, let them sit with legs straight out. If unconscious or pregnant, lay them on their left side.',
+        illustration: 'allergyPositions',
+      },
+      {
+        title: 'Ready the injector',
+        text: 'Use their own adrenaline (epinephrine) and follow its label. For an EpiPen, hold it in your fist and pull off the blue cap. If unsure, give it.',
+        illustration: 'readyInjector',
+      },
+      {
+        title: 'Inject the thigh',
+        text: 'Push the needle end (orange on an EpiPen) into the outer thigh until it clicks, through clothes if needed. Hold an EpiPen for 3 seconds; for other brands, follow the label.',
+        illustration: 'injectThigh',
+        control: 'adrenaline',
+      },
+      {
+        title: 'Call for help',
+        text: 'Call the emergency number and say “anaphylaxis”. Keep them down.',
+        illustration: 'callForHelp',
+        control: 'getHelp',
+      },
+      {
+        title: 'Repeat if no better',
+        text: 'No better after 5 minutes? Give a second injector. If they stop responding and are not breathing normally, start CPR.',
+        illustration: 'secondDose',
+        control: 'adrenaline',
+        relatedGuideIds: ['adultCpr', 'childCpr'],
+      },
+    ],
+  },
+  doNot: [
+    'let them stand or walk, even if they feel better.',
+    'rely on antihistamines, or use an asthma inhaler before adrenaline.',
+  ],
+  evacuate: [
+    'Always. They need at least 4 hours in hospital, even if they recover.',
+  ],
+  sources: [
+    'ASCIA: First Aid Plan for Anaphylaxis',
+    'Anaphylaxis UK: What to do in an emergency',
+    'Allergy & Anaphylaxis Australia: In an emergency',
+  ],
+};

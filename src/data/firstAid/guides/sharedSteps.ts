@@ -1,0 +1,52 @@
+import type { GuideStep } from '../FirstAidGuide';
+
+export const CALL_STEP: GuideStep = {
+  title: 'Call for help',
+  text: 'Call the emergency number on speaker, or have someone else call. Give your position first.',
+  illustration: 'callForHelp',
+  control: 'getHelp',
+};
+
+export const MONITOR_STEP: GuideStep = {
+  title: 'Stay and watch',
+  text: 'Check breathing and alertness at least every 5 minutes. If they stop responding and are not breathing normally, start CPR.',
+  illustration: 'monitor',
+  relatedGuideIds: ['adultCpr', 'childCpr'],
+};
+
+export const REMOVE_RINGS_STEP: GuideStep = {
+  title: 'Remove tight things',
+  text: 'Take off rings, watches and anything else tight before the swelling starts.',
+  illustration: 'removeRing',
+};
+
+export const SHADE_STEP: GuideStep = {
+  title: 'Rest in the shade',
+  text: 'Stop. Lay them down somewhere cool and loosen their clothing.',
+  illustration: 'restInShade',
+};
+
+export const KEEP_STILL_STEP: GuideStep = {
+  title: 'Keep still and call',
+  text: 'Lay them down and keep them calm, with the limb still. Call now: do not wait for symptoms.',
+  illustration: 'keepStill',
+  control: 'getHelp',
+};
+
+export const BANDAGE_BITE_STEP: GuideStep = {
+  title: 'Bandage the bite',
+  text: 'Wrap a broad elastic bandage over the bite, as firmly as for a sprain. It should be hard to slide a finger under it.',
+  illustration: 'bandageBite',
+};
+
+export const BANDAGE_LIMB_STEP: GuideStep = {
+  title: 'Bandage the limb',
+  text: 'Start a second bandage at the toes or fingers, leaving the tips showing. Wrap firmly up the whole limb, over clothing.',
+  illustration: 'bandageLimb',
+};
+
+export const SPLINT_BITE_STEP: GuideStep = {
+  title: 'Splint and mark',
+  text: 'Splint the limb so that it cannot bend. Mark the place of the bite on the bandage. Help must come to them.',
+  illustration: 'splintBite',
+};

@@ -1,0 +1,70 @@
+import type { FirstAidGuide } from '../FirstAidGuide';
+
+export const WOUND_CARE_GUIDE: FirstAidGuide = {
+  title: 'Cuts and wounds',
+  summary: 'Clean, cover and watch for infection',
+  thumbnail: 'flushWound',
+  keywords: [
+    'cut',
+    'graze',
+    'scrape',
+    'gash',
+    'laceration',
+    'puncture',
+    'infection',
+    'infected',
+    'dog bite',
+    'animal bite',
+    'rabies',
+    'dressing',
+    'bandage',
+    'knife',
+  ],
+  signs: ['A cut, graze or bite whose bleeding stops with pressure.'],
+  procedure: {
+    steps: [
+      {
+        title: 'Stop the bleeding',
+        text: 'Clean your hands or put on gloves. Press on the wound with a clean pad until the bleeding stops.',
+        illustration: 'pressCut',
+        relatedGuideIds: ['severeBleeding'],
+      },
+      {
+        title: 'Flush it hard',
+        text: 'Squirt at least 1 litre (1 quart) of drinking water into it with a syringe or bottle. Wash an animal bite with soap and water for 15 minutes.',
+        illustration: 'flushWound',
+      },
+      {
+        title: 'Pick out the dirt',
+        text: 'Lift out loose grit with clean tweezers. Leave anything that is stuck deep.',
+        illustration: 'removeDebris',
+      },
+      {
+        title: 'Cover it',
+        text: 'Put on a clean dressing that keeps the wound moist, and bandage it in place.',
+        illustration: 'dressWound',
+      },
+      {
+        title: 'Check it daily',
+        text: 'Change the dressing. Look for spreading redness, red streaks, pus or fever.',
+        illustration: 'checkInfection',
+      },
+    ],
+  },
+  doNot: [
+    'pour alcohol or hydrogen peroxide into it.',
+    'take the dressing off a severe bleed to clean it.',
+  ],
+  evacuate: [
+    'Urgently: a bite or scratch from a mammal, because of rabies.',
+    'Urgently: spreading redness, red streaks, pus or fever.',
+    'It gapes, is deep, shows fat or bone, or has cost feeling or movement.',
+    'It is on the face, a hand, a joint or the genitals.',
+    'It is dirty and their tetanus vaccination may be out of date.',
+  ],
+  sources: [
+    'Wilderness Medical Society magazine: water for wound irrigation',
+    'Appalachian Mountain Club: How to Best Clean a Wound in the Backcountry',
+    'Global Alliance for Rabies Control: First aid after a bite',
+  ],
+};
