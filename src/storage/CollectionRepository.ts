@@ -73,12 +73,16 @@ export class CollectionRepository<Item extends Identified> {
     return didSave;
   }
 
-  async remove(id: string): Promise<boolean> {
+  remove(id: string): Promise<boolean> {
+    return this.removeMany([id]);
+  }
+
+  async removeMany(ids: readonly string[]): Promise<boolean> {
     await this.load();
-    const didRemove = this.database.removeRecords([
-      this.definition.keyPrefix + id,
-    ]);
-    this.updateItems((itemsById) => itemsById.delete(id));
+    const didRemove = this.database.removeRecords(
+      ids.map((id) => this.definition.keyPrefix + id),
+    );
+    this.updateItems((itemsById) => ids.forEach((id) => itemsById.delete(id)));
     return didRemove;
   }
 

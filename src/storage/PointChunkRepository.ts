@@ -71,6 +71,7 @@ export class PointChunkRepository {
   async writePoints(
     parentKey: string,
     points: readonly PathPoint[],
+    onChunkWritten?: () => void,
   ): Promise<number> {
     const timeSlicer = new TimeSlicer();
     const batches = splitIntoBatches(points, CHUNK_POINT_COUNT);
@@ -80,6 +81,7 @@ export class PointChunkRepository {
           encodeChunk(batch),
         ),
       });
+      onChunkWritten?.();
       await timeSlicer.yieldIfDue();
     }
     return batches.length;

@@ -1,7 +1,6 @@
 import { useStores } from '../../hooks/useStores';
-import { logError } from '../../utils/logError';
 import { Button } from '../Button';
-import { showToast } from '../ToastHost';
+import { runExport } from '../runExport';
 
 interface ExportTripButtonProps {
   tripId: string;
@@ -10,25 +9,12 @@ interface ExportTripButtonProps {
 
 export function ExportTripButton({ tripId, variant }: ExportTripButtonProps) {
   const { trips } = useStores();
-
-  async function handlePress(): Promise<void> {
-    try {
-      await trips.exportTrip(tripId);
-    } catch (error) {
-      logError(`Exporting trip ${tripId}`, error);
-      showToast(
-        'Could not export the trip. Check that the phone has free storage, then try again.',
-        'danger',
-      );
-    }
-  }
-
   return (
     <Button
       label="Export GPX"
       icon="export-variant"
       variant={variant}
-      onPress={handlePress}
+      onPress={() => runExport('trip', () => trips.exportTrip(tripId))}
     />
   );
 }

@@ -31,8 +31,8 @@ function addStep(summary: TrackSummary, from: PathPoint, to: PathPoint): void {
 /** Totals of a finished track or route. Unlike `TrackAccumulator`, it drops and moves no point. */
 export async function summarizeTrack(
   points: readonly PathPoint[],
+  timeSlicer = new TimeSlicer(),
 ): Promise<TrackSummary> {
-  const timeSlicer = new TimeSlicer();
   const summary = {
     distanceM: 0,
     gainM: 0,

@@ -1,20 +1,24 @@
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Icon } from '../../../components/Icon';
-import { THUMBNAIL_SIZE } from '../../../domain/track/trackDrawing';
-import type { Trip } from '../../../storage/records/trip';
-import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { RADIUS } from '../../../theme/metrics';
-import { useTheme } from '../../../theme/theme';
+import { Icon } from '../Icon';
+import { THUMBNAIL_SIZE } from '../../domain/track/trackDrawing';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { RADIUS } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
 
 const SIZE_PX = 72;
 
-export function TripThumbnail({ trip }: { trip: Trip }) {
+interface TrackThumbnailProps {
+  /** A trip or a route. */
+  track: { thumbnailPath: string; distanceM: number };
+}
+
+export function TrackThumbnail({ track }: TrackThumbnailProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
     <View aria-hidden style={styles.frame}>
-      {trip.thumbnailPath === '' || trip.distanceM === 0 ? (
+      {track.thumbnailPath === '' || track.distanceM === 0 ? (
         <Icon name="map-marker-path" color="accentText" />
       ) : (
         <Svg
@@ -23,7 +27,7 @@ export function TripThumbnail({ trip }: { trip: Trip }) {
           viewBox={`0 0 ${THUMBNAIL_SIZE} ${THUMBNAIL_SIZE}`}
         >
           <Path
-            d={trip.thumbnailPath}
+            d={track.thumbnailPath}
             fill="none"
             stroke={colors.accentText}
             strokeWidth={3.5}
