@@ -1,5 +1,6 @@
 import { TextInput } from 'react-native';
 import type { Services } from '../../src/services/Services';
+import { FakeForecastSource } from '../../test/fakes/FakeForecastSource';
 import { FakeAudioPlayer } from './FakeAudioPlayer';
 import { createFakeCameraView } from './FakeCameraView';
 import { FakeClock } from './FakeClock';
@@ -26,6 +27,7 @@ export function createFakeServices(clock = new FakeClock()) {
     clock,
     device: new FakeDevice(),
     documentPicker: new FakeDocumentPicker(),
+    forecast: new FakeForecastSource(clock),
     foregroundService: new FakeForegroundService(),
     lifecycle: new FakeLifecycle(),
     links: new FakeLinks(),

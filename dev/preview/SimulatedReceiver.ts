@@ -1,3 +1,4 @@
+import { computeStandardPressureHpa } from '../../src/domain/barometer/barometricAltitude';
 import type { LocationFix } from '../../src/domain/geodesy/LocationFix';
 import type { Unsubscribe } from '../../src/utils/EventEmitter';
 import { MS_PER_SECOND } from '../../src/utils/timeConstants';
@@ -18,7 +19,10 @@ export class SimulatedReceiver {
   private cancelTimer: Unsubscribe | null = null;
 
   constructor(
-    private readonly services: Pick<FakeServices, 'clock' | 'location'>,
+    private readonly services: Pick<
+      FakeServices,
+      'clock' | 'location' | 'pressure'
+    >,
   ) {}
 
   get hasReplayPointsLeft(): boolean {
@@ -39,6 +43,7 @@ export class SimulatedReceiver {
     this.replayPoints = points;
     this.replayedPointCount = 0;
     this.fix = createFix({ accuracyM: this.fix.accuracyM, ...points[0] });
+    this.matchPressureToFix();
     this.setReplayPaused(true);
   }
 
@@ -63,10 +68,20 @@ export class SimulatedReceiver {
     }
   }
 
+  /** The odometer takes its gain from the barometer. */
+  private matchPressureToFix(): void {
+    if (this.fix.altM !== null) {
+      this.services.pressure.setPressure(
+        computeStandardPressureHpa(this.fix.altM),
+      );
+    }
+  }
+
   /** Moves to the next point and returns the delay until the one after it. */
   private advanceReplay(): number {
     this.fix = { ...this.fix, ...this.replayPoints[this.replayedPointCount] };
     this.replayedPointCount += 1;
+    this.matchPressureToFix();
     const nextPoint = this.replayPoints[this.replayedPointCount] ?? this.fix;
     return Math.max(MS_PER_SECOND, nextPoint.timeMs - this.fix.timeMs);
   }

@@ -1,6 +1,7 @@
 import type { Services } from '../../src/services/Services';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { BrowserDocumentPicker } from './services/BrowserDocumentPicker';
+import { BrowserForecastSource } from './services/BrowserForecastSource';
 import { BrowserSharing } from './services/BrowserSharing';
 import { BrowserStorage } from './services/BrowserStorage';
 
@@ -13,6 +14,7 @@ export function createPreviewServices() {
   return {
     ...fakes,
     documentPicker: new BrowserDocumentPicker(),
+    forecast: new BrowserForecastSource(fakes.clock),
     sharing: new BrowserSharing(),
     storage: new BrowserStorage(),
   } satisfies Services;

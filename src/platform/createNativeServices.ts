@@ -1,7 +1,9 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import Config from 'react-native-config';
 import type { Services } from '../services/Services';
 import { PhoneCameraView } from './camera/PhoneCameraView';
 import { createAudioPlayer } from './createAudioPlayer';
+import { createForecastSource } from './createForecastSource';
 import { createLinks } from './createLinks';
 import { createLocationSource } from './createLocationSource';
 import { createNetwork } from './createNetwork';
@@ -26,6 +28,7 @@ export function createNativeServices(): Services {
     clock: systemClock,
     device: phoneDevice,
     documentPicker: phoneDocumentPicker,
+    forecast: createForecastSource({ apiKey: Config.OPEN_METEO_API_KEY }),
     foregroundService: createForegroundService(),
     lifecycle: phoneLifecycle,
     links: createLinks(),

@@ -7,6 +7,7 @@ import type { Clock } from './Clock';
 import type { DateTimePickerProps } from './DateTimePickerProps';
 import type { Device } from './Device';
 import type { DocumentPicker } from './DocumentPicker';
+import type { ForecastSource } from './ForecastSource';
 import type { ForegroundService } from './ForegroundService';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { Links } from './Links';
@@ -25,6 +26,7 @@ export interface Services {
   clock: Clock;
   device: Device;
   documentPicker: DocumentPicker;
+  forecast: ForecastSource;
   foregroundService: ForegroundService;
   lifecycle: AppLifecycle;
   links: Links;

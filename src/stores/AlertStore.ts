@@ -3,6 +3,10 @@ import { sortAlertsByUrgency, type Alert } from '../domain/alerts/alert';
 import { formatCount } from '../utils/numbers';
 import type { AppStores } from './AppStores';
 
+const CRITICAL_BATTERY_LEVEL = 0.1;
+
+type Dependencies = Pick<AppStores, 'database' | 'device' | 'preferences'>;
+
 /** Derives an alert from observable state. Null when there is nothing to report. */
 type AlertSource = () => Alert | null;
 
@@ -10,7 +14,7 @@ type AlertSource = () => Alert | null;
 export class AlertStore {
   private readonly sources = observable.array<AlertSource>([], { deep: false });
 
-  constructor(private readonly stores: Pick<AppStores, 'database'>) {
+  constructor(private readonly stores: Dependencies) {
     makeObservable(this, { activeAlerts: computedStruct });
   }
 
@@ -23,6 +27,7 @@ export class AlertStore {
 
   start(): void {
     this.addSource(() => this.getSaveFailedAlert());
+    this.addSource(() => this.getLowBatteryAlert());
     this.addSource(() => this.getUnreadableRecordAlert());
   }
 
@@ -39,6 +44,22 @@ export class AlertStore {
       severity: 'danger',
       title: 'Changes not saved yet',
       detail: 'Free some storage and keep the app open. Saving is retried.',
+    };
+  }
+
+  private getLowBatteryAlert(): Alert | null {
+    const { device, preferences } = this.stores;
+    if (device.battery === null || !device.isBatteryLow) {
+      return null;
+    }
+    const { level } = device.battery;
+    return {
+      kind: 'lowBattery',
+      severity: level <= CRITICAL_BATTERY_LEVEL ? 'danger' : 'warning',
+      title: `Battery at ${Math.round(level * 100)} %`,
+      detail: preferences.settings.batterySaverOn
+        ? 'Battery saver is on'
+        : 'Turn on Battery saver',
     };
   }
 

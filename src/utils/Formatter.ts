@@ -13,6 +13,7 @@ export interface Measurement {
 
 export const METRES_PER_FOOT = 0.3048;
 export const METRES_PER_MILE = 1609.344;
+const HPA_PER_INCH_OF_MERCURY = 33.8639;
 
 function createMeasurement(
   amount: number,
@@ -80,6 +81,16 @@ export class Formatter {
           'mph',
           fractionDigits,
         );
+  }
+
+  /** Hectopascals in both unit systems, as the storm rule is stated in them. */
+  formatPressure(pressureHpa: number): Measurement {
+    const value = pressureHpa.toFixed(1);
+    return { value, unit: 'hPa', text: `${value} hPa` };
+  }
+
+  formatPressureInHg(pressureHpa: number): Measurement {
+    return createMeasurement(pressureHpa / HPA_PER_INCH_OF_MERCURY, 'inHg', 2);
   }
 
   /** `value` is `18°` and `text` is `18°C`. */

@@ -3,10 +3,14 @@ import {
   launchStores,
 } from '../../../test/support/launchStores';
 import { MS_PER_MINUTE } from '../../utils/timeConstants';
+import { MAINTENANCE_DELAY_MS } from '../AppStores';
 import { ACQUISITION_TIMEOUT_MS, WATCH_RETRY_DELAY_MS } from './LocationWatch';
 
 async function launchWithConsumer(consumer, services = createTestServices()) {
+  // Pressure sampling would be a second consumer.
+  services.pressure.isPresent = false;
   const { stores } = await launchStores(services);
+  await services.clock.advanceBy(MAINTENANCE_DELAY_MS);
   return { services, stores, release: stores.location.acquire(consumer) };
 }
 

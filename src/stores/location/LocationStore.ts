@@ -24,7 +24,9 @@ const FIX_INTERVALS_MS = {
   /** An open screen that only reports the fix. */
   status: { normal: 0, batterySaver: MS_PER_MINUTE },
   recording: { normal: 0, batterySaver: MS_PER_MINUTE / 2 },
-  /** Check-in and pressure sampling. */
+  /** Held for the seconds that it takes to measure one altitude. */
+  pressureSample: { normal: 0, batterySaver: 0 },
+  /** Check-in. */
   periodic: { normal: 10 * MS_PER_MINUTE, batterySaver: 10 * MS_PER_MINUTE },
 };
 

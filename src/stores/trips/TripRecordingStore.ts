@@ -40,6 +40,7 @@ type Dependencies = Pick<
   | 'location'
   | 'pointChunks'
   | 'preferences'
+  | 'pressure'
   | 'time'
   | 'trips'
 >;
@@ -226,19 +227,20 @@ export class TripRecordingStore {
   }
 
   private updateSubscriptions(): void {
-    const { location } = this.stores;
+    const { location, pressure } = this.stores;
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
     this.subscriptions = this.isRecording
       ? [
           location.subscribeToFixes((fix) => this.handleFix(fix)),
           location.acquire('recording'),
+          pressure.watch.resource.acquire(),
         ]
       : [];
     this.scheduleCheckpoint();
   }
 
   private handleFix(fix: LocationFix): void {
-    this.recorder?.addFix(fix);
+    this.recorder?.addFix(fix, this.stores.pressure.getUncalibratedAltitudeM());
     // Timers can be suspended in the background while fixes still arrive.
     const checkpointAgeMs = Math.abs(
       this.stores.services.clock.getNowMs() - this.lastCheckpointMs,
