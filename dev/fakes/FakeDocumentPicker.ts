@@ -12,6 +12,33 @@ export class FakeDocumentPicker implements DocumentPicker {
   }
 
   setNextDocument(name: string, text: string, sizeBytes = text.length): void {
-    this.nextDocument = { name, sizeBytes, readText: async () => text };
+    this.nextDocument = {
+      name,
+      sizeBytes,
+      async *readChunks() {
+        yield text;
+      },
+      release: () => undefined,
+    };
+  }
+
+  /** Reading stops halfway until the returned function is called. */
+  setNextStalledDocument(name: string, text: string): () => void {
+    let resumeReading: () => void;
+    const resumed = new Promise<void>((resolve) => {
+      resumeReading = resolve;
+    });
+    const halfLength = Math.floor(text.length / 2);
+    this.nextDocument = {
+      name,
+      sizeBytes: text.length,
+      async *readChunks() {
+        yield text.slice(0, halfLength);
+        await resumed;
+        yield text.slice(halfLength);
+      },
+      release: () => undefined,
+    };
+    return () => resumeReading();
   }
 }

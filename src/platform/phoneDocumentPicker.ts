@@ -1,23 +1,27 @@
-import { readFile, unlink } from '@dr.pogodin/react-native-fs';
+import { read, stat, unlink } from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
   keepLocalCopy,
   pick,
+  type DocumentPickerResponse,
 } from '@react-native-documents/picker';
-import type { DocumentPicker } from '../services/DocumentPicker';
+import type {
+  DocumentPicker,
+  PickedDocument,
+} from '../services/DocumentPicker';
 import { logError } from '../utils/logError';
+
+/** react-native-fs decodes in JavaScript, so one large read would block the JS thread. */
+export const READ_CHUNK_BYTES = 32_768;
+const MAX_CONTINUATION_BYTES = 3;
 
 export const phoneDocumentPicker: DocumentPicker = {
   async pickDocument() {
     try {
       // No type filter: providers disagree about the MIME type of a GPX file.
-      const [{ uri, name, size }] = await pick();
-      return {
-        name: name ?? '',
-        sizeBytes: size ?? 0,
-        readText: () => readDocument(uri),
-      };
+      const [response] = await pick();
+      return await createDocument(response);
     } catch (error) {
       if (
         isErrorWithCode(error) &&
@@ -30,7 +34,33 @@ export const phoneDocumentPicker: DocumentPicker = {
   },
 };
 
-async function readDocument(uri: string): Promise<string> {
+async function createDocument({
+  uri,
+  name,
+  size,
+}: DocumentPickerResponse): Promise<PickedDocument> {
+  // On iOS, keepLocalCopy moves the file, so it can be called only once.
+  let copyPath: string | null = null;
+  const getCopyPath = async () => (copyPath ??= await copyToCache(uri));
+
+  return {
+    name: name ?? '',
+    // A provider that does not know the size reports null or 0.
+    sizeBytes: size || (await stat(await getCopyPath())).size,
+    async *readChunks() {
+      yield* readFileChunks(await getCopyPath());
+    },
+    release() {
+      if (copyPath !== null) {
+        unlink(copyPath).catch((error: unknown) =>
+          logError(`Deleting ${copyPath}`, error),
+        );
+      }
+    },
+  };
+}
+
+async function copyToCache(uri: string): Promise<string> {
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'import' }],
     destination: 'cachesDirectory',
@@ -38,10 +68,29 @@ async function readDocument(uri: string): Promise<string> {
   if (copy.status === 'error') {
     throw new Error(`Copying ${uri} failed: ${copy.copyError}`);
   }
-  const path = decodeURIComponent(copy.localUri.replace(/^file:\/*/, '/'));
-  try {
-    return await readFile(path, 'utf8');
-  } finally {
-    unlink(path).catch((error: unknown) => logError(`Deleting ${path}`, error));
+  return decodeURIComponent(copy.localUri.replace(/^file:\/*/, '/'));
+}
+
+/** The bytes from `position` that belong to the preceding UTF-8 character. */
+async function countContinuationBytes(
+  path: string,
+  position: number,
+): Promise<number> {
+  // The library's "ascii" gives one character per byte.
+  const bytes = await read(path, MAX_CONTINUATION_BYTES, position, 'ascii');
+  return bytes.search(/[^\x80-\xBF]|$/);
+}
+
+async function* readFileChunks(path: string): AsyncGenerator<string> {
+  const { size } = await stat(path);
+  let start = 0;
+  // On Android, a read that starts at the end of the file rejects.
+  while (start < size) {
+    let end = start + READ_CHUNK_BYTES;
+    if (end < size) {
+      end += await countContinuationBytes(path, end);
+    }
+    yield await read(path, end - start, start, 'utf8');
+    start = end;
   }
 }

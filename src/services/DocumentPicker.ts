@@ -1,8 +1,10 @@
 export interface PickedDocument {
   name: string;
   sizeBytes: number;
-  /** Decodes the file as UTF-8. Check `sizeBytes` first. */
-  readText(): Promise<string>;
+  /** Decodes the file as UTF-8, in pieces. Check `sizeBytes` first. */
+  readChunks(): AsyncIterable<string>;
+  /** Deletes the app's temporary copy, if there is one. Call it when done. */
+  release(): void;
 }
 
 export interface DocumentPicker {

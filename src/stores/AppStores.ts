@@ -10,6 +10,7 @@ import { DeviceStore } from './DeviceStore';
 import { EntitlementStore } from './EntitlementStore';
 import { ForecastStore } from './ForecastStore';
 import { ForegroundServiceStore } from './ForegroundServiceStore';
+import { GpxImportStore } from './gpxImport/GpxImportStore';
 import { HeadingStore } from './heading/HeadingStore';
 import { LocationStore } from './location/LocationStore';
 import { PermissionStore } from './PermissionStore';
@@ -62,6 +63,7 @@ export class AppStores {
   readonly waypoints: WaypointStore;
   readonly pointChunks: PointChunkRepository;
   readonly routes: RouteStore;
+  readonly gpxImport: GpxImportStore;
   readonly recording: TripRecordingStore;
   readonly trips: TripStore;
   readonly treatmentTimes: TreatmentTimeStore;
@@ -90,6 +92,7 @@ export class AppStores {
     this.waypoints = this.register(new WaypointStore(this));
     this.pointChunks = this.register(new PointChunkRepository(this.database));
     this.routes = this.register(new RouteStore(this));
+    this.gpxImport = this.register(new GpxImportStore(this));
     this.recording = this.register(new TripRecordingStore(this));
     this.trips = this.register(new TripStore(this));
     this.treatmentTimes = this.register(new TreatmentTimeStore(this));

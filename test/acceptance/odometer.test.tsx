@@ -30,7 +30,7 @@ function createCircuitGpx() {
 
 describe('acceptance check 9: odometer', () => {
   it('saves a replayed 5.0 km GPX within 2 % and lists it in Trips', async () => {
-    const fixes = parseGpxFixes(await createCircuitGpx()).flat();
+    const fixes = (await parseGpxFixes(await createCircuitGpx())).flat();
     const { services, stores } = await renderApp({ route: 'Odometer' });
 
     await pressButton('Start');

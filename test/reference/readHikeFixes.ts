@@ -1,32 +1,7 @@
-import { gpx } from '@tmcw/togeojson';
-import { DOMParser } from '@xmldom/xmldom';
+import { parseGpxFixes } from '../support/trips/parseGpxFixes';
 import { readReferenceText } from './referenceData';
 
-/** Returns the fixes of each timed segment. GPX has no accuracy or velocity. */
-export function readHikeFixes(fileName, accuracyM = 5) {
-  const xml = readReferenceText(`gpx/${fileName}`);
-  const { features } = gpx(new DOMParser().parseFromString(xml, 'text/xml'));
-  return features.flatMap(({ geometry, properties }) => {
-    const times = properties.coordinateProperties?.times;
-    if (!times) {
-      return [];
-    }
-    const isSingleSegment = geometry.type === 'LineString';
-    const segments = isSingleSegment
-      ? [geometry.coordinates]
-      : geometry.coordinates;
-    const segmentTimes = isSingleSegment ? [times] : times;
-    return segments.map((coordinates, segmentIndex) =>
-      coordinates.map(([lon, lat, altM], index) => ({
-        lat,
-        lon,
-        altM,
-        accuracyM,
-        timeMs: Date.parse(segmentTimes[segmentIndex][index]),
-        altAccuracyM: null,
-        speedMps: null,
-        courseDeg: null,
-      })),
-    );
-  });
+/** Resolves with the fixes of each timed segment of a reference file. */
+export function readHikeFixes(fileName, accuracyM) {
+  return parseGpxFixes(readReferenceText(`gpx/${fileName}`), accuracyM);
 }

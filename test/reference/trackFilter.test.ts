@@ -33,7 +33,11 @@ describe.each([
   'hike_garmin_connect.gpx',
   'hike_garmin_etrex32x.gpx',
 ])('%s', (fileName) => {
-  const segments = readHikeFixes(fileName);
+  let segments;
+
+  beforeAll(async () => {
+    segments = await readHikeFixes(fileName);
+  });
 
   it('replays within 5 % of its length', () => {
     expect(measureDistanceErrorPct(segments)).toBeLessThan(5);

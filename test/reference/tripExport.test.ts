@@ -5,11 +5,8 @@ import { createWalkPoints } from '../support/trips/createWalkPoints';
 import { parseGpxFixes } from '../support/trips/parseGpxFixes';
 import { replayFixes } from '../support/trips/simulateWalk';
 import { writeGpxText } from '../support/trips/writeGpxText';
-import {
-  getReferencePath,
-  readReferenceCsv,
-  readReferenceText,
-} from './referenceData';
+import { readHikeFixes } from './readHikeFixes';
+import { getReferencePath, readReferenceCsv } from './referenceData';
 
 const HIKE_FILE_NAME = 'hike_garmin_gpsmap64s.gpx';
 const XMLLINT_SUCCESS = '- validates';
@@ -90,9 +87,7 @@ describe(`${HIKE_FILE_NAME} replayed with a relaunch halfway`, () => {
   let exportedXml;
 
   beforeAll(async () => {
-    const fixes = parseGpxFixes(
-      readReferenceText(`gpx/${HIKE_FILE_NAME}`),
-    ).flat();
+    const fixes = (await readHikeFixes(HIKE_FILE_NAME)).flat();
     const halfwayIndex = Math.floor(fixes.length / 2);
     const services = createTestServices();
     services.clock.setWallClock(fixes[0].timeMs);
@@ -125,8 +120,8 @@ describe(`${HIKE_FILE_NAME} replayed with a relaunch halfway`, () => {
   });
 
   it('exports the saved distance', async () => {
-    const points = parseGpxFixes(exportedXml).flatMap((fixes, segmentIndex) =>
-      fixes.map((fix) => ({ ...fix, segmentIndex })),
+    const points = (await parseGpxFixes(exportedXml)).flatMap(
+      (fixes, segmentIndex) => fixes.map((fix) => ({ ...fix, segmentIndex })),
     );
 
     const { distanceM } = await summarizeTrack(points);

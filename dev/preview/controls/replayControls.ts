@@ -20,7 +20,7 @@ export function createReplayControls({ receiver }: SimulatedPhone): Control[] {
       return;
     }
     try {
-      receiver.loadReplay(parseReplayPoints(await file.text()));
+      receiver.loadReplay(await parseReplayPoints(await file.text()));
       errorMessage = null;
     } catch (error) {
       errorMessage = String(error);

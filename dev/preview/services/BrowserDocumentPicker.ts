@@ -13,7 +13,10 @@ export class BrowserDocumentPicker extends FakeDocumentPicker {
       file && {
         name: file.name,
         sizeBytes: file.size,
-        readText: () => file.text(),
+        async *readChunks() {
+          yield await file.text();
+        },
+        release: () => undefined,
       }
     );
   }

@@ -1,5 +1,6 @@
 import { computed, makeObservable } from 'mobx';
 import { GPX_FILE_TYPE, writeGpx } from '../../domain/gpx/writeGpx';
+import { isSamePoint } from '../../domain/track/isSamePoint';
 import type { PathPoint } from '../../domain/track/PathPoint';
 import { CollectionRepository } from '../../storage/CollectionRepository';
 import { nameSchema } from '../../storage/records/fields';
@@ -8,7 +9,12 @@ import {
   ROUTE_COLLECTION,
   type Route,
 } from '../../storage/records/route';
+import { getElement } from '../../utils/arrays';
+import type { TimeSlicer } from '../../utils/TimeSlicer';
 import type { AppStores } from '../AppStores';
+
+/** Rounding the points on export changes a length by far less than this. */
+const LENGTH_TOLERANCE_M = 50;
 
 type Dependencies = Pick<AppStores, 'services' | 'database' | 'pointChunks'>;
 
@@ -45,6 +51,25 @@ export class RouteStore {
     return pointChunks.readPoints(routeKey, route.chunkCount);
   }
 
+  /** Finds a saved route, of any name, with the `points` of the unsaved `route`. Load `repository` first. */
+  async findDuplicate(
+    route: Route,
+    points: readonly PathPoint[],
+    timeSlicer: TimeSlicer,
+  ): Promise<Route | null> {
+    const candidates = this.repository.items.filter(
+      ({ pointCount, distanceM }) =>
+        pointCount === points.length &&
+        Math.abs(distanceM - route.distanceM) < LENGTH_TOLERANCE_M,
+    );
+    for (const candidate of candidates) {
+      if (await this.hasPoints(candidate, points, timeSlicer)) {
+        return candidate;
+      }
+    }
+    return null;
+  }
+
   /** Opens the share sheet with a GPX file. */
   exportRoute({ id, name, kind, chunkCount }: Route): Promise<void> {
     const { pointChunks, services } = this.stores;
@@ -68,5 +93,26 @@ export class RouteStore {
     if (await this.repository.remove(id)) {
       await this.stores.pointChunks.removeChunks(getRouteKey(id), chunkCount);
     }
+  }
+
+  /** False when a chunk is damaged, so that importing the file again restores the route. */
+  private async hasPoints(
+    { id, chunkCount }: Route,
+    points: readonly PathPoint[],
+    timeSlicer: TimeSlicer,
+  ): Promise<boolean> {
+    const { pointChunks } = this.stores;
+    const chunks = pointChunks.readChunks(getRouteKey(id), chunkCount);
+    let pointIndex = 0;
+    for await (const savedPoints of chunks) {
+      for (const savedPoint of savedPoints) {
+        if (!isSamePoint(savedPoint, getElement(points, pointIndex))) {
+          return false;
+        }
+        pointIndex += 1;
+      }
+      await timeSlicer.yieldIfDue();
+    }
+    return pointIndex === points.length;
   }
 }
