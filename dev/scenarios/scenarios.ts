@@ -1,15 +1,21 @@
+import { GPX_IMPORT_SCENARIOS } from './gpxImportScenarios';
 import { HOME_SCENARIOS } from './homeScenarios';
 import { LIGHT_SCENARIOS } from './lightScenarios';
 import { ODOMETER_SCENARIOS } from './odometerScenarios';
 import { POSITION_SCENARIOS } from './positionScenarios';
+import { ROUTE_SCENARIOS } from './routeScenarios';
 import type { Scenario } from './Scenario';
 import { TRIP_SCENARIOS } from './tripScenarios';
+import { WAYPOINT_SCENARIOS } from './waypointScenarios';
 
 export const SCENARIOS: readonly Scenario[] = [
   // One line per area.
   ...HOME_SCENARIOS,
   ...LIGHT_SCENARIOS,
   ...POSITION_SCENARIOS,
+  ...WAYPOINT_SCENARIOS,
+  ...ROUTE_SCENARIOS,
+  ...GPX_IMPORT_SCENARIOS,
   ...ODOMETER_SCENARIOS,
   ...TRIP_SCENARIOS,
 ];

@@ -1,15 +1,41 @@
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
+import { useAsyncPress } from '../hooks/useAsyncPress';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { RADIUS, SPACING } from '../theme/metrics';
+import { ICON_SIZE, RADIUS, SPACING } from '../theme/metrics';
+import { useTheme } from '../theme/theme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import type { ButtonAction } from './Button';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-interface Action {
-  label: string;
-  icon: IconName;
+interface Action extends Required<ButtonAction> {
   isDestructive?: boolean;
-  onPress(): void;
+}
+
+function ActionButton({ label, icon, isDestructive, onPress }: Action) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { isBusy, handlePress } = useAsyncPress(label, onPress);
+  const color = isDestructive ? 'dangerText' : 'text';
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      onPress={() => void handlePress()}
+      style={styles.action}
+    >
+      <View style={styles.icon}>
+        {isBusy ? (
+          <ActivityIndicator aria-hidden color={colors[color]} />
+        ) : (
+          <Icon name={icon} color={color} />
+        )}
+      </View>
+      <AppText variant="captionStrong" color={color}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
 }
 
 /** Secondary actions side by side, each an icon above one word. */
@@ -17,22 +43,9 @@ export function ActionRow({ actions }: { actions: readonly Action[] }) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      {actions.map(({ label, icon, isDestructive, onPress }) => {
-        const color = isDestructive ? 'dangerText' : 'text';
-        return (
-          <Touchable
-            key={label}
-            aria-label={label}
-            onPress={() => onPress()}
-            style={styles.action}
-          >
-            <Icon name={icon} color={color} />
-            <AppText variant="captionStrong" color={color}>
-              {label}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      {actions.map((action) => (
+        <ActionButton key={action.label} {...action} />
+      ))}
     </View>
   );
 }
@@ -50,4 +63,5 @@ const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  icon: { minHeight: ICON_SIZE.medium, justifyContent: 'center' },
 }));

@@ -1,17 +1,15 @@
-import { useRef, useState } from 'react';
 import {
   ActivityIndicator,
   StyleSheet,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useAsyncPress } from '../hooks/useAsyncPress';
 import type { ColorName } from '../theme/colors';
 import { BUTTON_HEIGHT, RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
-import { logError } from '../utils/logError';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { showToast } from './ToastHost';
 import { Touchable } from './Touchable';
 
 interface VariantColors {
@@ -52,30 +50,7 @@ export function Button({
   const { colors } = useTheme();
   const { foreground, background, border }: VariantColors =
     VARIANT_COLORS[variant];
-  const [isBusy, setIsBusy] = useState(false);
-  // State alone would admit a second tap that arrives before the next render.
-  const isBusyRef = useRef(false);
-
-  async function handlePress(): Promise<void> {
-    if (isBusyRef.current) {
-      return;
-    }
-    const result = onPress();
-    if (!(result instanceof Promise)) {
-      return;
-    }
-    isBusyRef.current = true;
-    setIsBusy(true);
-    try {
-      await result;
-    } catch (error) {
-      logError(`onPress of button "${label}"`, error);
-      showToast('That did not work. Try again.', 'danger');
-    } finally {
-      isBusyRef.current = false;
-      setIsBusy(false);
-    }
-  }
+  const { isBusy, handlePress } = useAsyncPress(label, onPress);
 
   return (
     <Touchable

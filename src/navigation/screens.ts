@@ -1,10 +1,13 @@
 import type { ComponentType } from 'react';
+import { GpxImportScreen } from '../screens/GpxImport/GpxImportScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { OdometerScreen } from '../screens/Odometer/OdometerScreen';
 import { PositionScreen } from '../screens/Position/PositionScreen';
 import { RadioReadoutScreen } from '../screens/RadioReadout/RadioReadoutScreen';
+import { RoutesScreen } from '../screens/Routes/RoutesScreen';
 import { TripDetailScreen } from '../screens/TripDetail/TripDetailScreen';
 import { TripsScreen } from '../screens/Trips/TripsScreen';
+import { WaypointsScreen } from '../screens/Waypoints/WaypointsScreen';
 import type { RouteName, ScreenProps } from './routes';
 
 type ScreenRegistry = {
@@ -16,6 +19,9 @@ export const SCREENS: ScreenRegistry = {
   Home: () => HomeScreen,
   Position: () => PositionScreen,
   RadioReadout: () => RadioReadoutScreen,
+  Waypoints: () => WaypointsScreen,
+  Routes: () => RoutesScreen,
+  GpxImport: () => GpxImportScreen,
   Odometer: () => OdometerScreen,
   TripDetail: () => TripDetailScreen,
   Trips: () => TripsScreen,

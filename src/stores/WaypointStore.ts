@@ -54,8 +54,8 @@ export class WaypointStore {
     return this.saveWaypoint({ ...waypoint, ...fields });
   }
 
-  deleteWaypoint(waypoint: Waypoint): Promise<boolean> {
-    return this.repository.remove(waypoint.id);
+  deleteWaypoints(waypoints: readonly Waypoint[]): Promise<boolean> {
+    return this.repository.removeMany(waypoints.map(({ id }) => id));
   }
 
   /** Opens the share sheet with the waypoint in every coordinate format. */

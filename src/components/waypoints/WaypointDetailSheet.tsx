@@ -1,15 +1,14 @@
 import { observer } from 'mobx-react-lite';
-import { useEffect, useState } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStores } from '../../hooks/useStores';
 import type { NamedPosition } from '../../navigation/routes';
 import type { Waypoint } from '../../storage/records/waypoint';
-import { logError } from '../../utils/logError';
 import { ActionRow } from '../ActionRow';
 import { Button } from '../Button';
 import { runExport } from '../runExport';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { Sheet } from '../sheets/Sheet';
+import { useSheetMode } from '../sheets/useSheetMode';
 import { showToast } from '../ToastHost';
 import { WaypointFormSheet } from './WaypointFormSheet';
 import { WaypointSummary } from './WaypointSummary';
@@ -27,32 +26,13 @@ function WaypointSheets({
 }: SharedProps & { waypoint: Waypoint }) {
   const { waypoints } = useStores();
   const navigation = useAppNavigation();
-  const [mode, setMode] = useState<'detail' | 'edit' | 'delete'>('detail');
+  const [mode, setMode] = useSheetMode(onClose);
   const { name, lat, lon, elevationM } = waypoint;
   const position: NamedPosition = { name, lat, lon, elevationM };
 
-  // Otherwise, leaving the screen from the form would reopen the detail sheet.
-  useEffect(
-    () => navigation.addListener('blur', () => onClose()),
-    [navigation, onClose],
-  );
-
-  function handleShare(): void {
-    waypoints.shareWaypoint(waypoint).catch((error: unknown) => {
-      logError(`Sharing waypoint ${waypoint.id}`, error);
-      showToast('Could not share the waypoint. Try again.', 'danger');
-    });
-  }
-
-  function handleExport(): void {
-    void runExport('waypoint', () =>
-      waypoints.exportWaypoints([waypoint], name),
-    );
-  }
-
   async function handleDelete(): Promise<void> {
     onClose();
-    await waypoints.deleteWaypoint(waypoint);
+    await waypoints.deleteWaypoints([waypoint]);
     showToast('Waypoint deleted');
   }
 
@@ -91,9 +71,16 @@ function WaypointSheets({
             {
               label: 'Share',
               icon: 'share-variant-outline',
-              onPress: handleShare,
+              onPress: () => waypoints.shareWaypoint(waypoint),
             },
-            { label: 'Export', icon: 'export-variant', onPress: handleExport },
+            {
+              label: 'Export',
+              icon: 'export-variant',
+              onPress: () =>
+                runExport('waypoint', () =>
+                  waypoints.exportWaypoints([waypoint], name),
+                ),
+            },
             {
               label: 'Delete',
               icon: 'trash-can-outline',

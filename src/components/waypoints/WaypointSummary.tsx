@@ -5,11 +5,6 @@ import {
   formatPreferredCoordinate,
 } from '../../domain/coordinates/notations';
 import { formatFixAge } from '../../domain/coordinates/positionText';
-import { formatBearing } from '../../domain/geodesy/angles';
-import {
-  computeBearingDeg,
-  computeDistanceM,
-} from '../../domain/geodesy/greatCircle';
 import { useStores } from '../../hooks/useStores';
 import type { Waypoint } from '../../storage/records/waypoint';
 import { SPACING } from '../../theme/metrics';
@@ -22,6 +17,7 @@ import { Figure } from '../Figure';
 import { CoordinateText } from '../position/CoordinateText';
 import { SectionLabel } from '../SectionLabel';
 import { UNKNOWN_FIGURE } from '../trips/tripFormat';
+import { useWaypointOffset } from './useWaypointOffset';
 import { WaypointBadge } from './WaypointBadge';
 
 export const WaypointSummary = observer(function WaypointSummary({
@@ -33,14 +29,11 @@ export const WaypointSummary = observer(function WaypointSummary({
   const { formatter, settings } = preferences;
   const fix = location.lastFix;
   const coordinate = formatPreferredCoordinate(waypoint, settings.coordOrder);
-  const distance = fix
-    ? formatter.formatDistance(computeDistanceM(fix, waypoint))
+  const offset = useWaypointOffset(waypoint);
+  const distance = offset?.distance ?? UNKNOWN_FIGURE;
+  const bearing = offset?.bearing
+    ? { value: offset.bearing, unit: 'true' }
     : UNKNOWN_FIGURE;
-  // Within the error radius of the fix, a bearing is noise.
-  const bearing =
-    fix && computeDistanceM(fix, waypoint) > fix.accuracyM
-      ? { value: formatBearing(computeBearingDeg(fix, waypoint)), unit: 'true' }
-      : UNKNOWN_FIGURE;
   const elevation =
     waypoint.elevationM === null
       ? UNKNOWN_FIGURE

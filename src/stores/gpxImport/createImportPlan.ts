@@ -28,6 +28,10 @@ export interface ImportPlan extends WaypointPlan, RoutePlan {
   overview: FileOverview;
 }
 
+export function hasNewRecords(plan: ImportPlan): boolean {
+  return plan.newRoutes.length > 0 || plan.newWaypoints.length > 0;
+}
+
 function sampleItems<Item>(items: readonly Item[], maxCount: number): Item[] {
   const stride = Math.ceil(items.length / maxCount);
   return items.filter((_, index) => index % stride === 0);

@@ -58,8 +58,9 @@ export class RouteStore {
     timeSlicer: TimeSlicer,
   ): Promise<Route | null> {
     const candidates = this.repository.items.filter(
-      ({ pointCount, distanceM }) =>
-        pointCount === points.length &&
+      ({ pointCount, segmentCount, distanceM }) =>
+        pointCount === route.pointCount &&
+        segmentCount === route.segmentCount &&
         Math.abs(distanceM - route.distanceM) < LENGTH_TOLERANCE_M,
     );
     for (const candidate of candidates) {
