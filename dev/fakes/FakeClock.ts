@@ -12,10 +12,13 @@ interface Timer {
   callback: () => void;
 }
 
-export async function flushMicrotasks(): Promise<void> {
+/** A chain is many times faster than a loop of `await` under Jest's Babel transform. */
+export function flushMicrotasks(): Promise<void> {
+  let chain = Promise.resolve();
   for (let turn = 0; turn < MICROTASK_TURN_COUNT; turn++) {
-    await Promise.resolve();
+    chain = chain.then();
   }
+  return chain;
 }
 
 export class FakeClock implements Clock {
