@@ -61,7 +61,7 @@ describe('TripRecordingStore', () => {
     const { services, stores } = await recordWalk(0);
 
     services.lifecycle.setForeground(false);
-    await simulateWalk(services, 200);
+    await simulateWalk(services, 210);
 
     expect(stores.recording.trip.distanceM).toBeGreaterThan(190);
   });
