@@ -1,5 +1,6 @@
 import type { Services } from '../../src/services/Services';
 import { createFakeServices } from '../fakes/createFakeServices';
+import { BrowserAudioPlayer } from './services/BrowserAudioPlayer';
 import { BrowserDocumentPicker } from './services/BrowserDocumentPicker';
 import { BrowserForecastSource } from './services/BrowserForecastSource';
 import { BrowserSharing } from './services/BrowserSharing';
@@ -13,6 +14,7 @@ export function createPreviewServices() {
   const fakes = createFakeServices();
   return {
     ...fakes,
+    audio: new BrowserAudioPlayer(fakes.clock),
     documentPicker: new BrowserDocumentPicker(),
     forecast: new BrowserForecastSource(fakes.clock),
     sharing: new BrowserSharing(),

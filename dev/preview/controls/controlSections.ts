@@ -3,6 +3,7 @@ import { createAppControls } from './appControls';
 import { createClockControls } from './clockControls';
 import type { Control } from './controlElements';
 import { createDeviceControls } from './deviceControls';
+import { createOutputControls } from './outputControls';
 import { createPermissionControls } from './permissionControls';
 import { createPositionControls } from './positionControls';
 import { createProControls } from './proControls';
@@ -21,6 +22,7 @@ export const CONTROL_SECTIONS: Record<string, ControlFactory> = {
   'GPX replay': createReplayControls,
   Sensors: createSensorControls,
   Device: createDeviceControls,
+  'Light and sound': createOutputControls,
   Permissions: createPermissionControls,
   Sharing: createSharingControls,
 };
