@@ -1,10 +1,13 @@
 import { GPX_IMPORT_SCENARIOS } from './gpxImportScenarios';
+import { GET_HELP_SCENARIOS } from './getHelpScenarios';
 import { HOME_SCENARIOS } from './homeScenarios';
 import { LIGHT_SCENARIOS } from './lightScenarios';
+import { METRONOME_SCENARIOS } from './metronomeScenarios';
 import { ODOMETER_SCENARIOS } from './odometerScenarios';
 import { POSITION_SCENARIOS } from './positionScenarios';
 import { ROUTE_SCENARIOS } from './routeScenarios';
 import type { Scenario } from './Scenario';
+import { SOS_SCENARIOS } from './sosScenarios';
 import { TRIP_SCENARIOS } from './tripScenarios';
 import { WAYPOINT_SCENARIOS } from './waypointScenarios';
 
@@ -12,6 +15,9 @@ export const SCENARIOS: readonly Scenario[] = [
   // One line per area.
   ...HOME_SCENARIOS,
   ...LIGHT_SCENARIOS,
+  ...SOS_SCENARIOS,
+  ...GET_HELP_SCENARIOS,
+  ...METRONOME_SCENARIOS,
   ...POSITION_SCENARIOS,
   ...WAYPOINT_SCENARIOS,
   ...ROUTE_SCENARIOS,

@@ -18,9 +18,11 @@ export const ProGate = observer(function ProGate({
   route,
   children,
 }: ProGateProps) {
-  const { entitlement } = useStores();
+  const { entitlement, sos } = useStores();
   const tool = findProTool(route);
-  return tool === null || entitlement.hasPro ? (
+  // A lapse never hides the control that stops a running signal.
+  const isRunningSos = route === 'Sos' && sos.isRunning;
+  return tool === null || entitlement.hasPro || isRunningSos ? (
     children
   ) : (
     <Paywall featuredTool={tool} />

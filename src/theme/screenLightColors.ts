@@ -2,4 +2,5 @@
 export const SCREEN_LIGHT_COLORS = {
   background: '#FFFFFF',
   text: '#63574A',
+  off: '#000000',
 };

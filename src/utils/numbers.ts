@@ -12,6 +12,11 @@ export function formatNumber(value: number, fractionDigits = 0): string {
   return sign + (fractionPart ? `${grouped}.${fractionPart}` : grouped);
 }
 
+/** Formats a fraction from 0 to 1: `72 %`. */
+export function formatPercentage(fraction: number): string {
+  return `${Math.round(fraction * 100)} %`;
+}
+
 /** Formats a count with a regular English noun: `1 trip`, `2 trips`. */
 export function formatCount(count: number, noun: string): string {
   return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;

@@ -4,6 +4,7 @@ import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { ErrorBoundary } from '../ErrorBoundary';
 import { Footer } from '../Footer/Footer';
+import { SosScreenFlash } from '../sos/SosScreenFlash';
 import { ScreenLight } from './ScreenLight';
 
 /** Places the footer under every screen, and keeps screens above the keyboard. */
@@ -18,6 +19,7 @@ export function AppShell({ children }: PropsWithChildren) {
         {!isKeyboardVisible && <Footer />}
       </ErrorBoundary>
       <ScreenLight />
+      <SosScreenFlash />
     </KeyboardAvoidingView>
   );
 }

@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
+import type { CoordinateFormat } from '../../domain/coordinates/CoordinateFormat';
 import {
   formatCoordinateTitle,
   formatPreferredCoordinate,
@@ -21,12 +22,20 @@ import { Touchable } from '../Touchable';
 import { CoordinateText } from './CoordinateText';
 import { useCurrentFix } from './useCurrentFix';
 
-const FixSummary = observer(function FixSummary({ fix }: { fix: LocationFix }) {
+interface PositionCardProps {
+  /** Overrides the user's order of formats. */
+  coordOrder?: readonly CoordinateFormat[];
+}
+
+const FixSummary = observer(function FixSummary({
+  fix,
+  coordOrder,
+}: PositionCardProps & { fix: LocationFix }) {
   const { preferences, time } = useStores();
   const navigation = useAppNavigation();
   const coordinate = formatPreferredCoordinate(
     fix,
-    preferences.settings.coordOrder,
+    coordOrder ?? preferences.settings.coordOrder,
   );
   const formatTitle = formatCoordinateTitle(coordinate);
   const isStale = isStaleFix(fix, time.nowMs);
@@ -64,7 +73,9 @@ const FixSummary = observer(function FixSummary({ fix }: { fix: LocationFix }) {
 });
 
 /** The current position in the user's first format, or why there is none. It opens Position. */
-export const PositionCard = observer(function PositionCard() {
+export const PositionCard = observer(function PositionCard(
+  props: PositionCardProps,
+) {
   const { fix, notice } = useCurrentFix();
   // The summary marks a stale fix itself.
   const isNoticeVisible =
@@ -72,7 +83,7 @@ export const PositionCard = observer(function PositionCard() {
 
   return (
     <>
-      {fix !== null && <FixSummary fix={fix} />}
+      {fix !== null && <FixSummary fix={fix} {...props} />}
       {isNoticeVisible && <Banner {...notice} />}
     </>
   );

@@ -1,3 +1,5 @@
+import type { Pulse } from '../sounds/pulses';
+
 export const SOS_TONE_HZ = 2500;
 
 const DOT_MS = 200;
@@ -11,12 +13,6 @@ const LETTERS = [
   { elementMs: DASH_MS, gapMs: LETTER_GAP_MS },
   { elementMs: DOT_MS, gapMs: REPEAT_GAP_MS },
 ];
-
-/** A period with the signal on, measured from the start of its cycle. */
-export interface Pulse {
-  startMs: number;
-  durationMs: number;
-}
 
 function buildCycle(): { pulses: Pulse[]; durationMs: number } {
   const pulses: Pulse[] = [];

@@ -8,6 +8,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStores } from '../../../hooks/useStores';
 import type { LocationStatus } from '../../../stores/location/LocationStore';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
+import { formatPercentage } from '../../../utils/numbers';
 
 const LOCATION_LABELS: Record<LocationStatus, string> = {
   notAsked: 'Set up GPS',
@@ -27,7 +28,7 @@ export const StatusStrip = observer(function StatusStrip() {
     ? `GPS ${preferences.formatter.formatAccuracy(liveFix.accuracyM)}`
     : LOCATION_LABELS[location.status];
   const batteryLabel = device.battery
-    ? `${Math.round(device.battery.level * 100)} %`
+    ? formatPercentage(device.battery.level)
     : 'Unknown';
   const networkLabel = device.isOnline ? 'Online' : 'Offline';
 

@@ -1,0 +1,112 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { Button } from '../../../components/Button';
+import { Columns } from '../../../components/Columns';
+import { Hint } from '../../../components/Hint';
+import { MenuSheet, type MenuItem } from '../../../components/sheets/MenuSheet';
+import { showToast } from '../../../components/ToastHost';
+import { buildSmsUrl } from '../../../domain/emergency/buildSmsUrl';
+import { formatDistressText } from '../../../domain/emergency/distressText';
+import {
+  EMERGENCY_NUMBERS,
+  findEmergencyNumber,
+} from '../../../domain/emergency/emergencyNumbers';
+import { useStores } from '../../../hooks/useStores';
+import { logError } from '../../../utils/logError';
+
+export const EmergencyContactButtons = observer(
+  function EmergencyContactButtons() {
+    const { device, location, preferences, services } = useStores();
+    const [number, setNumber] = useState(() =>
+      findEmergencyNumber(device.locale.countryCode),
+    );
+    const [openSheet, setOpenSheet] = useState<'number' | 'text' | null>(null);
+    const closeSheet = () => setOpenSheet(null);
+
+    function openUrl(url: string, failureMessage: string): void {
+      services.links.openUrl(url).catch((error: unknown) => {
+        logError('Links.openUrl', error);
+        showToast(failureMessage, 'danger');
+      });
+    }
+
+    function composeText(recipient: string): void {
+      const body = formatDistressText(
+        location.lastFix,
+        device.battery?.level ?? null,
+        preferences.formatter,
+        services.clock.getNowMs(),
+      );
+      openUrl(
+        buildSmsUrl(recipient, body, services.device.platform),
+        'This device cannot send texts.',
+      );
+    }
+
+    const textItems: MenuItem[] = [
+      {
+        title: 'Text someone you know',
+        detail: `Ask them to call ${number.digits} for you.`,
+        icon: 'account-outline',
+        onPress: () => composeText(''),
+      },
+    ];
+    if (number.textLimitation !== null) {
+      textItems.unshift({
+        title: `Text ${number.digits}`,
+        detail: number.textLimitation,
+        icon: 'message-alert-outline',
+        onPress: () => composeText(number.digits),
+      });
+    }
+
+    return (
+      <>
+        <Button
+          label={`Call ${number.digits}`}
+          icon="phone"
+          variant="danger"
+          onPress={() =>
+            openUrl(`tel:${number.digits}`, 'This device cannot make calls.')
+          }
+        />
+        <Columns>
+          <Button
+            label="Text for help"
+            icon="message-text-outline"
+            variant="secondary"
+            onPress={() => setOpenSheet('text')}
+          />
+          <Button
+            label="Abroad?"
+            icon="earth"
+            variant="secondary"
+            onPress={() => setOpenSheet('number')}
+          />
+        </Columns>
+        <MenuSheet
+          title="Text your position"
+          items={textItems}
+          isVisible={openSheet === 'text'}
+          onClose={closeSheet}
+        >
+          <Hint icon="signal-cellular-1">
+            A text can get through when a call cannot. Add what happened. Until
+            someone replies, assume that it did not arrive.
+          </Hint>
+        </MenuSheet>
+        <MenuSheet
+          title="Where are you?"
+          items={EMERGENCY_NUMBERS.map((option) => ({
+            title: option.regionName,
+            detail: option.digits,
+            icon: option === number ? 'radiobox-marked' : 'radiobox-blank',
+            onPress: () => setNumber(option),
+          }))}
+          isVisible={openSheet === 'number'}
+          onClose={closeSheet}
+        />
+      </>
+    );
+  },
+);
