@@ -19,7 +19,13 @@ import type { AppStores } from './AppStores';
 export const TEXT_UPDATE_INTERVAL_MS = 5000;
 
 /** The first running task supplies the notification's title and link. */
-const TASK_KINDS = ['metronome', 'sos', 'recording', 'checkIn'] as const;
+const TASK_KINDS = [
+  'metronome',
+  'sos',
+  'recording',
+  'guidance',
+  'checkIn',
+] as const;
 
 export type ForegroundTaskKind = (typeof TASK_KINDS)[number];
 
@@ -27,6 +33,7 @@ const SERVICE_TYPES: Record<ForegroundTaskKind, ForegroundServiceType> = {
   metronome: 'mediaPlayback',
   sos: 'mediaPlayback',
   recording: 'location',
+  guidance: 'location',
   checkIn: 'location',
 };
 
