@@ -1,4 +1,5 @@
 import type { FakeServices } from '../fakes/createFakeServices';
+import { seedSampleAnchors } from './seedAnchors';
 import { seedSettings } from './seedRecords';
 import { seedSampleRoutes } from './seedRoutes';
 import { seedSampleTrips } from './seedTrips';
@@ -7,6 +8,7 @@ import { seedSampleWaypoints } from './seedWaypoints';
 /** The records of a user who has been on a few hikes. One call per area. */
 export async function seedPopulatedUser(services: FakeServices): Promise<void> {
   seedSettings(services);
+  seedSampleAnchors(services);
   await seedSampleTrips(services);
   await seedSampleRoutes(services);
   seedSampleWaypoints(services);

@@ -4,6 +4,7 @@ import { Database } from '../storage/Database';
 import { PointChunkRepository } from '../storage/PointChunkRepository';
 import { logError } from '../utils/logError';
 import { AlertStore } from './AlertStore';
+import { AnchorStore } from './AnchorStore';
 import { AudioStore } from './audio/AudioStore';
 import { DaylightStore } from './DaylightStore';
 import { DeviceStore } from './DeviceStore';
@@ -60,6 +61,7 @@ export class AppStores {
   readonly metronome: MetronomeStore;
   readonly location: LocationStore;
   readonly heading: HeadingStore;
+  readonly anchors: AnchorStore;
   readonly daylight: DaylightStore;
   readonly pressure: PressureStore;
   readonly forecast: ForecastStore;
@@ -90,6 +92,7 @@ export class AppStores {
     this.metronome = this.register(new MetronomeStore(this));
     this.location = this.register(new LocationStore(this));
     this.heading = this.register(new HeadingStore(this));
+    this.anchors = this.register(new AnchorStore(this));
     this.daylight = this.register(new DaylightStore(this));
     this.pressure = this.register(new PressureStore(this));
     this.register(new PressureSampler(this));

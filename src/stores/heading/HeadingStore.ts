@@ -23,6 +23,11 @@ import {
 } from '../../domain/compass/heading';
 import type { OrientationSample } from '../../domain/compass/OrientationSample';
 import type { LocationFix } from '../../domain/geodesy/LocationFix';
+import {
+  computeCameraDirection,
+  roundSkyDirection,
+  type SkyDirection,
+} from '../../domain/sky/skyDirection';
 import { EventEmitter, type Unsubscribe } from '../../utils/EventEmitter';
 import type { AppStores } from '../AppStores';
 import { SharedResource } from '../SharedResource';
@@ -51,6 +56,10 @@ export class HeadingStore {
   reading: Heading | null = null;
   /** Null unless `status` is `compass`. */
   calibration: CalibrationState | null = null;
+  /** The last finding, kept after the sensor stops. Null until it has run. */
+  lastCalibration: CalibrationState | 'noCompass' | null = null;
+  /** Where the rear camera points, rounded and updated like `reading`. Null without a true attitude. */
+  cameraDirection: SkyDirection | null = null;
   /** Runs the orientation sensor and the location watch while acquired. */
   readonly watch = new SharedResource(() => this.startWatch());
   private sample: HeadingSample | null = null;
@@ -67,6 +76,8 @@ export class HeadingStore {
       status: observable,
       reading: observableStruct,
       calibration: observable,
+      lastCalibration: observable,
+      cameraDirection: observableStruct,
       // Each sensor sample reads it outside a reaction.
       geomagneticField: computed({ keepAlive: true }),
       publishSample: action,
@@ -172,6 +183,9 @@ export class HeadingStore {
   ): void {
     this.status = status;
     this.calibration = calibration;
+    this.lastCalibration = this.isCompassAbsent
+      ? 'noCompass'
+      : (calibration ?? this.lastCalibration);
     this.sample = sample;
     this.updatedAtMs = this.stores.services.clock.getMonotonicMs();
     // The label must not lag behind the dial when the heading starts, ends or changes reference.
@@ -183,5 +197,9 @@ export class HeadingStore {
 
   private updateReading(): void {
     this.reading = this.sample === null ? null : roundHeading(this.sample);
+    const attitude = this.sample?.trueAttitude;
+    this.cameraDirection = attitude
+      ? roundSkyDirection(computeCameraDirection(attitude))
+      : null;
   }
 }
