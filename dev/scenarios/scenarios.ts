@@ -1,5 +1,5 @@
-import { GPX_IMPORT_SCENARIOS } from './gpxImportScenarios';
 import { GET_HELP_SCENARIOS } from './getHelpScenarios';
+import { GPX_IMPORT_SCENARIOS } from './gpxImportScenarios';
 import { HOME_SCENARIOS } from './homeScenarios';
 import { LIGHT_SCENARIOS } from './lightScenarios';
 import { METRONOME_SCENARIOS } from './metronomeScenarios';
@@ -7,6 +7,7 @@ import { ODOMETER_SCENARIOS } from './odometerScenarios';
 import { POSITION_SCENARIOS } from './positionScenarios';
 import { ROUTE_SCENARIOS } from './routeScenarios';
 import type { Scenario } from './Scenario';
+import { SEARCH_SCENARIOS } from './searchScenarios';
 import { SOS_SCENARIOS } from './sosScenarios';
 import { TRIP_SCENARIOS } from './tripScenarios';
 import { WAYPOINT_SCENARIOS } from './waypointScenarios';
@@ -15,6 +16,7 @@ export const SCENARIOS: readonly Scenario[] = [
   // One line per area.
   ...HOME_SCENARIOS,
   ...LIGHT_SCENARIOS,
+  ...SEARCH_SCENARIOS,
   ...SOS_SCENARIOS,
   ...GET_HELP_SCENARIOS,
   ...METRONOME_SCENARIOS,

@@ -1,12 +1,13 @@
 import type { ComponentType } from 'react';
-import { GpxImportScreen } from '../screens/GpxImport/GpxImportScreen';
 import { CprMetronomeScreen } from '../screens/CprMetronome/CprMetronomeScreen';
 import { GetHelpScreen } from '../screens/GetHelp/GetHelpScreen';
+import { GpxImportScreen } from '../screens/GpxImport/GpxImportScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { OdometerScreen } from '../screens/Odometer/OdometerScreen';
 import { PositionScreen } from '../screens/Position/PositionScreen';
 import { RadioReadoutScreen } from '../screens/RadioReadout/RadioReadoutScreen';
 import { RoutesScreen } from '../screens/Routes/RoutesScreen';
+import { SearchScreen } from '../screens/Search/SearchScreen';
 import { SosScreen } from '../screens/Sos/SosScreen';
 import { TripDetailScreen } from '../screens/TripDetail/TripDetailScreen';
 import { TripsScreen } from '../screens/Trips/TripsScreen';
@@ -20,6 +21,7 @@ type ScreenRegistry = {
 /** With Metro's inline requires, a screen's module loads when it first opens. */
 export const SCREENS: ScreenRegistry = {
   Home: () => HomeScreen,
+  Search: () => SearchScreen,
   GetHelp: () => GetHelpScreen,
   Sos: () => SosScreen,
   CprMetronome: () => CprMetronomeScreen,

@@ -1,0 +1,55 @@
+import { searchCatalog, searchFirstAid } from './searchCatalog';
+
+describe('searchCatalog', () => {
+  it.each([
+    ['not breathing', 'adultCpr'],
+    ["he isn't breathing", 'adultCpr'],
+    ['baby not breathing', 'childCpr'],
+    ['bleading', 'severeBleeding'],
+    ['epipen', 'anaphylaxis'],
+    ['epi pen', 'anaphylaxis'],
+    ['freezing', 'hypothermia'],
+    ['hypothermea', 'hypothermia'],
+    ['frost bite', 'frostbite'],
+    ['bitten by a snake', 'snakebite'],
+    ['I twisted my ankle', 'sprains'],
+    ['broke leg', 'fractures'],
+    ['chest pain', 'heartAttackAndStroke'],
+    ['heat stroke', 'heatIllness'],
+    ['stroke', 'heartAttackAndStroke'],
+    ['turniquet', 'severeBleeding'],
+    ['CHOK', 'choking'],
+  ])('puts the guide for "%s" first', (query, guideId) => {
+    expect(searchCatalog(query)[0]).toMatchObject({ guideId });
+  });
+
+  it.each([
+    ['where am I', 'Position'],
+    ["I'm lost", 'GetHelp'],
+    ['sunset', 'SunMoon'],
+    ['compas', 'AnchorCompass'],
+    ['sos', 'Sos'],
+    ['map', 'Map'],
+  ])('puts the tool for "%s" first', (query, route) => {
+    expect(searchCatalog(query)[0]).toMatchObject({ route });
+  });
+
+  it.each(['tie tarp', 'how do I tie a tarp'])(
+    'puts a tensioning knot first for "%s"',
+    (query) => {
+      expect(['tautLine', 'truckersHitch']).toContain(
+        searchCatalog(query)[0].knotId,
+      );
+    },
+  );
+
+  it.each(['', '  ', '?!', 'qzxqzx'])('finds nothing for "%s"', (query) => {
+    expect(searchCatalog(query)).toEqual([]);
+  });
+});
+
+describe('searchFirstAid', () => {
+  it('omits the tools that match', () => {
+    expect(searchFirstAid('lost')[0]).toBe('distressSignals');
+  });
+});
