@@ -50,6 +50,17 @@ describe('HeadingNotice', () => {
     expect(screen.getByText(title)).toBeOnTheScreen();
   });
 
+  it.each([{ accuracy: 'low' }, { fieldStrengthUt: 140 }])(
+    'illustrates the calibration for sensor %j',
+    async (sensorState) => {
+      await renderNotice(sensorState);
+
+      expect(
+        screen.getByLabelText('A phone moving in a figure of eight'),
+      ).toBeOnTheScreen();
+    },
+  );
+
   it('warns when the declination comes from an old position', async () => {
     const services = await renderNotice();
 
@@ -60,7 +71,7 @@ describe('HeadingNotice', () => {
 
   it('confirms in the calibration sheet when accuracy recovers', async () => {
     const services = await renderNotice({ accuracy: 'low' });
-    await pressButton('Calibrate');
+    await pressButton(/^Calibrate/);
 
     services.orientation.accuracy = 'high';
     await runInAct(() => services.clock.advanceBy(2000));

@@ -4,6 +4,7 @@ import { isNearMagneticPole } from '../../domain/compass/geomagneticField';
 import { isRegionUncertain } from '../../domain/geodesy/isRegionUncertain';
 import { useStores } from '../../hooks/useStores';
 import { Banner, type Notice } from '../Banner';
+import { CalibrationBanner } from './CalibrationBanner';
 import { CalibrationSheet } from './CalibrationSheet';
 import {
   CALIBRATION_NOTICES,
@@ -13,17 +14,14 @@ import {
   STATUS_NOTICES,
 } from './headingNotices';
 
-function useHeadingNotice(onCalibrate: () => void): Notice | null {
+function useHeadingNotice(): Notice | null {
   const { heading, location, time } = useStores();
 
   if (heading.calibration === null) {
     return STATUS_NOTICES[heading.status];
   }
   if (heading.calibration !== 'good') {
-    return {
-      ...CALIBRATION_NOTICES[heading.calibration],
-      action: { label: 'Calibrate', icon: 'infinity', onPress: onCalibrate },
-    };
+    return CALIBRATION_NOTICES[heading.calibration];
   }
   if (location.lastFix === null || heading.geomagneticField === null) {
     return MAGNETIC_NORTH_NOTICE;
@@ -42,10 +40,18 @@ function useHeadingNotice(onCalibrate: () => void): Notice | null {
  */
 export const HeadingNotice = observer(function HeadingNotice() {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const notice = useHeadingNotice(() => setIsSheetVisible(true));
+  const notice = useHeadingNotice();
+  const { calibration } = useStores().heading;
+  const needsCalibration = calibration !== null && calibration !== 'good';
   return (
     <>
-      {notice && <Banner {...notice} />}
+      {notice && needsCalibration && (
+        <CalibrationBanner
+          notice={notice}
+          onPress={() => setIsSheetVisible(true)}
+        />
+      )}
+      {notice && !needsCalibration && <Banner {...notice} />}
       <CalibrationSheet
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}

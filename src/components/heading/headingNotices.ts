@@ -34,7 +34,8 @@ export const CALIBRATION_NOTICES: Record<CalibrationState, Notice> = {
   lowAccuracy: {
     icon: 'compass-outline',
     title: 'Compass needs calibrating',
-    message: 'It may point the wrong way.',
+    message:
+      'It may point the wrong way. Sweep the phone in a figure of eight.',
   },
   interference: {
     icon: 'magnet',
