@@ -1,5 +1,9 @@
 import { GET_HELP_SCENARIOS } from './getHelpScenarios';
 import { GPX_IMPORT_SCENARIOS } from './gpxImportScenarios';
+import { ANCHOR_SCENARIOS } from './anchorScenarios';
+import { GPX_IMPORT_SCENARIOS } from './gpxImportScenarios';
+import { GET_HELP_SCENARIOS } from './getHelpScenarios';
+import { GUIDANCE_SCENARIOS } from './guidanceScenarios';
 import { HOME_SCENARIOS } from './homeScenarios';
 import { LIGHT_SCENARIOS } from './lightScenarios';
 import { METRONOME_SCENARIOS } from './metronomeScenarios';
@@ -25,5 +29,7 @@ export const SCENARIOS: readonly Scenario[] = [
   ...ROUTE_SCENARIOS,
   ...GPX_IMPORT_SCENARIOS,
   ...ODOMETER_SCENARIOS,
+  ...ANCHOR_SCENARIOS,
+  ...GUIDANCE_SCENARIOS,
   ...TRIP_SCENARIOS,
 ];

@@ -1,4 +1,7 @@
 import type { ComponentType } from 'react';
+import { AnchorCompassScreen } from '../screens/AnchorCompass/AnchorCompassScreen';
+import { FollowRouteScreen } from '../screens/FollowRoute/FollowRouteScreen';
+import { GpxImportScreen } from '../screens/GpxImport/GpxImportScreen';
 import { CprMetronomeScreen } from '../screens/CprMetronome/CprMetronomeScreen';
 import { GetHelpScreen } from '../screens/GetHelp/GetHelpScreen';
 import { GpxImportScreen } from '../screens/GpxImport/GpxImportScreen';
@@ -6,6 +9,7 @@ import { HomeScreen } from '../screens/Home/HomeScreen';
 import { OdometerScreen } from '../screens/Odometer/OdometerScreen';
 import { PositionScreen } from '../screens/Position/PositionScreen';
 import { RadioReadoutScreen } from '../screens/RadioReadout/RadioReadoutScreen';
+import { RetraceScreen } from '../screens/Retrace/RetraceScreen';
 import { RoutesScreen } from '../screens/Routes/RoutesScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
 import { SosScreen } from '../screens/Sos/SosScreen';
@@ -31,6 +35,9 @@ export const SCREENS: ScreenRegistry = {
   Routes: () => RoutesScreen,
   GpxImport: () => GpxImportScreen,
   Odometer: () => OdometerScreen,
+  AnchorCompass: () => AnchorCompassScreen,
+  FollowRoute: () => FollowRouteScreen,
+  Retrace: () => RetraceScreen,
   TripDetail: () => TripDetailScreen,
   Trips: () => TripsScreen,
 };

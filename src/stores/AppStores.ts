@@ -12,6 +12,7 @@ import { EntitlementStore } from './EntitlementStore';
 import { ForecastStore } from './ForecastStore';
 import { ForegroundServiceStore } from './ForegroundServiceStore';
 import { GpxImportStore } from './gpxImport/GpxImportStore';
+import { GuidanceStore } from './guidance/GuidanceStore';
 import { HeadingStore } from './heading/HeadingStore';
 import { LocationStore } from './location/LocationStore';
 import { MetronomeStore } from './MetronomeStore';
@@ -62,6 +63,7 @@ export class AppStores {
   readonly location: LocationStore;
   readonly heading: HeadingStore;
   readonly anchors: AnchorStore;
+  readonly guidance: GuidanceStore;
   readonly daylight: DaylightStore;
   readonly pressure: PressureStore;
   readonly forecast: ForecastStore;
@@ -93,6 +95,7 @@ export class AppStores {
     this.location = this.register(new LocationStore(this));
     this.heading = this.register(new HeadingStore(this));
     this.anchors = this.register(new AnchorStore(this));
+    this.guidance = this.register(new GuidanceStore(this));
     this.daylight = this.register(new DaylightStore(this));
     this.pressure = this.register(new PressureStore(this));
     this.register(new PressureSampler(this));
