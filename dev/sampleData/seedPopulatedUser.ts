@@ -1,5 +1,6 @@
 import type { FakeServices } from '../fakes/createFakeServices';
 import { seedSampleAnchors } from './seedAnchors';
+import { seedSampleConditions } from './seedConditions';
 import { seedSettings } from './seedRecords';
 import { seedSampleRoutes } from './seedRoutes';
 import { seedSampleTrips } from './seedTrips';
@@ -9,6 +10,7 @@ import { seedSampleWaypoints } from './seedWaypoints';
 export async function seedPopulatedUser(services: FakeServices): Promise<void> {
   seedSettings(services);
   seedSampleAnchors(services);
+  seedSampleConditions(services);
   await seedSampleTrips(services);
   await seedSampleRoutes(services);
   seedSampleWaypoints(services);

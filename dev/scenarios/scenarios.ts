@@ -4,6 +4,8 @@ import { ANCHOR_SCENARIOS } from './anchorScenarios';
 import { GPX_IMPORT_SCENARIOS } from './gpxImportScenarios';
 import { GET_HELP_SCENARIOS } from './getHelpScenarios';
 import { GUIDANCE_SCENARIOS } from './guidanceScenarios';
+import { ALERT_SCENARIOS } from './alertScenarios';
+import { BAROMETER_SCENARIOS } from './barometerScenarios';
 import { HOME_SCENARIOS } from './homeScenarios';
 import { LIGHT_SCENARIOS } from './lightScenarios';
 import { METRONOME_SCENARIOS } from './metronomeScenarios';
@@ -15,6 +17,9 @@ import { SEARCH_SCENARIOS } from './searchScenarios';
 import { SOS_SCENARIOS } from './sosScenarios';
 import { TRIP_SCENARIOS } from './tripScenarios';
 import { WAYPOINT_SCENARIOS } from './waypointScenarios';
+import { SUN_MOON_SCENARIOS } from './sunMoonScenarios';
+import { TRIP_SCENARIOS } from './tripScenarios';
+import { WEATHER_SCENARIOS } from './weatherScenarios';
 
 export const SCENARIOS: readonly Scenario[] = [
   // One line per area.
@@ -32,4 +37,8 @@ export const SCENARIOS: readonly Scenario[] = [
   ...ANCHOR_SCENARIOS,
   ...GUIDANCE_SCENARIOS,
   ...TRIP_SCENARIOS,
+  ...BAROMETER_SCENARIOS,
+  ...WEATHER_SCENARIOS,
+  ...SUN_MOON_SCENARIOS,
+  ...ALERT_SCENARIOS,
 ];

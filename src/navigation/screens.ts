@@ -5,6 +5,7 @@ import { GpxImportScreen } from '../screens/GpxImport/GpxImportScreen';
 import { CprMetronomeScreen } from '../screens/CprMetronome/CprMetronomeScreen';
 import { GetHelpScreen } from '../screens/GetHelp/GetHelpScreen';
 import { GpxImportScreen } from '../screens/GpxImport/GpxImportScreen';
+import { BarometerScreen } from '../screens/Barometer/BarometerScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { OdometerScreen } from '../screens/Odometer/OdometerScreen';
 import { PositionScreen } from '../screens/Position/PositionScreen';
@@ -16,6 +17,10 @@ import { SosScreen } from '../screens/Sos/SosScreen';
 import { TripDetailScreen } from '../screens/TripDetail/TripDetailScreen';
 import { TripsScreen } from '../screens/Trips/TripsScreen';
 import { WaypointsScreen } from '../screens/Waypoints/WaypointsScreen';
+import { SunMoonScreen } from '../screens/SunMoon/SunMoonScreen';
+import { TripDetailScreen } from '../screens/TripDetail/TripDetailScreen';
+import { TripsScreen } from '../screens/Trips/TripsScreen';
+import { WeatherScreen } from '../screens/Weather/WeatherScreen';
 import type { RouteName, ScreenProps } from './routes';
 
 type ScreenRegistry = {
@@ -40,4 +45,7 @@ export const SCREENS: ScreenRegistry = {
   Retrace: () => RetraceScreen,
   TripDetail: () => TripDetailScreen,
   Trips: () => TripsScreen,
+  Barometer: () => BarometerScreen,
+  SunMoon: () => SunMoonScreen,
+  Weather: () => WeatherScreen,
 };

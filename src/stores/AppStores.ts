@@ -28,6 +28,7 @@ import { TorchStore } from './TorchStore';
 import { TreatmentTimeStore } from './TreatmentTimeStore';
 import { TripRecordingStore } from './trips/TripRecordingStore';
 import { TripStore } from './trips/TripStore';
+import { TurnAroundStore } from './turnAround/TurnAroundStore';
 import { WaypointStore } from './WaypointStore';
 
 export const MAINTENANCE_DELAY_MS = 3000;
@@ -67,6 +68,7 @@ export class AppStores {
   readonly daylight: DaylightStore;
   readonly pressure: PressureStore;
   readonly forecast: ForecastStore;
+  readonly turnAround: TurnAroundStore;
   readonly regions: RegionStore;
   readonly waypoints: WaypointStore;
   readonly pointChunks: PointChunkRepository;
@@ -100,6 +102,7 @@ export class AppStores {
     this.pressure = this.register(new PressureStore(this));
     this.register(new PressureSampler(this));
     this.forecast = this.register(new ForecastStore(this));
+    this.turnAround = this.register(new TurnAroundStore(this));
     this.regions = this.register(new RegionStore(this));
     this.waypoints = this.register(new WaypointStore(this));
     this.pointChunks = this.register(new PointChunkRepository(this.database));

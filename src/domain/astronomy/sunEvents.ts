@@ -32,12 +32,22 @@ export interface SunEvents {
   sunState: SunState;
 }
 
+function computeSunAltitudeDeg({ lat, lon }: LatLon, timeMs: number): number {
+  return (
+    getPosition(new Date(timeMs), lat, lon).altitude - HORIZON_REFRACTION_DEG
+  );
+}
+
+/** The altitude of the sun's upper limb, which is 0 at sunrise and sunset. */
+export function computeSunHeightDeg(position: LatLon, timeMs: number): number {
+  return computeSunAltitudeDeg(position, timeMs) - SUNRISE_ALTITUDE_DEG;
+}
+
 export function computeLightPhase(
-  { lat, lon }: LatLon,
+  position: LatLon,
   timeMs: number,
 ): LightPhase {
-  const altitudeDeg =
-    getPosition(new Date(timeMs), lat, lon).altitude - HORIZON_REFRACTION_DEG;
+  const altitudeDeg = computeSunAltitudeDeg(position, timeMs);
   if (altitudeDeg > SUNRISE_ALTITUDE_DEG) {
     return 'day';
   }

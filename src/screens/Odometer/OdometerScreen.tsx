@@ -12,6 +12,7 @@ import { LiveTrack } from './components/LiveTrack';
 import { OdometerStatus } from './components/OdometerStatus';
 import { RecordingControls } from './components/RecordingControls';
 import { StopTripSheet } from './components/StopTripSheet';
+import { TurnAroundCard } from './components/TurnAroundCard';
 
 const HELP_TOPICS: HelpTopic[] = [
   {
@@ -23,6 +24,11 @@ const HELP_TOPICS: HelpTopic[] = [
     icon: 'arrow-u-left-top',
     title: 'Find the way back',
     text: 'Retrace leads you along your own trail to where you started.',
+  },
+  {
+    icon: 'weather-sunset',
+    title: 'Back before dark',
+    text: 'You are alerted at the last time to start back along your trail, from your own pace, the climb and 15 minutes of rest. On a loop or a one-way walk, tap the bell to turn it off.',
   },
   {
     icon: 'pause',
@@ -59,6 +65,7 @@ export const OdometerScreen = observer(function OdometerScreen() {
       ) : (
         <>
           <LiveFigures />
+          <TurnAroundCard />
           {/* Drawing each fix behind the lock screen would only drain the battery. */}
           {device.isForeground && <LiveTrack />}
         </>

@@ -189,10 +189,6 @@ export class PressureStore {
     return 'calibrated';
   }
 
-  resetCalibration(): Promise<boolean> {
-    return this.calibrationRepository.remove();
-  }
-
   private async notifyStorm(storm: StormWarning): Promise<void> {
     const { preferences, services } = this.stores;
     try {

@@ -16,6 +16,10 @@ export const RecordingControls = observer(function RecordingControls({
     await permissions.requestPermission('location');
     if (permissions.getStatus('location') === 'granted') {
       recording.startTrip();
+      // On iOS the barometer, which measures the gain, needs motion access.
+      if (permissions.getStatus('motion') === 'notAsked') {
+        await permissions.requestPermission('motion');
+      }
     }
   }
 

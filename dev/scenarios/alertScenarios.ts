@@ -1,0 +1,46 @@
+import { MAINTENANCE_DELAY_MS } from '../../src/stores/AppStores';
+import type { FakeServices } from '../fakes/createFakeServices';
+import { seedStorm } from '../sampleData/seedConditions';
+import { seedRecording } from '../sampleData/seedTrips';
+import type { Scenario } from './Scenario';
+
+function simulateLowBattery({ device }: FakeServices): void {
+  device.battery = { level: 0.14, isCharging: false };
+}
+
+function createRecordingScenario(name: string, time: string): Scenario {
+  return {
+    name,
+    route: 'Odometer',
+    async setUp(services) {
+      services.clock.setWallClock(Date.parse(`2027-10-16T${time}-04:00`));
+      await seedRecording(services);
+    },
+    run: ({ services }) => services.clock.advanceBy(MAINTENANCE_DELAY_MS),
+    steps: [{ waitForText: 'The walk back takes' }],
+  };
+}
+
+const LATE_RECORDING = createRecordingScenario('alerts/turnAroundNow', '18:10');
+
+export const ALERT_SCENARIOS: Scenario[] = [
+  { name: 'alerts/lowBattery', setUp: simulateLowBattery },
+  createRecordingScenario('alerts/turnAroundPlanned', '14:00'),
+  createRecordingScenario('alerts/turnAroundSoon', '17:20'),
+  LATE_RECORDING,
+  {
+    ...LATE_RECORDING,
+    name: 'alerts/turnAroundOff',
+    steps: [{ press: 'Turn off the turn-around alert' }],
+  },
+  {
+    ...LATE_RECORDING,
+    name: 'alerts/list',
+    async setUp(services) {
+      await LATE_RECORDING.setUp?.(services);
+      seedStorm(services);
+      simulateLowBattery(services);
+    },
+    steps: [{ waitForText: 'The walk back takes' }, { press: 'Alerts' }],
+  },
+];

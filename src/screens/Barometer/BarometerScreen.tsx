@@ -1,0 +1,102 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { Banner, type Notice } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import type { HelpTopic } from '../../components/layout/HelpButton';
+import { Screen } from '../../components/layout/Screen';
+import { usePermissionNotice } from '../../components/permissions/usePermissionNotice';
+import { describeStorm, STORM_TITLE } from '../../domain/alerts/stormAlert';
+import { useLocationWatch } from '../../hooks/useLocationWatch';
+import { useSharedResource } from '../../hooks/useSharedResource';
+import { useStores } from '../../hooks/useStores';
+import type { PressureError } from '../../services/PressureSensor';
+import { AltitudeCard } from './components/AltitudeCard';
+import { AltimeterCalibrationSheet } from './components/AltimeterCalibrationSheet';
+import { PressureCard } from './components/PressureCard';
+import { StormWatchStatus } from './components/StormWatchStatus';
+
+const HELP_TOPICS: HelpTopic[] = [
+  {
+    icon: 'weather-lightning-rainy',
+    title: 'Storm warnings',
+    text: 'You are warned when pressure falls 3 hPa or more in 3 hours while GPS shows that you stayed level. Thunderstorms often arrive with no such fall, so keep watching the sky.',
+  },
+  {
+    icon: 'chart-line-variant',
+    title: 'Gaps in the chart',
+    text: 'Pressure is measured every 15 minutes while Backbearing is open or a trip is recording. To keep watch overnight, leave a trip recording.',
+  },
+  {
+    icon: 'image-filter-hdr-outline',
+    title: 'Climbing lowers pressure too',
+    text: 'The chart dips when you climb and rises when you descend. The trend appears only when you have stayed level.',
+  },
+  {
+    icon: 'tune-vertical',
+    title: 'Calibrate often',
+    text: 'Weather shifts the altitude reading. Calibrate at each trailhead, summit or lake whose elevation you know.',
+  },
+];
+
+const SENSOR_NOTICES: Record<PressureError, Notice> = {
+  absent: {
+    icon: 'gauge-empty',
+    title: 'Not available on this device',
+    message:
+      'This phone has no pressure sensor, so it cannot warn of storms. Altitude comes from GPS.',
+  },
+  timeout: {
+    icon: 'gauge-empty',
+    title: 'The pressure sensor is not responding',
+    message:
+      'Storm warnings are off until it does. Check that motion access is on, or restart the phone.',
+  },
+};
+
+export const BarometerScreen = observer(function BarometerScreen() {
+  const { preferences, pressure } = useStores();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  useSharedResource(pressure.watch.resource);
+  useLocationWatch('instrument');
+  const motionNotice = usePermissionNotice(
+    'motion',
+    'Your phone counts its pressure sensor as a motion sensor. Storm warnings need it.',
+  );
+  const { error } = pressure.watch;
+  const notice = motionNotice ?? (error && SENSOR_NOTICES[error]);
+  const { storm } = pressure.assessment;
+
+  return (
+    <Screen
+      title="Barometer"
+      helpTopics={HELP_TOPICS}
+      actions={
+        notice === null && (
+          <Button
+            label="Calibrate"
+            icon="tune-vertical"
+            variant="secondary"
+            onPress={() => setIsSheetVisible(true)}
+          />
+        )
+      }
+    >
+      {storm && (
+        <Banner
+          tone="danger"
+          icon="weather-lightning-rainy"
+          title={STORM_TITLE}
+          message={describeStorm(storm, preferences.formatter)}
+        />
+      )}
+      {notice ? <EmptyState {...notice} /> : <PressureCard />}
+      <AltitudeCard hasBarometer={notice === null} />
+      {notice === null && <StormWatchStatus />}
+      <AltimeterCalibrationSheet
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </Screen>
+  );
+});

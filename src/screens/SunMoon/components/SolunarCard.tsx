@@ -1,0 +1,101 @@
+import dayjs from 'dayjs';
+import { observer } from 'mobx-react-lite';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Columns } from '../../../components/Columns';
+import { Icon } from '../../../components/Icon';
+import { SectionLabel } from '../../../components/SectionLabel';
+import type { Almanac } from '../../../domain/astronomy/almanac';
+import {
+  MAX_SOLUNAR_RATING,
+  type SolunarPeriod,
+} from '../../../domain/astronomy/solunar';
+import { useStores } from '../../../hooks/useStores';
+import { SPACING } from '../../../theme/metrics';
+import type { AlmanacProps } from './AlmanacProps';
+import { SolunarTimeline } from './SolunarTimeline';
+
+const RATING_ICON_SIZE = 20;
+const PERIOD_LABELS = { major: 'Major periods', minor: 'Minor periods' };
+
+const PeriodList = observer(function PeriodList({
+  almanac,
+  kind,
+}: {
+  almanac: Almanac;
+  kind: SolunarPeriod['kind'];
+}) {
+  const { formatter } = useStores().preferences;
+
+  /** A time on the previous or next day carries its weekday. */
+  function formatBoundary(timeMs: number): string {
+    const time = formatter.formatTime(timeMs);
+    const isInDay = timeMs >= almanac.startMs && timeMs < almanac.endMs;
+    return isInDay ? time : `${time} ${dayjs(timeMs).format('ddd')}`;
+  }
+
+  const ranges = almanac.solunarPeriods
+    .filter((period) => period.kind === kind)
+    .map(
+      ({ startMs, endMs }) =>
+        `${formatBoundary(startMs)}–${formatBoundary(endMs)}`,
+    );
+  return (
+    <View accessible>
+      <AppText variant="caption" color="textMuted">
+        {PERIOD_LABELS[kind]}
+      </AppText>
+      {(ranges.length > 0 ? ranges : ['None']).map((range) => (
+        <AppText key={range} variant="bodyStrong">
+          {range}
+        </AppText>
+      ))}
+    </View>
+  );
+});
+
+export function SolunarCard({ almanac, nowMs }: AlmanacProps) {
+  const ratingText = `${almanac.solunarRating} of ${MAX_SOLUNAR_RATING}`;
+  return (
+    <Card>
+      <View style={styles.header}>
+        <SectionLabel>Fishing and hunting</SectionLabel>
+        <View
+          accessible
+          role="img"
+          aria-label={`Day rating ${ratingText}`}
+          style={styles.rating}
+        >
+          {Array.from({ length: MAX_SOLUNAR_RATING }, (_, index) => (
+            <Icon
+              key={index}
+              name="fish"
+              size={RATING_ICON_SIZE}
+              color={index < almanac.solunarRating ? 'successText' : 'border'}
+            />
+          ))}
+          <AppText variant="bodyStrong" style={styles.ratingText}>
+            {ratingText}
+          </AppText>
+        </View>
+      </View>
+      <SolunarTimeline almanac={almanac} nowMs={nowMs} />
+      <Columns>
+        <PeriodList almanac={almanac} kind="major" />
+        <PeriodList almanac={almanac} kind="minor" />
+      </Columns>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  rating: { flexDirection: 'row', alignItems: 'center' },
+  ratingText: { marginLeft: SPACING.sm },
+});

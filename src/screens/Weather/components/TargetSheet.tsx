@@ -1,0 +1,169 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { CollectionLoader } from '../../../components/CollectionLoader';
+import { Hint } from '../../../components/Hint';
+import { Icon, type IconName } from '../../../components/Icon';
+import { IconBadge } from '../../../components/IconBadge';
+import { ListCard } from '../../../components/ListCard';
+import { ListRow } from '../../../components/ListRow';
+import {
+  Sheet,
+  type SheetVisibilityProps,
+} from '../../../components/sheets/Sheet';
+import { TextField } from '../../../components/TextField';
+import { getWaypointIcon } from '../../../data/waypointIcons';
+import { getBoundsCenter } from '../../../domain/map/bounds';
+import { useStores } from '../../../hooks/useStores';
+import type { AppStores } from '../../../stores/AppStores';
+import type { ForecastTarget } from '../../../stores/ForecastStore';
+import { formatNumber } from '../../../utils/numbers';
+import { formatUpdateStamp, getTargetName } from './forecastTexts';
+
+/** A GPX import can add thousands of waypoints, so a longer list is searched. */
+const MAX_ROW_COUNT = 20;
+
+interface TargetOption {
+  target: ForecastTarget;
+  icon: IconName;
+}
+
+type CloseProps = Pick<SheetVisibilityProps, 'onClose'>;
+
+/** Regions, then waypoints, each newest first. */
+function listDestinations({ regions, waypoints }: AppStores): TargetOption[] {
+  const regionOptions = regions.sortedRegions.map(
+    ({ id, name, bounds }): TargetOption => ({
+      target: {
+        ...getBoundsCenter(bounds),
+        destination: { id: `region:${id}`, name },
+      },
+      icon: 'map-outline',
+    }),
+  );
+  const waypointOptions = [...waypoints.repository.items]
+    .sort(
+      (first, second) =>
+        Date.parse(second.createdAt) - Date.parse(first.createdAt),
+    )
+    .map(({ id, name, lat, lon, icon }) => ({
+      target: { lat, lon, destination: { id: `waypoint:${id}`, name } },
+      icon: getWaypointIcon(icon).glyph,
+    }));
+  return [...regionOptions, ...waypointOptions];
+}
+
+const TargetRow = observer(function TargetRow({
+  target,
+  icon,
+  onClose,
+}: TargetOption & CloseProps) {
+  const { device, forecast, time } = useStores();
+  const cache = forecast.findCache(target);
+  const title = getTargetName(target);
+  if (cache === null && !device.isOnline) {
+    return (
+      <ListRow
+        title={title}
+        detail="Connect to download"
+        leading={<IconBadge icon={icon} tone="neutral" />}
+      />
+    );
+  }
+  const savedIcon = cache === forecast.cache ? 'check' : 'chevron-right';
+  return (
+    <ListRow
+      title={title}
+      detail={
+        cache
+          ? formatUpdateStamp(cache.fetchedAt, time.coarseNowMs)
+          : 'Not downloaded'
+      }
+      leading={<IconBadge icon={icon} />}
+      trailing={<Icon name={cache ? savedIcon : 'download-outline'} />}
+      onPress={() => {
+        void forecast.selectTarget(target);
+        onClose();
+      }}
+    />
+  );
+});
+
+const UserTargetCard = observer(function UserTargetCard({
+  onClose,
+}: CloseProps) {
+  const { userTarget } = useStores().forecast;
+  return (
+    userTarget && (
+      <ListCard>
+        <TargetRow
+          target={userTarget}
+          icon="crosshairs-gps"
+          onClose={onClose}
+        />
+      </ListCard>
+    )
+  );
+});
+
+const DestinationList = observer(function DestinationList({
+  onClose,
+}: CloseProps) {
+  const options = listDestinations(useStores());
+  const [query, setQuery] = useState('');
+  const searchText = query.trim().toLowerCase();
+  const visibleOptions = options
+    .filter(({ target }) =>
+      getTargetName(target).toLowerCase().includes(searchText),
+    )
+    .slice(0, MAX_ROW_COUNT);
+
+  if (options.length === 0) {
+    return (
+      <Hint icon="map-marker-plus-outline">
+        Add a waypoint or download a map area in Topo Maps to get the forecast
+        for where you are going.
+      </Hint>
+    );
+  }
+  return (
+    <>
+      {options.length > MAX_ROW_COUNT && (
+        <TextField
+          label="Search your places"
+          hint={`Showing ${visibleOptions.length} of ${formatNumber(options.length)}`}
+          value={query}
+          autoCorrect={false}
+          onChangeText={setQuery}
+        />
+      )}
+      {visibleOptions.length > 0 && (
+        <ListCard>
+          {visibleOptions.map((option) => (
+            <TargetRow
+              key={option.target.destination?.id}
+              {...option}
+              onClose={onClose}
+            />
+          ))}
+        </ListCard>
+      )}
+    </>
+  );
+});
+
+export function TargetSheet(props: SheetVisibilityProps) {
+  const { regions, waypoints } = useStores();
+  return (
+    <Sheet title="Forecast for" {...props}>
+      <UserTargetCard onClose={props.onClose} />
+      <CollectionLoader repository={regions.repository} itemsName="map areas">
+        <CollectionLoader
+          repository={waypoints.repository}
+          itemsName="waypoints"
+        >
+          <DestinationList onClose={props.onClose} />
+        </CollectionLoader>
+      </CollectionLoader>
+    </Sheet>
+  );
+}
