@@ -67,6 +67,10 @@ export class FakeNotifications implements Notifications {
     return this.scheduled.map(({ id }) => id);
   }
 
+  async getDisplayedIds(): Promise<string[]> {
+    return this.displayed.map(({ id }) => id);
+  }
+
   /** A reboot clears displayed notifications and keeps scheduled ones. */
   simulateReboot(): void {
     this.deliverDueNotifications();

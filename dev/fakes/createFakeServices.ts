@@ -8,6 +8,7 @@ import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeDevice } from './FakeDevice';
 import { FakeDocumentPicker } from './FakeDocumentPicker';
 import { FakeForegroundService } from './FakeForegroundService';
+import { FakeKeychain } from './FakeKeychain';
 import { FakeLifecycle } from './FakeLifecycle';
 import { FakeLinks } from './FakeLinks';
 import { FakeLocationSource } from './FakeLocationSource';
@@ -18,7 +19,9 @@ import { FakePermissions } from './FakePermissions';
 import { FakePressureSensor } from './FakePressureSensor';
 import { FakeSharing } from './FakeSharing';
 import { FakeStorage } from './FakeStorage';
+import { FakeSystemAlarms } from './FakeSystemAlarms';
 import { FakeTorch } from './FakeTorch';
+import { FakeWidgets } from './FakeWidgets';
 
 /** A simulated phone: offline, with every permission granted and no records. */
 export function createFakeServices(clock = new FakeClock()) {
@@ -29,6 +32,7 @@ export function createFakeServices(clock = new FakeClock()) {
     documentPicker: new FakeDocumentPicker(),
     forecast: new FakeForecastSource(clock),
     foregroundService: new FakeForegroundService(),
+    keychain: new FakeKeychain(),
     lifecycle: new FakeLifecycle(),
     links: new FakeLinks(),
     location: new FakeLocationSource(clock),
@@ -39,7 +43,9 @@ export function createFakeServices(clock = new FakeClock()) {
     pressure: new FakePressureSensor(clock),
     sharing: new FakeSharing(),
     storage: new FakeStorage(),
+    systemAlarms: new FakeSystemAlarms(),
     torch: new FakeTorch(clock),
+    widgets: new FakeWidgets(),
     CameraView: createFakeCameraView(),
     DateTimePicker: FakeDateTimePicker,
     SheetTextInput: TextInput,

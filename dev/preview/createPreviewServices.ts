@@ -3,6 +3,7 @@ import { createFakeServices } from '../fakes/createFakeServices';
 import { BrowserAudioPlayer } from './services/BrowserAudioPlayer';
 import { BrowserDocumentPicker } from './services/BrowserDocumentPicker';
 import { BrowserForecastSource } from './services/BrowserForecastSource';
+import { BrowserKeychain } from './services/BrowserKeychain';
 import { BrowserSharing } from './services/BrowserSharing';
 import { BrowserStorage } from './services/BrowserStorage';
 
@@ -17,6 +18,7 @@ export function createPreviewServices() {
     audio: new BrowserAudioPlayer(fakes.clock),
     documentPicker: new BrowserDocumentPicker(),
     forecast: new BrowserForecastSource(fakes.clock),
+    keychain: new BrowserKeychain(),
     sharing: new BrowserSharing(),
     storage: new BrowserStorage(),
   } satisfies Services;

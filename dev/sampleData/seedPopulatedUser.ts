@@ -1,6 +1,7 @@
 import type { FakeServices } from '../fakes/createFakeServices';
 import { seedSampleAnchors } from './seedAnchors';
 import { seedSampleConditions } from './seedConditions';
+import { seedMedicalId } from './seedMedicalId';
 import { seedSettings } from './seedRecords';
 import { seedSampleRoutes } from './seedRoutes';
 import { seedSampleTrips } from './seedTrips';
@@ -11,6 +12,7 @@ export async function seedPopulatedUser(services: FakeServices): Promise<void> {
   seedSettings(services);
   seedSampleAnchors(services);
   seedSampleConditions(services);
+  await seedMedicalId(services);
   await seedSampleTrips(services);
   await seedSampleRoutes(services);
   seedSampleWaypoints(services);

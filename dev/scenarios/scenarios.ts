@@ -9,6 +9,10 @@ import { BAROMETER_SCENARIOS } from './barometerScenarios';
 import { HOME_SCENARIOS } from './homeScenarios';
 import { LIGHT_SCENARIOS } from './lightScenarios';
 import { METRONOME_SCENARIOS } from './metronomeScenarios';
+import { CHECK_IN_SCENARIOS } from './checkInScenarios';
+import { HOME_SCENARIOS } from './homeScenarios';
+import { LIGHT_SCENARIOS } from './lightScenarios';
+import { MEDICAL_ID_SCENARIOS } from './medicalIdScenarios';
 import { ODOMETER_SCENARIOS } from './odometerScenarios';
 import { POSITION_SCENARIOS } from './positionScenarios';
 import { ROUTE_SCENARIOS } from './routeScenarios';
@@ -29,6 +33,8 @@ export const SCENARIOS: readonly Scenario[] = [
   ...SOS_SCENARIOS,
   ...GET_HELP_SCENARIOS,
   ...METRONOME_SCENARIOS,
+  ...CHECK_IN_SCENARIOS,
+  ...MEDICAL_ID_SCENARIOS,
   ...POSITION_SCENARIOS,
   ...WAYPOINT_SCENARIOS,
   ...ROUTE_SCENARIOS,

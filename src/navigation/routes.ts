@@ -19,6 +19,7 @@ export type RouteParams = {
   Sos: undefined;
   CheckIn: undefined;
   MedicalId: undefined;
+  MedicalIdForm: undefined;
   Position: undefined;
   /** Reads out `fix`, or the current fix when it is omitted. */
   RadioReadout: { fix: LocationFix } | undefined;

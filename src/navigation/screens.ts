@@ -6,7 +6,10 @@ import { CprMetronomeScreen } from '../screens/CprMetronome/CprMetronomeScreen';
 import { GetHelpScreen } from '../screens/GetHelp/GetHelpScreen';
 import { GpxImportScreen } from '../screens/GpxImport/GpxImportScreen';
 import { BarometerScreen } from '../screens/Barometer/BarometerScreen';
+import { CheckInScreen } from '../screens/CheckIn/CheckInScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
+import { MedicalIdScreen } from '../screens/MedicalId/MedicalIdScreen';
+import { MedicalIdFormScreen } from '../screens/MedicalIdForm/MedicalIdFormScreen';
 import { OdometerScreen } from '../screens/Odometer/OdometerScreen';
 import { PositionScreen } from '../screens/Position/PositionScreen';
 import { RadioReadoutScreen } from '../screens/RadioReadout/RadioReadoutScreen';
@@ -34,6 +37,9 @@ export const SCREENS: ScreenRegistry = {
   GetHelp: () => GetHelpScreen,
   Sos: () => SosScreen,
   CprMetronome: () => CprMetronomeScreen,
+  CheckIn: () => CheckInScreen,
+  MedicalId: () => MedicalIdScreen,
+  MedicalIdForm: () => MedicalIdFormScreen,
   Position: () => PositionScreen,
   RadioReadout: () => RadioReadoutScreen,
   Waypoints: () => WaypointsScreen,

@@ -15,9 +15,12 @@ import { createPermissions } from './permissions/createPermissions';
 import { PhoneDateTimePicker } from './PhoneDateTimePicker';
 import { phoneDevice } from './phoneDevice';
 import { phoneDocumentPicker } from './phoneDocumentPicker';
+import { phoneKeychain } from './phoneKeychain';
 import { phoneLifecycle } from './phoneLifecycle';
+import { phoneWidgets } from './phoneWidgets';
 import { createOrientationSensor } from './sensors/createOrientationSensor';
 import { NativePressureSensor } from './sensors/NativePressureSensor';
+import NativeAlarm from './specs/NativeAlarm';
 import NativeTorch from './specs/NativeTorch';
 import { systemClock } from './systemClock';
 
@@ -30,6 +33,7 @@ export function createNativeServices(): Services {
     documentPicker: phoneDocumentPicker,
     forecast: createForecastSource({ apiKey: Config.OPEN_METEO_API_KEY }),
     foregroundService: createForegroundService(),
+    keychain: phoneKeychain,
     lifecycle: phoneLifecycle,
     links: createLinks(),
     location: createLocationSource(),
@@ -40,7 +44,9 @@ export function createNativeServices(): Services {
     pressure: new NativePressureSensor(systemClock),
     sharing: createSharing(),
     storage: createStorage(),
+    systemAlarms: NativeAlarm,
     torch: NativeTorch,
+    widgets: phoneWidgets,
     CameraView: PhoneCameraView,
     DateTimePicker: PhoneDateTimePicker,
     SheetTextInput: BottomSheetTextInput,

@@ -33,4 +33,5 @@ export interface Notifications {
   /** Removes scheduled and displayed notifications. Ignores an unknown id. */
   cancel(ids: string[]): Promise<void>;
   getScheduledIds(): Promise<string[]>;
+  getDisplayedIds(): Promise<string[]>;
 }

@@ -9,6 +9,7 @@ import type { Device } from './Device';
 import type { DocumentPicker } from './DocumentPicker';
 import type { ForecastSource } from './ForecastSource';
 import type { ForegroundService } from './ForegroundService';
+import type { Keychain } from './Keychain';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { Links } from './Links';
 import type { LocationSource } from './LocationSource';
@@ -18,7 +19,9 @@ import type { OrientationSensor } from './OrientationSensor';
 import type { Permissions } from './Permissions';
 import type { PressureSensor } from './PressureSensor';
 import type { Sharing } from './Sharing';
+import type { SystemAlarms } from './SystemAlarms';
 import type { Torch } from './Torch';
+import type { Widgets } from './Widgets';
 
 /** Everything that reaches the hardware or the OS. The entry point builds it. */
 export interface Services {
@@ -28,6 +31,7 @@ export interface Services {
   documentPicker: DocumentPicker;
   forecast: ForecastSource;
   foregroundService: ForegroundService;
+  keychain: Keychain;
   lifecycle: AppLifecycle;
   links: Links;
   location: LocationSource;
@@ -38,7 +42,9 @@ export interface Services {
   pressure: PressureSensor;
   sharing: Sharing;
   storage: KeyValueStorage;
+  systemAlarms: SystemAlarms;
   torch: Torch;
+  widgets: Widgets;
   CameraView: ComponentType<CameraViewProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   SheetTextInput: ComponentType<TextInputProps>;

@@ -6,6 +6,7 @@ import { logError } from '../utils/logError';
 import { AlertStore } from './AlertStore';
 import { AnchorStore } from './AnchorStore';
 import { AudioStore } from './audio/AudioStore';
+import { CheckInStore } from './checkIn/CheckInStore';
 import { DaylightStore } from './DaylightStore';
 import { DeviceStore } from './DeviceStore';
 import { EntitlementStore } from './EntitlementStore';
@@ -16,6 +17,7 @@ import { GuidanceStore } from './guidance/GuidanceStore';
 import { HeadingStore } from './heading/HeadingStore';
 import { LocationStore } from './location/LocationStore';
 import { MetronomeStore } from './MetronomeStore';
+import { MedicalIdStore } from './MedicalIdStore';
 import { PermissionStore } from './PermissionStore';
 import { PreferencesStore } from './PreferencesStore';
 import { PressureSampler } from './pressure/PressureSampler';
@@ -30,6 +32,7 @@ import { TripRecordingStore } from './trips/TripRecordingStore';
 import { TripStore } from './trips/TripStore';
 import { TurnAroundStore } from './turnAround/TurnAroundStore';
 import { WaypointStore } from './WaypointStore';
+import { WidgetStore } from './WidgetStore';
 
 export const MAINTENANCE_DELAY_MS = 3000;
 
@@ -62,6 +65,9 @@ export class AppStores {
   readonly sos: SosStore;
   readonly metronome: MetronomeStore;
   readonly location: LocationStore;
+  readonly checkIn: CheckInStore;
+  readonly medicalId: MedicalIdStore;
+  readonly widgets: WidgetStore;
   readonly heading: HeadingStore;
   readonly anchors: AnchorStore;
   readonly guidance: GuidanceStore;
@@ -95,6 +101,9 @@ export class AppStores {
     this.sos = this.register(new SosStore(this));
     this.metronome = this.register(new MetronomeStore(this));
     this.location = this.register(new LocationStore(this));
+    this.checkIn = this.register(new CheckInStore(this));
+    this.medicalId = this.register(new MedicalIdStore(this));
+    this.widgets = this.register(new WidgetStore(this));
     this.heading = this.register(new HeadingStore(this));
     this.anchors = this.register(new AnchorStore(this));
     this.guidance = this.register(new GuidanceStore(this));

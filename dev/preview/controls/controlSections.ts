@@ -4,12 +4,14 @@ import { createClockControls } from './clockControls';
 import type { Control } from './controlElements';
 import { createDeviceControls } from './deviceControls';
 import { createOutputControls } from './outputControls';
+import { createNotificationControls } from './notificationControls';
 import { createPermissionControls } from './permissionControls';
 import { createPositionControls } from './positionControls';
 import { createProControls } from './proControls';
 import { createReplayControls } from './replayControls';
 import { createSensorControls } from './sensorControls';
 import { createSharingControls } from './sharingControls';
+import { createWidgetControls } from './widgetControls';
 
 /** A relaunch replaces `phone.stores`, so a control reads it on each use. */
 type ControlFactory = (phone: SimulatedPhone) => Control[];
@@ -24,5 +26,7 @@ export const CONTROL_SECTIONS: Record<string, ControlFactory> = {
   Device: createDeviceControls,
   'Light and sound': createOutputControls,
   Permissions: createPermissionControls,
+  Notifications: createNotificationControls,
+  Widgets: createWidgetControls,
   Sharing: createSharingControls,
 };

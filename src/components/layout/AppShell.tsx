@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { OverdueTakeover } from '../../screens/CheckIn/OverdueTakeover';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { ErrorBoundary } from '../ErrorBoundary';
 import { Footer } from '../Footer/Footer';
@@ -14,7 +15,7 @@ export function AppShell({ children }: PropsWithChildren) {
   return (
     // An edge-to-edge Android window does not resize, so it needs padding too.
     <KeyboardAvoidingView behavior="padding" style={styles.shell}>
-      {children}
+      <OverdueTakeover>{children}</OverdueTakeover>
       <ErrorBoundary renderFallback={() => null}>
         {!isKeyboardVisible && <Footer />}
       </ErrorBoundary>

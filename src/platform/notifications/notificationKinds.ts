@@ -4,6 +4,7 @@ import {
   AndroidVisibility,
   type AndroidChannel,
 } from '@notifee/react-native';
+import { ALARM_INTERVAL_MS } from '../../domain/checkIn/alarmSchedule';
 import type { NotificationKind } from '../../services/Notifications';
 import type { NotificationPresentation } from './buildNotification';
 
@@ -25,6 +26,8 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindConfiguration> = {
       visibility: AndroidVisibility.PUBLIC,
       loopSound: true,
       lightUpScreen: true,
+      // Android drops new notifications once an app shows 50, so old repeats expire.
+      timeoutAfter: 2 * ALARM_INTERVAL_MS,
     },
     ios: {
       sound: 'alarm.wav',

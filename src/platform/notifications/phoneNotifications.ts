@@ -10,6 +10,7 @@ import type {
   NotificationKind,
   Notifications,
 } from '../../services/Notifications';
+import NativeAlarm from '../specs/NativeAlarm';
 import { buildNotification } from './buildNotification';
 import { NOTIFICATION_KINDS } from './notificationKinds';
 
@@ -30,13 +31,23 @@ export const phoneNotifications: Notifications = {
   },
 
   getScheduledIds: () => notifee.getTriggerNotificationIds(),
+
+  async getDisplayedIds() {
+    const displayed = await notifee.getDisplayedNotifications();
+    return displayed.flatMap(({ id }) => id ?? []);
+  },
 };
 
 async function prepareNotification(
   notification: LocalNotification,
 ): Promise<Notification> {
   const { channel, android, ios } = NOTIFICATION_KINDS[notification.kind];
-  await notifee.createChannel(channel);
+  if (notification.kind === 'alarm') {
+    // Notifee's channels use the notification stream, which silent mode mutes.
+    await NativeAlarm.createAlarmChannel(channel.id, channel.name);
+  } else {
+    await notifee.createChannel(channel);
+  }
   // Android 7 has no channels and reads these from the notification.
   const { id: channelId, importance, sound } = channel;
   return buildNotification(notification.id, notification, {

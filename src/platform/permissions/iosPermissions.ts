@@ -13,6 +13,7 @@ import type {
   Permissions,
   PermissionStatus,
 } from '../../services/Permissions';
+import NativeAlarm from '../specs/NativeAlarm';
 
 const LIBRARY_PERMISSIONS = {
   location: PERMISSIONS.IOS.LOCATION_WHEN_IN_USE,
@@ -33,7 +34,7 @@ async function checkPermission(
   kind: PermissionKind,
 ): Promise<PermissionStatus> {
   if (kind === 'alarm') {
-    return 'unavailable';
+    return (await NativeAlarm.getAuthorizationStatus()) as PermissionStatus;
   }
   if (kind === 'notifications') {
     return STATUSES[(await checkNotifications()).status];
@@ -53,7 +54,9 @@ export const iosPermissions: Permissions = {
   async request(kind) {
     if (kind === 'notifications') {
       await requestNotifications(['alert', 'sound']);
-    } else if (kind !== 'alarm') {
+    } else if (kind === 'alarm') {
+      await NativeAlarm.requestAuthorization();
+    } else {
       await request(LIBRARY_PERMISSIONS[kind]);
     }
     return checkPermission(kind);

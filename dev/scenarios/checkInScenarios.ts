@@ -1,0 +1,106 @@
+import type { PermissionStatus } from '../../src/services/Permissions';
+import { MS_PER_HOUR, MS_PER_MINUTE } from '../../src/utils/timeConstants';
+import type { FakeServices } from '../fakes/createFakeServices';
+import { SAMPLE_NOTE, seedCheckIn } from '../sampleData/seedCheckIn';
+import type { Scenario } from './Scenario';
+
+type ScenarioOptions = Omit<Scenario, 'name'>;
+
+const FORM: ScenarioOptions = { route: 'CheckIn', records: 'empty' };
+const ACTIVE: ScenarioOptions = {
+  ...FORM,
+  setUp: (services) => seedCheckIn(services, 168 * MS_PER_MINUTE),
+};
+const OVERDUE: ScenarioOptions = {
+  records: 'empty',
+  setUp: (services) => seedCheckIn(services, -42 * MS_PER_MINUTE),
+};
+
+function createPermissionSetUp(status: PermissionStatus) {
+  return ({ permissions }: FakeServices) =>
+    Object.assign(permissions.statuses, {
+      notifications: status,
+      alarm: status,
+      location: status,
+    });
+}
+
+export const CHECK_IN_SCENARIOS: Scenario[] = [
+  { name: 'checkIn/form', ...FORM },
+  {
+    name: 'checkIn/notAsked',
+    ...FORM,
+    setUp: createPermissionSetUp('notAsked'),
+  },
+  { name: 'checkIn/denied', ...FORM, setUp: createPermissionSetUp('denied') },
+  {
+    name: 'checkIn/noAlarmKit',
+    ...FORM,
+    setUp: ({ device, permissions }) => {
+      device.platform = 'ios';
+      device.locale.uses24HourClock = false;
+      permissions.statuses.alarm = 'unavailable';
+    },
+    steps: [{ press: '8 h' }],
+  },
+  {
+    name: 'checkIn/keyboard',
+    ...FORM,
+    isKeyboardOpen: true,
+    steps: [{ fill: 'Route and party', text: SAMPLE_NOTE }],
+  },
+  {
+    name: 'checkIn/pastTime',
+    ...FORM,
+    steps: [
+      { press: 'Back by' },
+      { fill: 'Date and time', text: '2027-10-16 09:00' },
+      { press: 'Confirm' },
+    ],
+  },
+  { name: 'checkIn/help', ...FORM, steps: [{ press: 'About Check-in' }] },
+  { name: 'checkIn/active', ...ACTIVE },
+  { name: 'checkIn/addTime', ...ACTIVE, steps: [{ press: 'Add time' }] },
+  {
+    name: 'checkIn/resolved',
+    ...ACTIVE,
+    run: ({ stores }) => stores.checkIn.resolveCheckIn(),
+  },
+  {
+    name: 'checkIn/longTrip',
+    ...FORM,
+    setUp: (services) =>
+      seedCheckIn(services, 47 * MS_PER_HOUR, {
+        note: `${SAMPLE_NOTE} `.repeat(6),
+      }),
+  },
+  {
+    name: 'checkIn/gracePeriod',
+    ...FORM,
+    setUp: (services) => seedCheckIn(services, -12 * MS_PER_MINUTE),
+  },
+  {
+    name: 'checkIn/schedulingFailed',
+    ...FORM,
+    setUp: (services) => {
+      seedCheckIn(services, MS_PER_HOUR);
+      services.notifications.postError = new Error('Simulated failure');
+    },
+  },
+  { name: 'checkIn/overdue', ...OVERDUE },
+  {
+    name: 'checkIn/silenced',
+    ...OVERDUE,
+    fix: null,
+    steps: [{ press: 'Silence alarm' }, { scrollToText: 'Add time' }],
+  },
+  { name: 'checkIn/banner', ...OVERDUE, route: 'Position' },
+  {
+    name: 'checkIn/noPosition',
+    records: 'empty',
+    setUp: (services) => {
+      seedCheckIn(services, -3 * MS_PER_HOUR, { lastFix: null });
+      services.permissions.statuses.location = 'denied';
+    },
+  },
+];

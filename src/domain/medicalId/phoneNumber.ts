@@ -1,0 +1,31 @@
+/** Contacts apps add these direction and zero-width marks to a copied number. */
+const FORMAT_CHARACTERS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
+const SEPARATORS = /[\s().\-\u2010-\u2015\u2212]/g;
+
+/** "+44 (0)20 …": the trunk prefix is not dialled after a country code. */
+const TRUNK_PREFIX = /^(\+\d{1,3})\s*\(0\)/;
+
+/** "030/123456". A slash after more digits separates two numbers. */
+const AREA_CODE_SLASH = /^(\+?\d{2,6})\//;
+
+const NUMBER_WITH_EXTENSION =
+  /^(\+?\d{3,15})(?:,?(?:extension|ext|x|#|,)(\d{1,6}))?$/i;
+
+/** Returns the `tel:` URL of `phone`, or null unless it is exactly one number. */
+export function createDialUrl(phone: string): string | null {
+  const [, number, extension] =
+    phone
+      .normalize('NFKC')
+      .replace(FORMAT_CHARACTERS, '')
+      .trim()
+      .replace(TRUNK_PREFIX, '$1')
+      .replace(SEPARATORS, '')
+      .replace(AREA_CODE_SLASH, '$1')
+      .match(NUMBER_WITH_EXTENSION) ?? [];
+  if (number === undefined) {
+    return null;
+  }
+  return extension === undefined
+    ? `tel:${number}`
+    : `tel:${number},${extension}`;
+}

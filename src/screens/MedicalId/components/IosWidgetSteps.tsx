@@ -1,0 +1,36 @@
+import { Hint } from '../../../components/Hint';
+import { IconBadge } from '../../../components/IconBadge';
+import { ListCard } from '../../../components/ListCard';
+import { ListRow } from '../../../components/ListRow';
+
+export function IosWidgetSteps() {
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          title="Add the Lock Screen widget"
+          detail="An iPhone can hide or clear the notification, so a rescuer needs the widget."
+        />
+        <ListRow
+          leading={<IconBadge icon="numeric-1" />}
+          title="Touch and hold the Lock Screen"
+          detail="Then tap Customize."
+        />
+        <ListRow
+          leading={<IconBadge icon="numeric-2" />}
+          title="Tap Add Widgets"
+          detail="Choose Backbearing from the list."
+        />
+        <ListRow
+          leading={<IconBadge icon="numeric-3" />}
+          title="Tap Medical ID"
+          detail="Then tap Done, and lock the phone to check it."
+        />
+      </ListCard>
+      <Hint icon="heart-outline">
+        Fill in the Medical ID in the Health app too. Rescuers can open that one
+        from the Emergency screen.
+      </Hint>
+    </>
+  );
+}

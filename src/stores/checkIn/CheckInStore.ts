@@ -1,0 +1,310 @@
+import { compareStructural, computed, makeObservable, reaction } from 'mobx';
+import { createCheckInAlert } from '../../domain/alerts/checkInAlert';
+import { recoverCheckIn } from '../../domain/checkIn/alarmSchedule';
+import {
+  createCheckIn,
+  getBackByMs,
+  getOverdueAtMs,
+  isOverdue,
+  toCheckInFix,
+  toLocationFix,
+  type CheckIn,
+  type CheckInPlan,
+  type CheckInState,
+} from '../../domain/checkIn/checkIn';
+import type { LocationFix } from '../../domain/geodesy/LocationFix';
+import { shouldReplaceFix } from '../../domain/geodesy/shouldReplaceFix';
+import { DEEP_LINKS } from '../../navigation/deepLinks';
+import type { ForegroundNotification } from '../../services/ForegroundService';
+import { RecordRepository } from '../../storage/RecordRepository';
+import { CHECK_IN_RECORD } from '../../storage/records/checkIn';
+import { createRecordId } from '../../utils/createRecordId';
+import type { Unsubscribe } from '../../utils/EventEmitter';
+import { logError } from '../../utils/logError';
+import { SerialQueue } from '../../utils/SerialQueue';
+import { MS_PER_MINUTE } from '../../utils/timeConstants';
+import { formatDate, toIsoString } from '../../utils/timeFormat';
+import type { AppStores } from '../AppStores';
+import { AlarmScheduler } from './AlarmScheduler';
+
+/** The longest delay in noticing a clock change or retrying a failed schedule. */
+export const REFRESH_INTERVAL_MS = 30_000;
+
+const MIN_FIX_SAVE_INTERVAL_MS = MS_PER_MINUTE;
+
+type Dependencies = Pick<
+  AppStores,
+  | 'services'
+  | 'database'
+  | 'device'
+  | 'time'
+  | 'alerts'
+  | 'preferences'
+  | 'permissions'
+  | 'foregroundService'
+  | 'audio'
+  | 'location'
+>;
+
+export class CheckInStore {
+  private readonly repository: RecordRepository<CheckIn>;
+  private readonly scheduler: AlarmScheduler;
+  private readonly alarmQueue = new SerialQueue();
+  private nextRefreshMs = 0;
+  private cancelRefresh: Unsubscribe | null = null;
+  private releaseLocation: Unsubscribe | null = null;
+
+  constructor(private readonly stores: Dependencies) {
+    this.repository = new RecordRepository(stores.database, CHECK_IN_RECORD);
+    this.scheduler = new AlarmScheduler(stores);
+    makeObservable(this, { state: computed, isAlarmSounding: computed });
+  }
+
+  /** The most recent check-in, in any state. */
+  get record(): CheckIn | null {
+    return this.repository.value;
+  }
+
+  get state(): CheckInState {
+    return this.record?.state ?? 'idle';
+  }
+
+  /** The check-in while it is active or overdue. */
+  get running(): CheckIn | null {
+    return this.state === 'active' || this.state === 'overdue'
+      ? this.record
+      : null;
+  }
+
+  get isAlarmSounding(): boolean {
+    return this.state === 'overdue' && this.record?.acknowledgedAt === null;
+  }
+
+  /** True while the alarms that the OS holds may differ from the check-in. */
+  get hasSchedulingFailed(): boolean {
+    return this.scheduler.hasFailed;
+  }
+
+  /** The newer of the check-in's stored fix and the app's last fix. */
+  get lastKnownFix(): LocationFix | null {
+    const storedFix = this.getStoredFix();
+    const { lastFix } = this.stores.location;
+    return (storedFix?.timeMs ?? 0) > (lastFix?.timeMs ?? 0)
+      ? storedFix
+      : lastFix;
+  }
+
+  load(): Promise<void> {
+    return this.repository.load();
+  }
+
+  start(): void {
+    const {
+      alerts,
+      device,
+      foregroundService,
+      location,
+      permissions,
+      preferences,
+      time,
+    } = this.stores;
+    alerts.addSource(
+      () =>
+        this.running &&
+        createCheckInAlert(
+          this.running,
+          time.coarseNowMs,
+          preferences.formatter,
+        ),
+    );
+    foregroundService.addTask('checkIn', () => this.describeForegroundTask());
+    location.subscribeToFixes((fix) => this.handleFix(fix));
+
+    this.alarmQueue
+      .enqueue(() => this.recoverLostRecord())
+      .catch((error: unknown) => logError('Recovering the check-in', error));
+    reaction(
+      () => [this.record, device.isForeground],
+      () => void this.refreshAlarms(),
+      { fireImmediately: true },
+    );
+    reaction(
+      () => [
+        permissions.getStatus('notifications'),
+        permissions.getStatus('alarm'),
+      ],
+      () => void this.rescheduleAlarms(),
+      { equals: compareStructural },
+    );
+    reaction(
+      () => this.running !== null,
+      (isRunning) => {
+        this.releaseLocation?.();
+        this.releaseLocation = isRunning ? location.acquire('periodic') : null;
+      },
+      { fireImmediately: true },
+    );
+    reaction(
+      () => this.isAlarmSounding,
+      (isSounding) => this.setAlarmSound(isSounding),
+      { fireImmediately: true },
+    );
+  }
+
+  /** Has no effect while a check-in is running. */
+  async startCheckIn(plan: CheckInPlan): Promise<void> {
+    if (this.running !== null) {
+      return;
+    }
+    const nowMs = this.getNowMs();
+    assertFutureBackBy(plan.backByMs, nowMs);
+    const { lastFix } = this.stores.location;
+    await this.saveCheckIn({
+      ...createCheckIn(createRecordId(nowMs), plan, nowMs),
+      lastFix: lastFix && toCheckInFix(lastFix),
+    });
+  }
+
+  /** Also returns an overdue check-in to the active state. */
+  async changeBackBy(backByMs: number): Promise<void> {
+    assertFutureBackBy(backByMs, this.getNowMs());
+    await this.updateRunning({
+      backBy: toIsoString(backByMs),
+      state: 'active',
+      acknowledgedAt: null,
+    });
+  }
+
+  /** Stops the alarm and its repeats. The check-in stays overdue. */
+  async acknowledgeAlarm(): Promise<void> {
+    if (this.isAlarmSounding) {
+      await this.updateRunning({
+        acknowledgedAt: toIsoString(this.getNowMs()),
+      });
+    }
+  }
+
+  resolveCheckIn(): Promise<void> {
+    return this.updateRunning({
+      state: 'resolved',
+      resolvedAt: toIsoString(this.getNowMs()),
+    });
+  }
+
+  /** Applies the current time to the state, and replenishes the repeats. */
+  refreshAlarms(): Promise<void> {
+    if (
+      this.record?.state === 'active' &&
+      isOverdue(this.record, this.getNowMs())
+    ) {
+      void this.repository.save({ ...this.record, state: 'overdue' });
+    }
+    // The in-app alarm must not depend on a native call that may never return.
+    this.scheduleRefresh();
+    return this.alarmQueue.enqueue(async () => {
+      const isArmed = this.running?.acknowledgedAt === null;
+      await this.scheduler.synchronize(isArmed ? this.running : null);
+      if (this.hasSchedulingFailed) {
+        this.scheduleRefresh();
+      }
+    });
+  }
+
+  private getNowMs(): number {
+    return this.stores.services.clock.getNowMs();
+  }
+
+  private getStoredFix(): LocationFix | null {
+    return this.record?.lastFix ? toLocationFix(this.record.lastFix) : null;
+  }
+
+  /** The alarms do not wait for the write, which may fail. */
+  private async saveCheckIn(checkIn: CheckIn): Promise<void> {
+    await Promise.all([this.repository.save(checkIn), this.refreshAlarms()]);
+  }
+
+  private async updateRunning(changes: Partial<CheckIn>): Promise<void> {
+    if (this.running !== null) {
+      await this.saveCheckIn({ ...this.running, ...changes });
+    }
+  }
+
+  /** A permission applies only to what is scheduled after it is granted. */
+  private rescheduleAlarms(): Promise<void> {
+    void this.alarmQueue.enqueue(async () =>
+      this.scheduler.invalidateSchedule(),
+    );
+    return this.refreshAlarms();
+  }
+
+  private scheduleRefresh(): void {
+    this.cancelRefresh?.();
+    if (this.running === null && !this.hasSchedulingFailed) {
+      return;
+    }
+    const nowMs = this.getNowMs();
+    this.nextRefreshMs = Math.min(
+      nowMs + REFRESH_INTERVAL_MS,
+      this.record?.state === 'active' ? getOverdueAtMs(this.record) : Infinity,
+    );
+    this.cancelRefresh = this.stores.services.clock.setTimeout(
+      () => void this.refreshAlarms(),
+      this.nextRefreshMs - nowMs,
+    );
+  }
+
+  /** Pending alarms outlive a record that was never written or is unreadable. */
+  private async recoverLostRecord(): Promise<void> {
+    const ids = await this.stores.services.notifications.getScheduledIds();
+    const checkIn = recoverCheckIn(ids, this.getNowMs());
+    if (checkIn !== null && checkIn.id > (this.record?.id ?? '')) {
+      void this.repository.save(checkIn);
+    }
+  }
+
+  private handleFix(fix: LocationFix): void {
+    if (this.running === null) {
+      return;
+    }
+    if (shouldReplaceFix(this.getStoredFix(), fix, MIN_FIX_SAVE_INTERVAL_MS)) {
+      void this.updateRunning({ lastFix: toCheckInFix(fix) });
+    } else if (this.getNowMs() >= this.nextRefreshMs) {
+      // The fix event substitutes for a suspended timer.
+      void this.refreshAlarms();
+    }
+  }
+
+  private setAlarmSound(isSounding: boolean): void {
+    const { audio, services } = this.stores;
+    if (isSounding) {
+      audio.startSound('alarm');
+      services.device.vibrate('warning');
+    } else {
+      audio.stopSound('alarm');
+    }
+  }
+
+  private describeForegroundTask(): ForegroundNotification | null {
+    if (this.running === null) {
+      return null;
+    }
+    const backByMs = getBackByMs(this.running);
+    const time = this.stores.preferences.formatter.formatTime(backByMs);
+    return {
+      title:
+        this.state === 'overdue'
+          ? 'Check-in is overdue'
+          : 'Check-in is running',
+      body: `Back by ${time} on ${formatDate(backByMs, this.getNowMs())}`,
+      url: DEEP_LINKS.CheckIn,
+    };
+  }
+}
+
+function assertFutureBackBy(backByMs: number, nowMs: number): void {
+  if (backByMs <= nowMs) {
+    throw new RangeError(
+      `backByMs must be after ${nowMs}, received ${backByMs}`,
+    );
+  }
+}
