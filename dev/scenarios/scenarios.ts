@@ -18,6 +18,7 @@ import { POSITION_SCENARIOS } from './positionScenarios';
 import { ROUTE_SCENARIOS } from './routeScenarios';
 import type { Scenario } from './Scenario';
 import { SEARCH_SCENARIOS } from './searchScenarios';
+import { SKY_SCENARIOS } from './skyScenarios';
 import { SOS_SCENARIOS } from './sosScenarios';
 import { TRIP_SCENARIOS } from './tripScenarios';
 import { WAYPOINT_SCENARIOS } from './waypointScenarios';
@@ -42,6 +43,7 @@ export const SCENARIOS: readonly Scenario[] = [
   ...ODOMETER_SCENARIOS,
   ...ANCHOR_SCENARIOS,
   ...GUIDANCE_SCENARIOS,
+  ...SKY_SCENARIOS,
   ...TRIP_SCENARIOS,
   ...BAROMETER_SCENARIOS,
   ...WEATHER_SCENARIOS,

@@ -16,6 +16,7 @@ import { RadioReadoutScreen } from '../screens/RadioReadout/RadioReadoutScreen';
 import { RetraceScreen } from '../screens/Retrace/RetraceScreen';
 import { RoutesScreen } from '../screens/Routes/RoutesScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
+import { SkyFinderScreen } from '../screens/SkyFinder/SkyFinderScreen';
 import { SosScreen } from '../screens/Sos/SosScreen';
 import { TripDetailScreen } from '../screens/TripDetail/TripDetailScreen';
 import { TripsScreen } from '../screens/Trips/TripsScreen';
@@ -49,6 +50,7 @@ export const SCREENS: ScreenRegistry = {
   AnchorCompass: () => AnchorCompassScreen,
   FollowRoute: () => FollowRouteScreen,
   Retrace: () => RetraceScreen,
+  SkyFinder: () => SkyFinderScreen,
   TripDetail: () => TripDetailScreen,
   Trips: () => TripsScreen,
   Barometer: () => BarometerScreen,

@@ -12,3 +12,8 @@ export function computeMagnitude({ x, y, z }: Vector3): number {
   'worklet';
   return Math.hypot(x, y, z);
 }
+
+export function computeDotProduct(first: Vector3, second: Vector3): number {
+  'worklet';
+  return first.x * second.x + first.y * second.y + first.z * second.z;
+}

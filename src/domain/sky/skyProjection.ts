@@ -1,0 +1,116 @@
+import { rotateVector, type Quaternion } from '../compass/quaternion';
+import {
+  computeDotProduct,
+  X_AXIS,
+  Y_AXIS,
+  Z_AXIS,
+  type Vector3,
+} from '../compass/vector';
+import { toDegrees, toRadians } from '../geodesy/angles';
+
+/** Along the long side of a typical main camera's 4:3 image (26 mm equivalent). */
+const FIELD_OF_VIEW_DEG = 67;
+const IMAGE_ASPECT_RATIO = 4 / 3;
+
+/** Directions further than 84° from the camera's axis are not projected. */
+const MIN_DEPTH = 0.1;
+
+interface ViewSize {
+  width: number;
+  height: number;
+}
+
+export interface ScreenPoint {
+  x: number;
+  y: number;
+}
+
+/** A pinhole camera. Its axes are unit vectors in the axes east, true north, up. */
+export interface SkyCamera extends ViewSize {
+  right: Vector3;
+  up: Vector3;
+  /** Out of the screen, opposite to the direction of view. */
+  backward: Vector3;
+  focalLengthPx: number;
+}
+
+/** Matches a portrait camera image that is cropped to cover the view. */
+export function createSkyCamera(
+  trueAttitude: Quaternion,
+  { width, height }: ViewSize,
+): SkyCamera {
+  'worklet';
+  const imageHeightPx = Math.max(height, width * IMAGE_ASPECT_RATIO);
+  return {
+    width,
+    height,
+    right: rotateVector(trueAttitude, X_AXIS),
+    up: rotateVector(trueAttitude, Y_AXIS),
+    backward: rotateVector(trueAttitude, Z_AXIS),
+    focalLengthPx:
+      imageHeightPx / 2 / Math.tan(toRadians(FIELD_OF_VIEW_DEG / 2)),
+  };
+}
+
+/** Returns null for a direction beside or behind the camera. The point can be outside the view. */
+export function projectVector(
+  camera: SkyCamera,
+  vector: Vector3,
+): ScreenPoint | null {
+  'worklet';
+  const depth = -computeDotProduct(vector, camera.backward);
+  if (depth < MIN_DEPTH) {
+    return null;
+  }
+  const scale = camera.focalLengthPx / depth;
+  return {
+    x: camera.width / 2 + scale * computeDotProduct(vector, camera.right),
+    y: camera.height / 2 - scale * computeDotProduct(vector, camera.up),
+  };
+}
+
+/** Returns null unless `vector` is inside the view. */
+export function projectVisibleVector(
+  camera: SkyCamera,
+  vector: Vector3,
+): ScreenPoint | null {
+  'worklet';
+  const point = projectVector(camera, vector);
+  const isVisible =
+    point !== null &&
+    point.x >= 0 &&
+    point.x <= camera.width &&
+    point.y >= 0 &&
+    point.y <= camera.height;
+  return isVisible ? point : null;
+}
+
+/**
+ * Places an arrow `insetPx` inside the view's edge, pointing the shortest way to
+ * `vector`. `angleDeg` is clockwise from up. Returns null while `vector` is visible.
+ */
+export function computeEdgeArrow(
+  camera: SkyCamera,
+  vector: Vector3,
+  insetPx: number,
+): (ScreenPoint & { angleDeg: number }) | null {
+  'worklet';
+  if (projectVisibleVector(camera, vector) !== null) {
+    return null;
+  }
+  const angleRad = Math.atan2(
+    computeDotProduct(vector, camera.right),
+    computeDotProduct(vector, camera.up),
+  );
+  const sine = Math.sin(angleRad);
+  const cosine = Math.cos(angleRad);
+  const radiusPx = Math.min(
+    Math.abs((camera.width / 2 - insetPx) / sine),
+    Math.abs((camera.height / 2 - insetPx) / cosine),
+  );
+  return {
+    x: camera.width / 2 + radiusPx * sine,
+    y: camera.height / 2 - radiusPx * cosine,
+    angleDeg: toDegrees(angleRad),
+  };
+}

@@ -1,0 +1,90 @@
+import { StyleSheet, View } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
+import { createAttitude } from '../../../domain/compass/attitude';
+import { toWorldVector } from '../../../domain/sky/skyDirection';
+import { createSkyCamera } from '../../../domain/sky/skyProjection';
+import type { SkyScene } from '../../../domain/sky/skyScene';
+import type { SkyTarget } from '../../../domain/sky/skyTargets';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { useTrueAttitude } from '../../../hooks/useTrueAttitude';
+import { FontScaleLimit } from '../../../theme/FontScaleLimit';
+import { EdgeArrow } from './EdgeArrow';
+import { SkyChart } from './SkyChart';
+import { ConstellationLabel, HorizonLabel } from './SkyLabels';
+import { TargetMarker } from './TargetMarker';
+
+const MAX_LABEL_FONT_SCALE = 1.3;
+
+const HORIZON_LABELS = [
+  'True north',
+  'NE',
+  'East',
+  'SE',
+  'True south',
+  'SW',
+  'West',
+  'NW',
+].map((name, index) => ({
+  name,
+  vector: toWorldVector({ azimuthDeg: 45 * index, altitudeDeg: 0 }),
+}));
+
+interface SkyOverlayProps {
+  scene: SkyScene;
+  target: SkyTarget;
+  /** Centres `target` instead of following the phone. */
+  isFixedChart: boolean;
+}
+
+/** Follows the phone on the UI thread. It draws nothing while the attitude is unknown. */
+export function SkyOverlay({ scene, target, isFixedChart }: SkyOverlayProps) {
+  const [size, handleLayout] = useLayoutSize();
+  const trueAttitude = useTrueAttitude();
+  const fixedAttitude = isFixedChart
+    ? createAttitude({
+        headingDeg: target.azimuthDeg,
+        pitchDeg: 90 + target.altitudeDeg,
+        rollDeg: 0,
+      })
+    : null;
+  const camera = useDerivedValue(() => {
+    const attitude = fixedAttitude ?? trueAttitude.get();
+    return attitude === null || size.width === 0
+      ? null
+      : createSkyCamera(attitude, size);
+  });
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Sky chart with a marker: ${target.name}`}
+      style={StyleSheet.absoluteFill}
+      onLayout={handleLayout}
+    >
+      <SkyChart
+        camera={camera}
+        scene={scene}
+        size={size}
+        hasCrosshair={!isFixedChart}
+      />
+      <FontScaleLimit maxFontScale={MAX_LABEL_FONT_SCALE}>
+        {HORIZON_LABELS.map((label) => (
+          <HorizonLabel key={label.name} camera={camera} {...label} />
+        ))}
+        {scene.labels.map((label) => (
+          <ConstellationLabel key={label.name} camera={camera} {...label} />
+        ))}
+        {scene.targets.map((marker) => (
+          <TargetMarker
+            key={marker.id}
+            camera={camera}
+            target={marker}
+            isSelected={marker === target}
+          />
+        ))}
+      </FontScaleLimit>
+      <EdgeArrow camera={camera} vector={toWorldVector(target)} />
+    </View>
+  );
+}
