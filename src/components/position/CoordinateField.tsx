@@ -38,8 +38,9 @@ const CoordinatePreview = observer(function CoordinatePreview({
     const bearing = formatBearing(computeBearingDeg(fix, position));
     const origin =
       location.status === 'live' ? 'you' : 'your last known position';
+    const offset = `${formatter.formatDistance(distanceM).text} from ${origin}`;
     lines.push(
-      `${formatter.formatDistance(distanceM).text} from ${origin}, bearing ${bearing} true`,
+      distanceM > fix.accuracyM ? `${offset}, bearing ${bearing} true` : offset,
     );
     isDistant = distanceM > MAX_PLAUSIBLE_DISTANCE_M;
   }

@@ -4,8 +4,11 @@ import { useStores } from '../../hooks/useStores';
 import type { NamedPosition } from '../../navigation/routes';
 import type { Waypoint } from '../../storage/records/waypoint';
 import { ActionRow } from '../ActionRow';
+import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { Card } from '../Card';
 import { runExport } from '../runExport';
+import { SectionLabel } from '../SectionLabel';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { Sheet } from '../sheets/Sheet';
 import { useSheetMode } from '../sheets/useSheetMode';
@@ -89,6 +92,12 @@ function WaypointSheets({
             },
           ]}
         />
+        {waypoint.description ? (
+          <Card>
+            <SectionLabel>Description</SectionLabel>
+            <AppText selectable>{waypoint.description}</AppText>
+          </Card>
+        ) : null}
       </Sheet>
       <WaypointFormSheet
         waypoint={waypoint}

@@ -8,7 +8,6 @@ import { formatFixAge } from '../../domain/coordinates/positionText';
 import { useStores } from '../../hooks/useStores';
 import type { Waypoint } from '../../storage/records/waypoint';
 import { SPACING } from '../../theme/metrics';
-import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Chip, ChipRow } from '../Chip';
 import { Columns } from '../Columns';
@@ -19,6 +18,8 @@ import { SectionLabel } from '../SectionLabel';
 import { UNKNOWN_FIGURE } from '../trips/tripFormat';
 import { useWaypointOffset } from './useWaypointOffset';
 import { WaypointBadge } from './WaypointBadge';
+
+const BADGE_SIZE = 32;
 
 export const WaypointSummary = observer(function WaypointSummary({
   waypoint,
@@ -42,11 +43,13 @@ export const WaypointSummary = observer(function WaypointSummary({
   return (
     <Card style={styles.card}>
       <View style={styles.position}>
-        <WaypointBadge iconId={waypoint.icon} />
-        <View style={styles.coordinate}>
-          <SectionLabel>{formatCoordinateTitle(coordinate)}</SectionLabel>
-          <CoordinateText>{coordinate.value}</CoordinateText>
+        <View style={styles.title}>
+          <WaypointBadge iconId={waypoint.icon} size={BADGE_SIZE} />
+          <View style={styles.label}>
+            <SectionLabel>{formatCoordinateTitle(coordinate)}</SectionLabel>
+          </View>
         </View>
+        <CoordinateText>{coordinate.value}</CoordinateText>
       </View>
       <Divider />
       <Columns>
@@ -63,18 +66,13 @@ export const WaypointSummary = observer(function WaypointSummary({
           />
         </ChipRow>
       )}
-      {waypoint.description ? (
-        <>
-          <Divider />
-          <AppText selectable>{waypoint.description}</AppText>
-        </>
-      ) : null}
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  position: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  coordinate: { flex: 1 },
+  position: { gap: SPACING.xs },
+  title: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  label: { flex: 1 },
 });

@@ -39,7 +39,7 @@ function ImportContent({ state }: { state: GpxImportState }) {
         <EmptyState
           icon="file-import-outline"
           title="Bring your route along"
-          message="Add routes, tracks and waypoints from a GPX file. You see what is in it before anything is saved."
+          message="Add routes, tracks and waypoints from a GPX file. You see a preview first."
         />
       );
     case 'reading':
@@ -79,8 +79,8 @@ function ImportContent({ state }: { state: GpxImportState }) {
       return (
         <EmptyState
           icon="check"
-          title={`Imported ${formatItemCounts(state.routes.length, state.waypointCount)}`}
-          message="Saved on this phone. To see the terrain with no signal, download the map of that area too."
+          title="Saved on this phone"
+          message={`Added ${formatItemCounts(state.routes.length, state.waypointCount)}. To see the terrain with no signal, download the map of that area too.`}
         />
       );
   }

@@ -117,7 +117,7 @@ export const WaypointsScreen = observer(function WaypointsScreen() {
               <EmptyState
                 icon="map-marker-multiple-outline"
                 title="No waypoints yet"
-                message="Mark your camp, your car or a water source, and you can always find the way back."
+                message="Mark your camp, your car or a water source, and see its distance and bearing here."
               />
             ) : (
               <EmptyState

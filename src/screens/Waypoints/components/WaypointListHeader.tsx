@@ -34,6 +34,7 @@ export const WaypointListHeader = observer(function WaypointListHeader({
       {(savedCount >= MIN_SEARCHABLE_COUNT || query !== '') && (
         <TextField
           label="Search by name"
+          placeholder="Spring, camp, junction"
           value={query}
           autoCorrect={false}
           returnKeyType="search"
