@@ -1,8 +1,6 @@
 import { GET_HELP_SCENARIOS } from './getHelpScenarios';
 import { GPX_IMPORT_SCENARIOS } from './gpxImportScenarios';
 import { ANCHOR_SCENARIOS } from './anchorScenarios';
-import { GPX_IMPORT_SCENARIOS } from './gpxImportScenarios';
-import { GET_HELP_SCENARIOS } from './getHelpScenarios';
 import { GUIDANCE_SCENARIOS } from './guidanceScenarios';
 import { ALERT_SCENARIOS } from './alertScenarios';
 import { BAROMETER_SCENARIOS } from './barometerScenarios';
@@ -10,8 +8,6 @@ import { HOME_SCENARIOS } from './homeScenarios';
 import { LIGHT_SCENARIOS } from './lightScenarios';
 import { METRONOME_SCENARIOS } from './metronomeScenarios';
 import { CHECK_IN_SCENARIOS } from './checkInScenarios';
-import { HOME_SCENARIOS } from './homeScenarios';
-import { LIGHT_SCENARIOS } from './lightScenarios';
 import { MEDICAL_ID_SCENARIOS } from './medicalIdScenarios';
 import { ODOMETER_SCENARIOS } from './odometerScenarios';
 import { POSITION_SCENARIOS } from './positionScenarios';
@@ -23,7 +19,6 @@ import { SOS_SCENARIOS } from './sosScenarios';
 import { TRIP_SCENARIOS } from './tripScenarios';
 import { WAYPOINT_SCENARIOS } from './waypointScenarios';
 import { SUN_MOON_SCENARIOS } from './sunMoonScenarios';
-import { TRIP_SCENARIOS } from './tripScenarios';
 import { WEATHER_SCENARIOS } from './weatherScenarios';
 
 export const SCENARIOS: readonly Scenario[] = [

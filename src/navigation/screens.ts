@@ -4,7 +4,6 @@ import { FollowRouteScreen } from '../screens/FollowRoute/FollowRouteScreen';
 import { GpxImportScreen } from '../screens/GpxImport/GpxImportScreen';
 import { CprMetronomeScreen } from '../screens/CprMetronome/CprMetronomeScreen';
 import { GetHelpScreen } from '../screens/GetHelp/GetHelpScreen';
-import { GpxImportScreen } from '../screens/GpxImport/GpxImportScreen';
 import { BarometerScreen } from '../screens/Barometer/BarometerScreen';
 import { CheckInScreen } from '../screens/CheckIn/CheckInScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
@@ -22,8 +21,6 @@ import { TripDetailScreen } from '../screens/TripDetail/TripDetailScreen';
 import { TripsScreen } from '../screens/Trips/TripsScreen';
 import { WaypointsScreen } from '../screens/Waypoints/WaypointsScreen';
 import { SunMoonScreen } from '../screens/SunMoon/SunMoonScreen';
-import { TripDetailScreen } from '../screens/TripDetail/TripDetailScreen';
-import { TripsScreen } from '../screens/Trips/TripsScreen';
 import { WeatherScreen } from '../screens/Weather/WeatherScreen';
 import type { RouteName, ScreenProps } from './routes';
 
