@@ -1,7 +1,6 @@
 import type { TreatmentKind } from '../../domain/firstAid/treatmentTime';
 import type { FirstAidGuideId } from './FirstAidGuideId';
-
-export type IllustrationId = string;
+import type { IllustrationId } from './illustrations/illustrations';
 
 export interface GuideStep {
   title: string;
