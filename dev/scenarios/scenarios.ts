@@ -1,3 +1,4 @@
+import { FIRST_AID_SCENARIOS } from './firstAidScenarios';
 import { GET_HELP_SCENARIOS } from './getHelpScenarios';
 import { GPX_IMPORT_SCENARIOS } from './gpxImportScenarios';
 import { ANCHOR_SCENARIOS } from './anchorScenarios';
@@ -28,6 +29,7 @@ export const SCENARIOS: readonly Scenario[] = [
   ...SEARCH_SCENARIOS,
   ...SOS_SCENARIOS,
   ...GET_HELP_SCENARIOS,
+  ...FIRST_AID_SCENARIOS,
   ...METRONOME_SCENARIOS,
   ...CHECK_IN_SCENARIOS,
   ...MEDICAL_ID_SCENARIOS,

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 import { AnchorCompassScreen } from '../screens/AnchorCompass/AnchorCompassScreen';
+import { FirstAidScreen } from '../screens/FirstAid/FirstAidScreen';
+import { FirstAidGuideScreen } from '../screens/FirstAidGuide/FirstAidGuideScreen';
 import { FollowRouteScreen } from '../screens/FollowRoute/FollowRouteScreen';
 import { GpxImportScreen } from '../screens/GpxImport/GpxImportScreen';
 import { CprMetronomeScreen } from '../screens/CprMetronome/CprMetronomeScreen';
@@ -34,6 +36,8 @@ export const SCREENS: ScreenRegistry = {
   Search: () => SearchScreen,
   GetHelp: () => GetHelpScreen,
   Sos: () => SosScreen,
+  FirstAid: () => FirstAidScreen,
+  FirstAidGuide: () => FirstAidGuideScreen,
   CprMetronome: () => CprMetronomeScreen,
   CheckIn: () => CheckInScreen,
   MedicalId: () => MedicalIdScreen,

@@ -1,0 +1,58 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+import {
+  drawIllustration,
+  type IllustrationId,
+} from '../../data/firstAid/illustrations/illustrations';
+import { CANVAS_HEIGHT, CANVAS_WIDTH } from '../../domain/illustration/drawing';
+import { serializeSvg } from '../../domain/illustration/serializeSvg';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { ILLUSTRATION_COLORS } from '../../theme/firstAidColors';
+import { RADIUS } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
+import { getTextStyle } from '../../theme/typography';
+
+const THUMBNAIL_WIDTH = 96;
+
+/** Labels scale with the picture. The step's text follows the system size. */
+const FONTS = {
+  heading: getTextStyle('heading', 1),
+  caption: getTextStyle('caption', 1),
+};
+
+interface IllustrationProps {
+  id: IllustrationId;
+  isThumbnail?: boolean;
+}
+
+/** Hidden from screen readers, since the text beside it gives the same instruction. */
+export const Illustration = memo(function Illustration({
+  id,
+  isThumbnail,
+}: IllustrationProps) {
+  const styles = useStyles();
+  const xml = serializeSvg(drawIllustration(id), {
+    colors: ILLUSTRATION_COLORS[useTheme().name],
+    fonts: FONTS,
+    hasAnnotations: !isThumbnail,
+  });
+  return (
+    <View aria-hidden style={[styles.frame, isThumbnail && styles.thumbnail]}>
+      <SvgXml xml={xml} width="100%" height="100%" />
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: {
+    aspectRatio: CANVAS_WIDTH / CANVAS_HEIGHT,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  thumbnail: { width: THUMBNAIL_WIDTH, borderRadius: RADIUS.small },
+}));

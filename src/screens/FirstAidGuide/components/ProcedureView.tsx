@@ -1,0 +1,109 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TrainingDisclaimer } from '../../../components/firstAid/TrainingDisclaimer';
+import { IconButton } from '../../../components/IconButton';
+import { Screen } from '../../../components/layout/Screen';
+import { ScreenList } from '../../../components/layout/ScreenList';
+import { StepButtons } from '../../../components/steps/StepButtons';
+import { StepPager } from '../../../components/steps/StepPager';
+import type {
+  FirstAidGuide,
+  GuideStep,
+  Procedure,
+} from '../../../data/firstAid/FirstAidGuide';
+import { SPACING } from '../../../theme/metrics';
+import { AdviceCard } from './AdviceCard';
+import { StepContent } from './StepContent';
+
+interface ProcedureViewProps {
+  guide: FirstAidGuide;
+  procedure: Procedure;
+  subheader?: ReactNode;
+}
+
+/** One step a page, or the whole guide as a list. */
+export function ProcedureView({
+  guide,
+  procedure: { steps, doNot = [] },
+  subheader,
+}: ProcedureViewProps) {
+  const [stepIndex, setStepIndex] = useState(0);
+  const [isListLayout, setIsListLayout] = useState(false);
+  const signsCard = <AdviceCard kind="signs" items={guide.signs} />;
+  const doNotCard = (
+    <AdviceCard kind="doNot" items={[...doNot, ...guide.doNot]} />
+  );
+  const evacuateCard = <AdviceCard kind="evacuate" items={guide.evacuate} />;
+
+  function renderStep(step: GuideStep, index: number) {
+    return (
+      <StepContent step={step} stepIndex={index} stepCount={steps.length} />
+    );
+  }
+
+  function renderPage(step: GuideStep, index: number) {
+    return (
+      <>
+        {renderStep(step, index)}
+        {index === 0 && signsCard}
+        {index === steps.length - 1 && evacuateCard}
+        {doNotCard}
+        <TrainingDisclaimer />
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      title={guide.title}
+      isScrollable={false}
+      headerButtons={
+        <IconButton
+          icon={isListLayout ? 'view-carousel-outline' : 'format-list-numbered'}
+          label={isListLayout ? 'Show one step a page' : 'Show as a list'}
+          onPress={() => setIsListLayout(!isListLayout)}
+        />
+      }
+      actions={
+        !isListLayout && (
+          <StepButtons
+            steps={steps}
+            stepIndex={stepIndex}
+            onStepChange={setStepIndex}
+            finalAction={{
+              label: 'See all steps',
+              onPress: () => setIsListLayout(true),
+            }}
+          />
+        )
+      }
+    >
+      {subheader}
+      {isListLayout ? (
+        <ScreenList
+          data={steps}
+          keyExtractor={(step) => step.title}
+          renderItem={({ item, index }) => renderStep(item, index)}
+          ListHeaderComponent={signsCard}
+          ListFooterComponent={
+            <View style={styles.footer}>
+              {doNotCard}
+              {evacuateCard}
+              <AdviceCard kind="sources" items={guide.sources} />
+              <TrainingDisclaimer />
+            </View>
+          }
+        />
+      ) : (
+        <StepPager
+          steps={steps}
+          stepIndex={stepIndex}
+          onStepChange={setStepIndex}
+          renderStep={renderPage}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ footer: { gap: SPACING.md } });
