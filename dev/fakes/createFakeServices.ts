@@ -9,13 +9,17 @@ import { FakeDevice } from './FakeDevice';
 import { FakeDocumentPicker } from './FakeDocumentPicker';
 import { FakeForegroundService } from './FakeForegroundService';
 import { FakeKeychain } from './FakeKeychain';
+import { FakeImageDecoder } from './FakeImageDecoder';
 import { FakeLifecycle } from './FakeLifecycle';
 import { FakeLinks } from './FakeLinks';
 import { FakeLocationSource } from './FakeLocationSource';
+import { FakeModelRuntime } from './FakeModelRuntime';
 import { FakeNetwork } from './FakeNetwork';
 import { FakeNotifications } from './FakeNotifications';
 import { FakeOrientationSensor } from './FakeOrientationSensor';
 import { FakePermissions } from './FakePermissions';
+import { FakePhotoFiles } from './FakePhotoFiles';
+import { FakePhotoPicker } from './FakePhotoPicker';
 import { FakePressureSensor } from './FakePressureSensor';
 import { FakeSharing } from './FakeSharing';
 import { FakeStorage } from './FakeStorage';
@@ -33,13 +37,17 @@ export function createFakeServices(clock = new FakeClock()) {
     forecast: new FakeForecastSource(clock),
     foregroundService: new FakeForegroundService(),
     keychain: new FakeKeychain(),
+    imageDecoder: new FakeImageDecoder(),
     lifecycle: new FakeLifecycle(),
     links: new FakeLinks(),
     location: new FakeLocationSource(clock),
+    models: new FakeModelRuntime(),
     network: new FakeNetwork(),
     notifications: new FakeNotifications(clock),
     orientation: new FakeOrientationSensor(clock),
     permissions: new FakePermissions(),
+    photoFiles: new FakePhotoFiles(),
+    photoPicker: new FakePhotoPicker(),
     pressure: new FakePressureSensor(clock),
     sharing: new FakeSharing(),
     storage: new FakeStorage(),

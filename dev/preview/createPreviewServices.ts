@@ -4,8 +4,13 @@ import { BrowserAudioPlayer } from './services/BrowserAudioPlayer';
 import { BrowserDocumentPicker } from './services/BrowserDocumentPicker';
 import { BrowserForecastSource } from './services/BrowserForecastSource';
 import { BrowserKeychain } from './services/BrowserKeychain';
+import { BrowserImageDecoder } from './services/BrowserImageDecoder';
+import { BrowserModelRuntime } from './services/BrowserModelRuntime';
+import { BrowserPhotoFiles } from './services/BrowserPhotoFiles';
+import { BrowserPhotoPicker } from './services/BrowserPhotoPicker';
 import { BrowserSharing } from './services/BrowserSharing';
 import { BrowserStorage } from './services/BrowserStorage';
+import { createBrowserCameraView } from './services/createBrowserCameraView';
 
 /**
  * The fakes, plus what a browser can really do. A browser service extends its
@@ -19,7 +24,12 @@ export function createPreviewServices() {
     documentPicker: new BrowserDocumentPicker(),
     forecast: new BrowserForecastSource(fakes.clock),
     keychain: new BrowserKeychain(),
+    imageDecoder: new BrowserImageDecoder(),
+    models: new BrowserModelRuntime(),
+    photoFiles: new BrowserPhotoFiles(),
+    photoPicker: new BrowserPhotoPicker(),
     sharing: new BrowserSharing(),
     storage: new BrowserStorage(),
+    CameraView: createBrowserCameraView(),
   } satisfies Services;
 }

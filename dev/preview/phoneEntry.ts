@@ -35,6 +35,7 @@ async function startPhone(container: HTMLElement): Promise<SimulatedPhone> {
 
   if (scenarioName === null) {
     await storage.loadEntries();
+    await phone.services.photoFiles.loadPhotos();
   }
   if (storage.entries.size > 0) {
     // The clock resumes, so that no stored record is in the future.

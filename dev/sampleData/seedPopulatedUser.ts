@@ -4,6 +4,7 @@ import { seedSampleConditions } from './seedConditions';
 import { seedMedicalId } from './seedMedicalId';
 import { seedSettings } from './seedRecords';
 import { seedSampleRoutes } from './seedRoutes';
+import { seedSampleSightings } from './seedSightings';
 import { seedSampleTrips } from './seedTrips';
 import { seedSampleWaypoints } from './seedWaypoints';
 
@@ -16,4 +17,5 @@ export async function seedPopulatedUser(services: FakeServices): Promise<void> {
   await seedSampleTrips(services);
   await seedSampleRoutes(services);
   seedSampleWaypoints(services);
+  await seedSampleSightings(services);
 }

@@ -6,6 +6,7 @@ import { GUIDANCE_SCENARIOS } from './guidanceScenarios';
 import { ALERT_SCENARIOS } from './alertScenarios';
 import { BAROMETER_SCENARIOS } from './barometerScenarios';
 import { HOME_SCENARIOS } from './homeScenarios';
+import { IDENTIFIER_SCENARIOS } from './identifierScenarios';
 import { LIGHT_SCENARIOS } from './lightScenarios';
 import { METRONOME_SCENARIOS } from './metronomeScenarios';
 import { CHECK_IN_SCENARIOS } from './checkInScenarios';
@@ -46,4 +47,5 @@ export const SCENARIOS: readonly Scenario[] = [
   ...WEATHER_SCENARIOS,
   ...SUN_MOON_SCENARIOS,
   ...ALERT_SCENARIOS,
+  ...IDENTIFIER_SCENARIOS,
 ];

@@ -19,6 +19,12 @@ import { RoutesScreen } from '../screens/Routes/RoutesScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
 import { SkyFinderScreen } from '../screens/SkyFinder/SkyFinderScreen';
 import { SosScreen } from '../screens/Sos/SosScreen';
+import { IdentifierScreen } from '../screens/Identifier/IdentifierScreen';
+import { OdometerScreen } from '../screens/Odometer/OdometerScreen';
+import { PositionScreen } from '../screens/Position/PositionScreen';
+import { RadioReadoutScreen } from '../screens/RadioReadout/RadioReadoutScreen';
+import { SightingDetailScreen } from '../screens/SightingDetail/SightingDetailScreen';
+import { SightingsScreen } from '../screens/Sightings/SightingsScreen';
 import { TripDetailScreen } from '../screens/TripDetail/TripDetailScreen';
 import { TripsScreen } from '../screens/Trips/TripsScreen';
 import { WaypointsScreen } from '../screens/Waypoints/WaypointsScreen';
@@ -57,4 +63,7 @@ export const SCREENS: ScreenRegistry = {
   Barometer: () => BarometerScreen,
   SunMoon: () => SunMoonScreen,
   Weather: () => WeatherScreen,
+  Identifier: () => IdentifierScreen,
+  Sightings: () => SightingsScreen,
+  SightingDetail: () => SightingDetailScreen,
 };

@@ -9,6 +9,10 @@ import { createLocationSource } from './createLocationSource';
 import { createNetwork } from './createNetwork';
 import { createSharing } from './createSharing';
 import { createStorage } from './createStorage';
+import { phoneModelRuntime } from './identifier/phoneModelRuntime';
+import { phoneImageDecoder } from './images/phoneImageDecoder';
+import { phonePhotoFiles } from './images/phonePhotoFiles';
+import { phonePhotoPicker } from './images/phonePhotoPicker';
 import { createForegroundService } from './notifications/createForegroundService';
 import { phoneNotifications } from './notifications/phoneNotifications';
 import { createPermissions } from './permissions/createPermissions';
@@ -34,13 +38,17 @@ export function createNativeServices(): Services {
     forecast: createForecastSource({ apiKey: Config.OPEN_METEO_API_KEY }),
     foregroundService: createForegroundService(),
     keychain: phoneKeychain,
+    imageDecoder: phoneImageDecoder,
     lifecycle: phoneLifecycle,
     links: createLinks(),
     location: createLocationSource(),
+    models: phoneModelRuntime,
     network: createNetwork(),
     notifications: phoneNotifications,
     orientation: createOrientationSensor(),
     permissions: createPermissions(),
+    photoFiles: phonePhotoFiles,
+    photoPicker: phonePhotoPicker,
     pressure: new NativePressureSensor(systemClock),
     sharing: createSharing(),
     storage: createStorage(),

@@ -15,6 +15,8 @@ import { ForegroundServiceStore } from './ForegroundServiceStore';
 import { GpxImportStore } from './gpxImport/GpxImportStore';
 import { GuidanceStore } from './guidance/GuidanceStore';
 import { HeadingStore } from './heading/HeadingStore';
+import { IdentifierStore } from './identifier/IdentifierStore';
+import { SightingStore } from './identifier/SightingStore';
 import { LocationStore } from './location/LocationStore';
 import { MetronomeStore } from './MetronomeStore';
 import { MedicalIdStore } from './MedicalIdStore';
@@ -83,6 +85,8 @@ export class AppStores {
   readonly recording: TripRecordingStore;
   readonly trips: TripStore;
   readonly treatmentTimes: TreatmentTimeStore;
+  readonly sightings: SightingStore;
+  readonly identifier: IdentifierStore;
   private readonly registeredStores: StoreLifecycle[] = [];
 
   constructor(readonly services: Services) {
@@ -120,6 +124,8 @@ export class AppStores {
     this.recording = this.register(new TripRecordingStore(this));
     this.trips = this.register(new TripStore(this));
     this.treatmentTimes = this.register(new TreatmentTimeStore(this));
+    this.sightings = this.register(new SightingStore(this));
+    this.identifier = this.register(new IdentifierStore(this));
     makeObservable(this, { isReady: observable });
   }
 
