@@ -1,5 +1,5 @@
-import { computeDestination } from '../../src/domain/geodesy/greatCircle';
 import { WAYPOINT_ICONS } from '../../src/data/waypointIcons';
+import { computeDestination } from '../../src/domain/geodesy/greatCircle';
 import { toRecordsByKey } from '../../src/storage/CollectionRepository';
 import {
   WAYPOINT_COLLECTION,

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Icon } from '../Icon';
 import { THUMBNAIL_SIZE } from '../../domain/track/trackDrawing';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
+import { Icon } from '../Icon';
 
 const SIZE_PX = 72;
 

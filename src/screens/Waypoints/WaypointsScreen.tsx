@@ -8,14 +8,14 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenList } from '../../components/layout/ScreenList';
 import { AddWaypointSheet } from '../../components/waypoints/AddWaypointSheet';
 import { WaypointDetailSheet } from '../../components/waypoints/WaypointDetailSheet';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useLocationWatch } from '../../hooks/useLocationWatch';
-import { useStores } from '../../hooks/useStores';
-import { openRoute } from '../../navigation/openRoute';
 import {
   filterWaypoints,
   sortWaypoints,
 } from '../../domain/waypoints/waypointOrder';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useLocationWatch } from '../../hooks/useLocationWatch';
+import { useStores } from '../../hooks/useStores';
+import { openRoute } from '../../navigation/openRoute';
 import { WaypointListHeader } from './components/WaypointListHeader';
 import { WaypointRow } from './components/WaypointRow';
 import { WaypointsMenu } from './components/WaypointsMenu';
