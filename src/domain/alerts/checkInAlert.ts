@@ -36,7 +36,7 @@ export function createCheckInAlert(
   return {
     kind: 'checkInActive',
     severity: 'info',
-    title: `Back by ${backBy}`,
-    detail: `${formatMinutesLeft(backByMs - nowMs)} left to check in`,
+    title: `Back in ${formatMinutesLeft(backByMs - nowMs)}`,
+    detail: `Check in by ${backBy}`,
   };
 }

@@ -1,6 +1,10 @@
 import dayjs from 'dayjs';
 import type { Formatter } from '../../utils/Formatter';
-import { MS_PER_DAY, MS_PER_MINUTE } from '../../utils/timeConstants';
+import {
+  MS_PER_DAY,
+  MS_PER_HOUR,
+  MS_PER_MINUTE,
+} from '../../utils/timeConstants';
 import { formatDuration, formatTimer } from '../../utils/timeFormat';
 import { getBackByMs, getOverdueAtMs, type CheckIn } from './checkIn';
 
@@ -20,11 +24,12 @@ export function formatMinutesLeft(durationMs: number): string {
   return formatDuration(Math.ceil(durationMs / MS_PER_MINUTE) * MS_PER_MINUTE);
 }
 
-/** `2:48:07`, or `3 days` from 48 hours. */
-export function formatLongTimer(durationMs: number): string {
-  return durationMs < 2 * MS_PER_DAY
-    ? formatTimer(durationMs)
-    : formatDuration(durationMs);
+/** `0:17:59`, with the hours so that it cannot be read as a clock time, or `3 days`. */
+export function formatCountdown(durationMs: number): string {
+  if (durationMs >= 2 * MS_PER_DAY) {
+    return formatDuration(durationMs);
+  }
+  return `${durationMs < MS_PER_HOUR ? '0:' : ''}${formatTimer(durationMs)}`;
 }
 
 /** The recipient may read it on another day or in another time zone. */

@@ -32,8 +32,6 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindConfiguration> = {
     ios: {
       sound: 'alarm.wav',
       interruptionLevel: 'timeSensitive',
-      // With the app open, `AudioStore` plays the alarm.
-      foregroundPresentationOptions: { sound: false },
     },
   },
   reminder: {

@@ -90,6 +90,15 @@ describe('the form', () => {
     expect(services.permissions.openedSettingsPages).toEqual([kind]);
   });
 
+  it('warns about a low volume when only the app can sound the alarm', async () => {
+    const { services } = await renderForm({ notifications: 'denied' });
+
+    services.audio.outputVolume = 0.1;
+    await runInAct(() => services.clock.advanceBy(1000));
+
+    expect(screen.getByText('Turn the volume up')).toBeVisible();
+  });
+
   it('warns about Silent mode without AlarmKit', async () => {
     await renderForm({ alarm: 'unavailable' });
 
@@ -126,8 +135,8 @@ describe('the form', () => {
 
 describe('an active check-in', () => {
   it.each([
-    [1, 'Time left59:00Back by 17:42'],
-    [70, 'Alarm in20:00Due back 17:42'],
+    [1, 'Time left0:59:00Back by 17:42'],
+    [70, 'Alarm in0:20:00Due back 17:42'],
   ])('at minute %i shows "%s"', async (minuteCount, expected) => {
     const { services } = await launchWithCheckIn();
     await advanceToMinute(services, minuteCount);
@@ -158,6 +167,18 @@ describe('an active check-in', () => {
         'not heard from me by 18:12 on Saturday 16 October',
       ),
     ]);
+  });
+
+  it('confirms a check-in before it offers the form again', async () => {
+    await renderActiveCheckIn();
+
+    await pressButton('Check in');
+    expect(screen.getByText('You are checked in')).toBeVisible();
+    await pressButton('Plan another check-in');
+
+    expect(
+      screen.getByRole('button', { name: 'Start check-in' }),
+    ).toBeVisible();
   });
 
   it('reports a scheduling failure', async () => {

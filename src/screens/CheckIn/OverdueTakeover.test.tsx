@@ -86,17 +86,17 @@ it.each(['sos', 'metronome'])('shows only a banner during %s', async (kind) => {
   expect(screen.getByRole('button', { name: 'Silence' })).toBeVisible();
 });
 
-it.each([['Read out over radio', 'RadioReadout']])(
-  '%s opens %s uncovered while the alarm sounds',
-  async (name, route) => {
-    const { navigation } = await renderOverdue();
+it.each([
+  ['Get help now', 'GetHelp'],
+  ['Read out over radio', 'RadioReadout'],
+])('%s opens %s uncovered while the alarm sounds', async (name, route) => {
+  const { navigation } = await renderOverdue();
 
-    await pressButton(name);
+  await pressButton(name);
 
-    expect(navigation.getCurrentRoute().name).toBe(route);
-    expect(queryTakeover()).toBeNull();
-  },
-);
+  expect(navigation.getCurrentRoute().name).toBe(route);
+  expect(queryTakeover()).toBeNull();
+});
 
 it('silences from the banner without leaving the screen', async () => {
   const { services, navigation } = await renderOverdue('Position');

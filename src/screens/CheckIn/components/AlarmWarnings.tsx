@@ -5,9 +5,11 @@ import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { useLocationNotice } from '../../../components/permissions/useLocationNotice';
 import { usePermissionNotice } from '../../../components/permissions/usePermissionNotice';
+import { useSharedResource } from '../../../hooks/useSharedResource';
 import { useStores } from '../../../hooks/useStores';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../../theme/metrics';
+import { SchedulingFailureBanner } from './SchedulingFailureBanner';
 
 const ALARM_PERMISSION_REASONS = {
   android: 'Without this, the alarm can be late.',
@@ -17,7 +19,7 @@ const ALARM_PERMISSION_REASONS = {
 /** Everything that could delay or mute the alarm or lose the position, with its remedy. */
 export const AlarmWarnings = observer(function AlarmWarnings() {
   const styles = useStyles();
-  const { checkIn, permissions, services } = useStores();
+  const { audio, permissions, services } = useStores();
   const notices = [
     usePermissionNotice(
       'notifications',
@@ -29,33 +31,14 @@ export const AlarmWarnings = observer(function AlarmWarnings() {
     ),
     useLocationNotice('Without it, no last known position is saved.'),
   ].flatMap((notice) => (notice?.action ? notice : []));
-  // iOS refuses to schedule without the permission, which has its own row.
-  const hasFailed =
-    checkIn.hasSchedulingFailed &&
-    permissions.getStatus('notifications') === 'granted';
+  const hasNoAlarmKit = permissions.getStatus('alarm') === 'unavailable';
+  const needsInAppSound =
+    hasNoAlarmKit || permissions.getStatus('notifications') === 'denied';
+  useSharedResource(audio.volumeMonitor);
 
   return (
     <>
-      {hasFailed && (
-        <Banner
-          tone="danger"
-          icon="alarm-off"
-          title={
-            checkIn.running
-              ? 'Could not set the alarm'
-              : 'Could not cancel the alarm'
-          }
-          message={
-            checkIn.running
-              ? 'Until this works, it may only sound with the app open.'
-              : 'Until this works, it may still sound.'
-          }
-          action={{
-            label: 'Try again',
-            onPress: () => checkIn.refreshAlarms(),
-          }}
-        />
-      )}
+      <SchedulingFailureBanner />
       {notices.length > 0 && (
         <View style={styles.list}>
           {notices.map(({ icon, title, message, action }) => (
@@ -69,7 +52,14 @@ export const AlarmWarnings = observer(function AlarmWarnings() {
           ))}
         </View>
       )}
-      {permissions.getStatus('alarm') === 'unavailable' && (
+      {needsInAppSound && audio.isVolumeLow && (
+        <Banner
+          icon="volume-low"
+          title="Turn the volume up"
+          message="With the app open, the alarm plays at the media volume, which is low."
+        />
+      )}
+      {hasNoAlarmKit && (
         <Banner
           icon="volume-off"
           title="Keep Silent mode off"

@@ -101,8 +101,7 @@ export const CheckInForm = observer(function CheckInForm() {
         onChangeText={setNote}
       />
       <Hint icon="message-off-outline">
-        The alarm sounds on this phone only. Nothing is sent to anyone, so share
-        your plan once you start.
+        The alarm sounds on this phone only. Nothing is sent to anyone.
       </Hint>
       <DiscardChangesSheet
         hasChanges={note.trim() !== ''}

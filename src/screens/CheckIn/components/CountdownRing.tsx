@@ -9,7 +9,7 @@ import {
 } from '../../../domain/checkIn/checkIn';
 import {
   formatDeadline,
-  formatLongTimer,
+  formatCountdown,
 } from '../../../domain/checkIn/checkInText';
 import { useStores } from '../../../hooks/useStores';
 import { FontScaleLimit } from '../../../theme/FontScaleLimit';
@@ -17,7 +17,7 @@ import { SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/theme';
 import { clamp } from '../../../utils/numbers';
 
-const SIZE = 256;
+const SIZE = 264;
 const STROKE_WIDTH = 13;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
@@ -70,7 +70,7 @@ export const CountdownRing = observer(function CountdownRing({
           {isInGracePeriod ? 'Alarm in' : 'Time left'}
         </AppText>
         <FontScaleLimit maxFontScale={1}>
-          <AppText variant="display">{formatLongTimer(endMs - nowMs)}</AppText>
+          <AppText variant="display">{formatCountdown(endMs - nowMs)}</AppText>
         </FontScaleLimit>
         <AppText color="textMuted" align="center" style={styles.backBy}>
           {isInGracePeriod ? 'Due back' : 'Back by'}{' '}

@@ -3,13 +3,11 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { ALARM_TITLE } from '../../../domain/checkIn/alarmSchedule';
-import {
-  formatDeadline,
-  formatLongTimer,
-} from '../../../domain/checkIn/checkInText';
+import { formatDeadline } from '../../../domain/checkIn/checkInText';
 import { useStores } from '../../../hooks/useStores';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { ICON_SIZE, RADIUS, SPACING } from '../../../theme/metrics';
+import { formatDuration } from '../../../utils/timeFormat';
 
 export const OverdueHeadline = observer(function OverdueHeadline({
   backByMs,
@@ -36,11 +34,11 @@ export const OverdueHeadline = observer(function OverdueHeadline({
           {ALARM_TITLE}
         </AppText>
       </View>
-      <AppText role="timer" variant="display" color="onDanger">
-        +{formatLongTimer(time.nowMs - backByMs)}
+      <AppText role="timer" variant="display" align="center" color="onDanger">
+        {formatDuration(time.nowMs - backByMs)}
       </AppText>
       <AppText color="onDanger" align="center">
-        Due back {backBy}. Nobody has been told.
+        Due back {backBy}. No alert was sent.
       </AppText>
     </View>
   );

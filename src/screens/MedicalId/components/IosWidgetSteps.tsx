@@ -12,18 +12,18 @@ export function IosWidgetSteps() {
           detail="An iPhone can hide or clear the notification, so a rescuer needs the widget."
         />
         <ListRow
-          leading={<IconBadge icon="numeric-1" />}
-          title="Touch and hold the Lock Screen"
+          leading={<IconBadge icon="gesture-tap-hold" />}
+          title="1. Hold the Lock Screen"
           detail="Then tap Customize."
         />
         <ListRow
-          leading={<IconBadge icon="numeric-2" />}
-          title="Tap Add Widgets"
+          leading={<IconBadge icon="widgets-outline" />}
+          title="2. Tap Add Widgets"
           detail="Choose Backbearing from the list."
         />
         <ListRow
-          leading={<IconBadge icon="numeric-3" />}
-          title="Tap Medical ID"
+          leading={<IconBadge icon="card-account-details-outline" />}
+          title="3. Tap Medical ID"
           detail="Then tap Done, and lock the phone to check it."
         />
       </ListCard>
