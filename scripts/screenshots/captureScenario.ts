@@ -8,6 +8,8 @@ export const OUTPUT_DIRECTORY = 'build/screenshots';
 
 /** Enough for a render, its `onLayout` events and the render that they cause. */
 const LAYOUT_FRAME_COUNT = 6;
+/** Headless Chromium draws the map without a GPU. */
+const MAP_TIMEOUT_MS = 60_000;
 
 export type ScenarioSummary = Pick<
   Scenario,
@@ -25,6 +27,13 @@ function waitForLayout(page: Page): Promise<void> {
       await new Promise(requestAnimationFrame);
     }
   }, LAYOUT_FRAME_COUNT);
+}
+
+/** A visible map has `data-rendering` while it loads tiles. */
+async function waitForMaps(page: Page): Promise<void> {
+  await page
+    .locator('[data-rendering]:visible')
+    .waitFor({ state: 'hidden', timeout: MAP_TIMEOUT_MS });
 }
 
 async function openScenario(
@@ -72,6 +81,7 @@ export async function* captureScenario(
       { theme },
     );
     await waitForLayout(tab.page);
+    await waitForMaps(tab.page);
     yield await saveScreenshot(tab.page, scenario.name, name);
   }
 }

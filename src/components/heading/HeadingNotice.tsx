@@ -14,7 +14,7 @@ import {
   STATUS_NOTICES,
 } from './headingNotices';
 
-function useHeadingNotice(): Notice | null {
+export function useHeadingNotice(): Notice | null {
   const { heading, location, time } = useStores();
 
   if (heading.calibration === null) {

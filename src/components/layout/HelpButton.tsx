@@ -4,7 +4,7 @@ import { IconBadge } from '../IconBadge';
 import { IconButton } from '../IconButton';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
-import { Sheet } from '../sheets/Sheet';
+import { Sheet, type SheetVisibilityProps } from '../sheets/Sheet';
 
 export interface HelpTopic {
   icon: IconName;
@@ -18,6 +18,27 @@ interface HelpButtonProps {
   isFloating?: boolean;
 }
 
+export function HelpSheet({
+  toolName,
+  topics,
+  ...visibilityProps
+}: Omit<HelpButtonProps, 'isFloating'> & SheetVisibilityProps) {
+  return (
+    <Sheet title={`About ${toolName}`} {...visibilityProps}>
+      <ListCard>
+        {topics.map((topic) => (
+          <ListRow
+            key={topic.title}
+            title={topic.title}
+            detail={topic.text}
+            leading={<IconBadge icon={topic.icon} />}
+          />
+        ))}
+      </ListCard>
+    </Sheet>
+  );
+}
+
 export function HelpButton({ toolName, topics, isFloating }: HelpButtonProps) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
@@ -28,22 +49,12 @@ export function HelpButton({ toolName, topics, isFloating }: HelpButtonProps) {
         isFloating={isFloating}
         onPress={() => setIsSheetVisible(true)}
       />
-      <Sheet
-        title={`About ${toolName}`}
+      <HelpSheet
+        toolName={toolName}
+        topics={topics}
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
-      >
-        <ListCard>
-          {topics.map((topic) => (
-            <ListRow
-              key={topic.title}
-              title={topic.title}
-              detail={topic.text}
-              leading={<IconBadge icon={topic.icon} />}
-            />
-          ))}
-        </ListCard>
-      </Sheet>
+      />
     </>
   );
 }

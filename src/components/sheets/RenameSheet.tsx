@@ -7,10 +7,16 @@ import { Sheet, type SheetVisibilityProps } from './Sheet';
 interface RenameSheetProps extends SheetVisibilityProps {
   title: string;
   initialName: string;
+  saveLabel?: string;
   onSave(name: string): unknown;
 }
 
-function RenameForm({ initialName, onSave, onClose }: RenameSheetProps) {
+function RenameForm({
+  initialName,
+  saveLabel = 'Save',
+  onSave,
+  onClose,
+}: RenameSheetProps) {
   const [text, setText] = useState(initialName);
   const result = nameSchema.safeParse(text);
 
@@ -32,7 +38,11 @@ function RenameForm({ initialName, onSave, onClose }: RenameSheetProps) {
         onChangeText={setText}
         onSubmitEditing={() => void handleSave()}
       />
-      <Button label="Save" isDisabled={!result.success} onPress={handleSave} />
+      <Button
+        label={saveLabel}
+        isDisabled={!result.success}
+        onPress={handleSave}
+      />
     </>
   );
 }

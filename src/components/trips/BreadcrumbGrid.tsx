@@ -5,21 +5,11 @@ import { useStores } from '../../hooks/useStores';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { getTextStyle } from '../../theme/typography';
-import { formatNumber } from '../../utils/numbers';
-import { selectLengthUnit } from './lengthUnits';
+import { computeScaleBar } from './computeScaleBar';
 
 const MAX_CELL_SIZE_PX = 80;
 const MARGIN_PX = SPACING.md;
 const { fontFamily, fontSize } = getTextStyle('label', 1);
-
-/** Rounds down to 1, 2 or 5 times a power of ten. */
-function floorToRoundNumber(value: number): number {
-  const magnitude = 10 ** Math.floor(Math.log10(value));
-  return (
-    magnitude *
-    ([5, 2].find((multiplier) => multiplier * magnitude <= value) ?? 1)
-  );
-}
 
 /** Grid lines, a scale bar as long as one cell, and a north arrow. */
 export const BreadcrumbGrid = observer(function BreadcrumbGrid({
@@ -29,10 +19,11 @@ export const BreadcrumbGrid = observer(function BreadcrumbGrid({
 }: Size & { metresPerPixel: number }) {
   const { colors } = useTheme();
   const { units } = useStores().preferences.formatter;
-  const maxCellSizeM = MAX_CELL_SIZE_PX * metresPerPixel;
-  const unit = selectLengthUnit(units, maxCellSizeM);
-  const unitsPerCell = floorToRoundNumber(maxCellSizeM / unit.lengthM);
-  const cellSizePx = (unitsPerCell * unit.lengthM) / metresPerPixel;
+  const { label, lengthPx: cellSizePx } = computeScaleBar(
+    units,
+    metresPerPixel,
+    MAX_CELL_SIZE_PX,
+  );
   const scaleBarY = height - MARGIN_PX;
   const northArrowX = width - MARGIN_PX - 6;
   const textProps = { fontFamily, fontSize, fill: colors.textMuted };
@@ -55,7 +46,7 @@ export const BreadcrumbGrid = observer(function BreadcrumbGrid({
         strokeWidth={1.5}
       />
       <Text x={MARGIN_PX + 3} y={scaleBarY - 8} {...textProps}>
-        {`${formatNumber(unitsPerCell)} ${unit.symbol}`}
+        {label}
       </Text>
       <Path
         d={`M${northArrowX} ${MARGIN_PX}l6 15l-6 -4l-6 4Z`}
