@@ -14,6 +14,7 @@ import { FakeLifecycle } from './FakeLifecycle';
 import { FakeLinks } from './FakeLinks';
 import { FakeLocationSource } from './FakeLocationSource';
 import { FakeModelRuntime } from './FakeModelRuntime';
+import { createFakeMapView } from './FakeMapView';
 import { FakeNetwork } from './FakeNetwork';
 import { FakeNotifications } from './FakeNotifications';
 import { FakeOrientationSensor } from './FakeOrientationSensor';
@@ -24,6 +25,7 @@ import { FakePressureSensor } from './FakePressureSensor';
 import { FakeSharing } from './FakeSharing';
 import { FakeStorage } from './FakeStorage';
 import { FakeSystemAlarms } from './FakeSystemAlarms';
+import { FakeTileStore } from './FakeTileStore';
 import { FakeTorch } from './FakeTorch';
 import { FakeWidgets } from './FakeWidgets';
 
@@ -52,10 +54,12 @@ export function createFakeServices(clock = new FakeClock()) {
     sharing: new FakeSharing(),
     storage: new FakeStorage(),
     systemAlarms: new FakeSystemAlarms(),
+    tiles: new FakeTileStore(clock),
     torch: new FakeTorch(clock),
     widgets: new FakeWidgets(),
     CameraView: createFakeCameraView(),
     DateTimePicker: FakeDateTimePicker,
+    MapView: createFakeMapView(),
     SheetTextInput: TextInput,
   } satisfies Services;
 }

@@ -1,5 +1,6 @@
 import type { Services } from '../../src/services/Services';
 import { createFakeServices } from '../fakes/createFakeServices';
+import { createBrowserMapServices } from './map/createBrowserMapServices';
 import { BrowserAudioPlayer } from './services/BrowserAudioPlayer';
 import { BrowserDocumentPicker } from './services/BrowserDocumentPicker';
 import { BrowserForecastSource } from './services/BrowserForecastSource';
@@ -20,6 +21,7 @@ export function createPreviewServices() {
   const fakes = createFakeServices();
   return {
     ...fakes,
+    ...createBrowserMapServices(fakes),
     audio: new BrowserAudioPlayer(fakes.clock),
     documentPicker: new BrowserDocumentPicker(),
     forecast: new BrowserForecastSource(fakes.clock),

@@ -3,6 +3,7 @@ import { seedSampleAnchors } from './seedAnchors';
 import { seedSampleConditions } from './seedConditions';
 import { seedMedicalId } from './seedMedicalId';
 import { seedSettings } from './seedRecords';
+import { seedSampleRegions } from './seedRegions';
 import { seedSampleRoutes } from './seedRoutes';
 import { seedSampleSightings } from './seedSightings';
 import { seedSampleTrips } from './seedTrips';
@@ -16,6 +17,7 @@ export async function seedPopulatedUser(services: FakeServices): Promise<void> {
   await seedMedicalId(services);
   await seedSampleTrips(services);
   await seedSampleRoutes(services);
+  seedSampleRegions(services);
   seedSampleWaypoints(services);
   await seedSampleSightings(services);
 }

@@ -11,8 +11,10 @@ import { LIGHT_SCENARIOS } from './lightScenarios';
 import { METRONOME_SCENARIOS } from './metronomeScenarios';
 import { CHECK_IN_SCENARIOS } from './checkInScenarios';
 import { MEDICAL_ID_SCENARIOS } from './medicalIdScenarios';
+import { MAP_SCENARIOS } from './mapScenarios';
 import { ODOMETER_SCENARIOS } from './odometerScenarios';
 import { POSITION_SCENARIOS } from './positionScenarios';
+import { REGION_SCENARIOS } from './regionScenarios';
 import { ROUTE_SCENARIOS } from './routeScenarios';
 import type { Scenario } from './Scenario';
 import { SEARCH_SCENARIOS } from './searchScenarios';
@@ -42,6 +44,8 @@ export const SCENARIOS: readonly Scenario[] = [
   ...ANCHOR_SCENARIOS,
   ...GUIDANCE_SCENARIOS,
   ...SKY_SCENARIOS,
+  ...MAP_SCENARIOS,
+  ...REGION_SCENARIOS,
   ...TRIP_SCENARIOS,
   ...BAROMETER_SCENARIOS,
   ...WEATHER_SCENARIOS,

@@ -11,10 +11,13 @@ import { CheckInScreen } from '../screens/CheckIn/CheckInScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { MedicalIdScreen } from '../screens/MedicalId/MedicalIdScreen';
 import { MedicalIdFormScreen } from '../screens/MedicalIdForm/MedicalIdFormScreen';
+import { MapScreen } from '../screens/Map/MapScreen';
 import { OdometerScreen } from '../screens/Odometer/OdometerScreen';
 import { PositionScreen } from '../screens/Position/PositionScreen';
 import { RadioReadoutScreen } from '../screens/RadioReadout/RadioReadoutScreen';
 import { RetraceScreen } from '../screens/Retrace/RetraceScreen';
+import { RegionDownloadScreen } from '../screens/RegionDownload/RegionDownloadScreen';
+import { RegionsScreen } from '../screens/Regions/RegionsScreen';
 import { RoutesScreen } from '../screens/Routes/RoutesScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
 import { SkyFinderScreen } from '../screens/SkyFinder/SkyFinderScreen';
@@ -53,6 +56,9 @@ export const SCREENS: ScreenRegistry = {
   Waypoints: () => WaypointsScreen,
   Routes: () => RoutesScreen,
   GpxImport: () => GpxImportScreen,
+  Map: () => MapScreen,
+  RegionDownload: () => RegionDownloadScreen,
+  Regions: () => RegionsScreen,
   Odometer: () => OdometerScreen,
   AnchorCompass: () => AnchorCompassScreen,
   FollowRoute: () => FollowRouteScreen,

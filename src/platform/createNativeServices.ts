@@ -13,6 +13,8 @@ import { phoneModelRuntime } from './identifier/phoneModelRuntime';
 import { phoneImageDecoder } from './images/phoneImageDecoder';
 import { phonePhotoFiles } from './images/phonePhotoFiles';
 import { phonePhotoPicker } from './images/phonePhotoPicker';
+import { MapboxMapView } from './map/MapboxMapView';
+import { MapboxTileStore } from './map/MapboxTileStore';
 import { createForegroundService } from './notifications/createForegroundService';
 import { phoneNotifications } from './notifications/phoneNotifications';
 import { createPermissions } from './permissions/createPermissions';
@@ -53,10 +55,12 @@ export function createNativeServices(): Services {
     sharing: createSharing(),
     storage: createStorage(),
     systemAlarms: NativeAlarm,
+    tiles: new MapboxTileStore(systemClock),
     torch: NativeTorch,
     widgets: phoneWidgets,
     CameraView: PhoneCameraView,
     DateTimePicker: PhoneDateTimePicker,
+    MapView: MapboxMapView,
     SheetTextInput: BottomSheetTextInput,
   };
 }

@@ -15,6 +15,7 @@ import type { KeyValueStorage } from './KeyValueStorage';
 import type { Links } from './Links';
 import type { LocationSource } from './LocationSource';
 import type { ModelRuntime } from './ModelRuntime';
+import type { MapViewProps } from './MapViewProps';
 import type { Network } from './Network';
 import type { Notifications } from './Notifications';
 import type { OrientationSensor } from './OrientationSensor';
@@ -24,6 +25,7 @@ import type { PhotoPicker } from './PhotoPicker';
 import type { PressureSensor } from './PressureSensor';
 import type { Sharing } from './Sharing';
 import type { SystemAlarms } from './SystemAlarms';
+import type { TileStore } from './TileStore';
 import type { Torch } from './Torch';
 import type { Widgets } from './Widgets';
 
@@ -51,9 +53,11 @@ export interface Services {
   sharing: Sharing;
   storage: KeyValueStorage;
   systemAlarms: SystemAlarms;
+  tiles: TileStore;
   torch: Torch;
   widgets: Widgets;
   CameraView: ComponentType<CameraViewProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  MapView: ComponentType<MapViewProps>;
   SheetTextInput: ComponentType<TextInputProps>;
 }

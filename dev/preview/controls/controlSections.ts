@@ -5,6 +5,7 @@ import type { Control } from './controlElements';
 import { createDeviceControls } from './deviceControls';
 import { createOutputControls } from './outputControls';
 import { createNotificationControls } from './notificationControls';
+import { createMapControls } from './mapControls';
 import { createPermissionControls } from './permissionControls';
 import { createPositionControls } from './positionControls';
 import { createProControls } from './proControls';
@@ -25,6 +26,7 @@ export const CONTROL_SECTIONS: Record<string, ControlFactory> = {
   Sensors: createSensorControls,
   Device: createDeviceControls,
   'Light and sound': createOutputControls,
+  'Map downloads': createMapControls,
   Permissions: createPermissionControls,
   Notifications: createNotificationControls,
   Widgets: createWidgetControls,

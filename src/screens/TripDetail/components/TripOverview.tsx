@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { Banner } from '../../../components/Banner';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { Hint } from '../../../components/Hint';
-import { SavedBreadcrumb } from '../../../components/trips/SavedBreadcrumb';
 import { TripFigures } from '../../../components/trips/TripFigures';
 import { formatTripStart } from '../../../components/trips/tripFormat';
 import { useTrackOverview } from '../../../components/trips/useTrackOverview';
@@ -14,6 +13,7 @@ import {
 import { useStores } from '../../../hooks/useStores';
 import type { Trip } from '../../../storage/records/trip';
 import { ElevationChart } from './ElevationChart';
+import { TripMap } from './TripMap';
 
 export const TripOverview = observer(function TripOverview({
   trip,
@@ -44,7 +44,7 @@ export const TripOverview = observer(function TripOverview({
           message="The rest is shown and can be exported. The totals cover the whole trip."
         />
       )}
-      <SavedBreadcrumb
+      <TripMap
         overview={overview}
         highlightedPosition={selectedSample?.position}
       />

@@ -1,0 +1,36 @@
+import { observer } from 'mobx-react-lite';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import type { MapController } from '../../../components/map/MapController';
+import { useMapPalette } from '../../../components/map/useMapPalette';
+import { useIsCenteredOnUser } from './useIsCenteredOnUser';
+
+const CROSSHAIR_PATH = 'M16 2v9M16 21v9M2 16h9M21 16h9';
+
+/** Marks the centre of the map, unless the position dot does. */
+export const Crosshair = observer(function Crosshair({
+  controller,
+}: {
+  controller: MapController;
+}) {
+  const palette = useMapPalette();
+  if (useIsCenteredOnUser(controller)) {
+    return null;
+  }
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.container]}>
+      <Svg width={32} height={32} strokeLinecap="round">
+        <Path d={CROSSHAIR_PATH} stroke={palette.labelHalo} strokeWidth={4} />
+        <Path d={CROSSHAIR_PATH} stroke={palette.label} strokeWidth={1.5} />
+      </Svg>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  container: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,75 @@
+import { observer } from 'mobx-react-lite';
+import { useMemo, type ComponentProps } from 'react';
+import { TopoMap } from '../../../components/map/TopoMap';
+import { useMapPalette } from '../../../components/map/useMapPalette';
+import { useObservedWhileActive } from '../../../components/map/useObservedWhileActive';
+import { usePositionOverlay } from '../../../components/map/usePositionOverlay';
+import { useSavedOverlays } from '../../../components/map/useSavedOverlays';
+import { buildTrackOverlay } from '../../../domain/map/overlays/lineOverlays';
+import type { MapOverlay } from '../../../domain/map/overlays/MapOverlay';
+import {
+  buildLabelOverlay,
+  buildMarkerOverlay,
+} from '../../../domain/map/overlays/pointOverlays';
+import { useStores } from '../../../hooks/useStores';
+import type { NamedPosition } from '../../../navigation/routes';
+
+function useBreadcrumbOverlays(): MapOverlay[] {
+  const { recording } = useStores();
+  const palette = useMapPalette();
+  const { finishedParts, tail } = useObservedWhileActive(() => ({
+    finishedParts: recording.breadcrumb?.finishedParts,
+    tail: recording.breadcrumb?.tail,
+  }));
+  return [
+    useMemo(
+      () => buildTrackOverlay('track', finishedParts ?? [], palette),
+      [finishedParts, palette],
+    ),
+    useMemo(
+      () => buildTrackOverlay('trackTail', tail ? [tail] : [], palette),
+      [tail, palette],
+    ),
+  ];
+}
+
+interface LiveMapProps extends Omit<
+  ComponentProps<typeof TopoMap>,
+  'overlays'
+> {
+  marker: NamedPosition | undefined;
+}
+
+/** The map with every overlay. It renders for each fix, so it contains no controls. */
+export const LiveMap = observer(function LiveMap({
+  marker,
+  ...mapProps
+}: LiveMapProps) {
+  const palette = useMapPalette();
+  const savedOverlays = useSavedOverlays();
+  const breadcrumbOverlays = useBreadcrumbOverlays();
+  const positionOverlay = usePositionOverlay(mapProps.controller);
+  const markerOverlays = useMemo(
+    () => [
+      buildMarkerOverlay(marker, palette),
+      buildLabelOverlay('markerLabel', marker ? [marker] : [], palette),
+    ],
+    [marker, palette],
+  );
+
+  return (
+    <TopoMap
+      isRotationEnabled
+      overlays={[
+        savedOverlays.regions,
+        savedOverlays.routes,
+        ...breadcrumbOverlays,
+        ...markerOverlays,
+        savedOverlays.waypointLabels,
+        savedOverlays.waypoints,
+        positionOverlay,
+      ]}
+      {...mapProps}
+    />
+  );
+});

@@ -1,0 +1,46 @@
+import { observer } from 'mobx-react-lite';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import type { MapController } from '../../../components/map/MapController';
+import { Touchable } from '../../../components/Touchable';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { MIN_TOUCH_SIZE, RADIUS } from '../../../theme/metrics';
+
+/** Its arrow always points to true north on the map. */
+export const NorthButton = observer(function NorthButton({
+  controller,
+}: {
+  controller: MapController;
+}) {
+  const styles = useStyles();
+  const rotate = `${-controller.camera.bearingDeg}deg`;
+  return (
+    <Touchable
+      aria-label={controller.isNorthUp ? 'Turn map as I turn' : 'North up'}
+      style={[styles.button, controller.isHeadingUp && styles.headingUpButton]}
+      onPress={() => controller.toggleOrientation()}
+    >
+      <View style={[styles.needle, { transform: [{ rotate }] }]}>
+        <Icon name="navigation" color="dangerText" />
+        <AppText variant="badge" style={styles.letter}>
+          N
+        </AppText>
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.surface,
+    boxShadow: `0 2px 6px ${colors.shadow}`,
+  },
+  headingUpButton: { borderWidth: 3, borderColor: colors.accent },
+  needle: { alignItems: 'center' },
+  letter: { marginTop: -4 },
+}));

@@ -1,0 +1,126 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Button } from '../../../components/Button';
+import type { HelpTopic } from '../../../components/layout/HelpButton';
+import { Screen } from '../../../components/layout/Screen';
+import { getDefaultCamera } from '../../../components/map/getDefaultCamera';
+import { useMapController } from '../../../components/map/useMapController';
+import { RegionCard } from '../../../components/regions/RegionCard';
+import { useFreeSpaceBytes } from '../../../components/regions/useFreeSpaceBytes';
+import { createCamera } from '../../../domain/map/camera';
+import {
+  computeInitialZoom,
+  createCenteredBox,
+} from '../../../domain/map/selectionBox';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useStores } from '../../../hooks/useStores';
+import type { RouteParams } from '../../../navigation/routes';
+import { SPACING } from '../../../theme/metrics';
+import { RegionSelection } from '../RegionSelection';
+import { DownloadButton } from './DownloadButton';
+import { SelectionMap } from './SelectionMap';
+import { SelectionSummary } from './SelectionSummary';
+
+export const SCREEN_TITLE = 'Download area';
+
+const MIN_MAP_HEIGHT_PX = 200;
+/** The height of everything on the screen except the map. */
+const RESERVED_HEIGHT_PX = 440;
+const INITIAL_BOX_FRACTION = 0.58;
+
+const HELP_TOPICS: HelpTopic[] = [
+  {
+    icon: 'selection-drag',
+    title: 'Frame your trip',
+    text: 'Move and zoom the map under the box, drag its corners, or draw a new box. Leave room for detours and ways out.',
+  },
+  {
+    icon: 'magnify-plus-outline',
+    title: 'Choose the detail',
+    text: 'Zoom 16 has the most detail. For a large area, stopping at zoom 14 takes far less space.',
+  },
+  {
+    icon: 'wifi',
+    title: 'Use Wi-Fi',
+    text: 'The size is an estimate. Keep the app open until the area is ready; you can use other tools meanwhile.',
+  },
+];
+
+export const RegionEditor = observer(function RegionEditor({
+  mapView,
+}: {
+  /** What the Map screen was showing. */
+  mapView: RouteParams['RegionDownload'];
+}) {
+  const stores = useStores();
+  const { regions } = stores;
+  const navigation = useAppNavigation();
+  const { width, height } = useWindowDimensions();
+  // A fixed size, so that a banner cannot resize the map and change the selection.
+  const [mapSize] = useState({
+    width: width - 2 * SPACING.lg,
+    height: Math.max(MIN_MAP_HEIGHT_PX, height - RESERVED_HEIGHT_PX),
+  });
+  const boxSizePx =
+    INITIAL_BOX_FRACTION * Math.min(mapSize.width, mapSize.height);
+  const controller = useMapController(() => {
+    const view = mapView ?? getDefaultCamera(stores);
+    return createCamera(
+      view.center,
+      computeInitialZoom(view, width, boxSizePx),
+    );
+  });
+  const [selection] = useState(
+    () =>
+      new RegionSelection(controller, createCenteredBox(boxSizePx, boxSizePx)),
+  );
+  const [regionId, setRegionId] = useState<string | null>(null);
+  const region =
+    regionId === null ? null : regions.repository.findById(regionId);
+  const freeSpaceBytes = useFreeSpaceBytes();
+  const availableBytes =
+    freeSpaceBytes === null
+      ? null
+      : Math.max(0, freeSpaceBytes - regions.pendingSizeBytes);
+
+  return (
+    <Screen
+      title={SCREEN_TITLE}
+      helpTopics={HELP_TOPICS}
+      actions={
+        region ? (
+          <Button
+            label="See offline maps"
+            variant={region.state === 'ready' ? 'primary' : 'secondary'}
+            onPress={() => navigation.popTo('Regions')}
+          />
+        ) : (
+          <DownloadButton
+            selection={selection}
+            availableBytes={availableBytes}
+            onQueued={setRegionId}
+          />
+        )
+      }
+    >
+      {region && (
+        <RegionCard
+          region={region}
+          onPress={() => navigation.popTo('Map', { regionId: region.id })}
+        />
+      )}
+      <SelectionMap
+        selection={selection}
+        size={mapSize}
+        isLocked={region !== null}
+      />
+      {!region && (
+        <SelectionSummary
+          selection={selection}
+          availableBytes={availableBytes}
+        />
+      )}
+    </Screen>
+  );
+});

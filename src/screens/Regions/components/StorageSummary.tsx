@@ -1,0 +1,19 @@
+import { observer } from 'mobx-react-lite';
+import { Card } from '../../../components/Card';
+import { Columns } from '../../../components/Columns';
+import { ByteFigure } from '../../../components/regions/ByteFigure';
+import { useFreeSpaceBytes } from '../../../components/regions/useFreeSpaceBytes';
+import { useStores } from '../../../hooks/useStores';
+
+export const StorageSummary = observer(function StorageSummary() {
+  const { regions } = useStores();
+  const freeSpaceBytes = useFreeSpaceBytes();
+  return (
+    <Card>
+      <Columns>
+        <ByteFigure label="Maps" byteCount={regions.totalSizeBytes} />
+        <ByteFigure label="Storage left" byteCount={freeSpaceBytes} />
+      </Columns>
+    </Card>
+  );
+});

@@ -1,0 +1,57 @@
+import type { TilePack } from '../../services/TileStore';
+import {
+  MAP_REGION_COLLECTION,
+  type MapRegion,
+} from '../../storage/records/mapRegion';
+import { logError } from '../../utils/logError';
+import type { AppStores } from '../AppStores';
+
+function reconcileRegion(
+  region: MapRegion,
+  pack: TilePack | undefined,
+): MapRegion {
+  const measuredRegion = {
+    ...region,
+    progress: pack?.progress ?? 0,
+    sizeBytes: pack?.sizeBytes ?? 0,
+  };
+  if (pack?.isComplete) {
+    return { ...measuredRegion, state: 'ready', failureReason: null };
+  }
+  switch (region.state) {
+    case 'ready':
+      return { ...measuredRegion, state: 'failed', failureReason: 'missing' };
+    case 'downloading':
+      return { ...measuredRegion, state: 'queued' };
+    case 'queued':
+    case 'failed':
+      return measuredRegion;
+  }
+}
+
+/** Returns `regions` in the states that their packs show, and deletes each pack that has no record. */
+export async function reconcileRegions(
+  regions: readonly MapRegion[],
+  { database, services }: Pick<AppStores, 'database' | 'services'>,
+): Promise<MapRegion[]> {
+  const { tiles } = services;
+  // With no region there is nothing to compare, and Mapbox need not start.
+  const packs =
+    regions.length > 0 && tiles.isConfigured ? await tiles.listPacks() : [];
+  const orphanedPacks = packs.filter(
+    ({ id }) =>
+      !regions.some((region) => region.id === id) &&
+      !database.unreadableKeys.has(MAP_REGION_COLLECTION.keyPrefix + id),
+  );
+  for (const { id } of orphanedPacks) {
+    await tiles
+      .deletePack(id)
+      .catch((error: unknown) => logError(`Deleting tile pack ${id}`, error));
+  }
+  return regions.map((region) =>
+    reconcileRegion(
+      region,
+      packs.find(({ id }) => id === region.id),
+    ),
+  );
+}
