@@ -13,7 +13,7 @@ module.exports = {
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native|@react-native|@react-navigation|@gorhom|@litertjs|@notifee|mobx))',
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@gorhom|@litertjs|@notifee|@rnmapbox|mobx))',
   ],
   // The first test of a cold run includes the Babel transform of the app.
   testTimeout: 180_000,

@@ -54,7 +54,11 @@ async function writeContourTiles(model: ElevationModel): Promise<void> {
   const { GeoJSONVT } = await import('@maplibre/geojson-vt');
   const { fromGeojsonVt } = await import('@maplibre/vt-pbf');
   const createTileIndex = (features: Feature[], tolerance: number) =>
-    new GeoJSONVT(createCollection(features), { tolerance, extent: TILE_EXTENT, buffer: 16 });
+    new GeoJSONVT(createCollection(features), {
+      tolerance,
+      extent: TILE_EXTENT,
+      buffer: 16,
+    });
 
   const contours = traceContours(model, CONTOUR_INTERVAL_M);
   const detailTiles = createTileIndex(contours, 0);

@@ -96,6 +96,11 @@ export const MAP_SCENARIOS: Scenario[] = [
       await seedRecording(services, 'recording', createLongTrack(150_000));
     },
   },
+  {
+    name: 'map/freshInstall',
+    records: 'empty',
+    setUp: ({ network }) => network.setOnline(true),
+  },
   { ...MAP, name: 'map/menu', steps: [OPEN_MENU] },
   {
     ...MAP,

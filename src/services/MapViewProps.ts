@@ -29,7 +29,7 @@ export interface MapViewProps {
   /** Distance from the bottom edge to the attribution, which is at the left. */
   attributionBottomPx: number;
   onCameraChange(camera: Camera, isGesture: boolean): void;
-  /** A request failed before the base map's style had loaded. */
+  /** The base map's style failed to load, or timed out. */
   onBaseMapError(): void;
   onLongPress?(position: LatLon): void;
   onFeaturePress?(featureId: string): void;

@@ -3,6 +3,7 @@ import {
   type ExpressionSpecification,
   type StyleSpecification,
 } from 'maplibre-gl';
+import { TILE_SIZE_PX } from '../../../src/domain/map/camera';
 import { FONT_FAMILIES } from '../../../src/theme/typography';
 import {
   CONTOUR_ZOOMS,
@@ -51,6 +52,8 @@ export function createTerrainStyle(blankColor: string): StyleSpecification {
       relief: {
         type: 'raster',
         tiles: ['terrain://{z}/{x}/{y}/webp'],
+        // A raster source rounds the zoom. This size makes it round down, as the contours do.
+        tileSize: Math.round(TILE_SIZE_PX * Math.SQRT2),
         minzoom: RELIEF_ZOOMS.minZoom,
         maxzoom: RELIEF_ZOOMS.maxZoom,
       },

@@ -35,10 +35,11 @@ export const TopoMap = observer(function TopoMap({
   const { isOnline } = device;
   const palette = useMapPalette();
   const dimmerOverlay = useMemo(() => buildDimmerOverlay(palette), [palette]);
-  // A ready region includes the style. Without one, the style needs the network.
+  // A ready region includes the style. The network or a partial download may have it.
+  const canAttemptBaseMap = isOnline || regions.totalSizeBytes > 0;
   const isBaseMapEnabled =
     regions.readyRegions.length > 0 ||
-    (isOnline && !controller.hasBaseMapFailed);
+    (canAttemptBaseMap && !controller.hasBaseMapFailed);
 
   useEffect(() => controller.setBaseMapFailed(false), [controller, isOnline]);
 

@@ -6,12 +6,13 @@ import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useStores } from '../../hooks/useStores';
 import type { MapRegion } from '../../storage/records/mapRegion';
 import { SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
 import { formatBytes } from '../../utils/numbers';
 import { formatDate } from '../../utils/timeFormat';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Chip, ChipRow } from '../Chip';
-import { ContourBackground } from '../ContourBackground';
+import { IconBadge } from '../IconBadge';
 import { ProgressBar } from '../ProgressBar';
 import { Touchable } from '../Touchable';
 import { DownloadActions } from './DownloadActions';
@@ -31,6 +32,7 @@ export const RegionCard = observer(function RegionCard({
   menu,
 }: RegionCardProps) {
   const { device, preferences, regions, time } = useStores();
+  const { isLargeText } = useTheme();
   const { advice, ...status } = describeRegionStatus(region, device.isOnline);
   const size = formatBytes(region.sizeBytes);
   const details = [
@@ -49,17 +51,23 @@ export const RegionCard = observer(function RegionCard({
 
   return (
     <Card style={styles.card}>
-      {region.state === 'ready' && <ContourBackground />}
       <View style={styles.header}>
         <Touchable
           aria-label={[region.name, status.label, size, ...details].join(', ')}
           style={styles.summary}
           onPress={() => onPress()}
         >
-          <AppText variant="heading">{region.name}</AppText>
-          <AppText variant="caption" color="textMuted">
-            {details.join(' · ')}
-          </AppText>
+          <View style={styles.titleRow}>
+            {!isLargeText && (
+              <IconBadge icon="map-outline" tone={status.tone} />
+            )}
+            <View style={styles.title}>
+              <AppText variant="heading">{region.name}</AppText>
+              <AppText variant="caption" color="textMuted">
+                {details.join(' · ')}
+              </AppText>
+            </View>
+          </View>
           <ChipRow>
             <Chip {...status} />
             {region.sizeBytes > 0 && (
@@ -86,6 +94,8 @@ export const RegionCard = observer(function RegionCard({
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   header: { flexDirection: 'row' },
-  summary: { flex: 1, gap: SPACING.xs },
+  summary: { flex: 1, gap: SPACING.sm },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  title: { flex: 1 },
   menu: { marginTop: -SPACING.sm, marginRight: -SPACING.md },
 });

@@ -22,6 +22,7 @@ import { logError } from '../../utils/logError';
 import { MapboxIcons } from './MapboxIcons';
 import { MapboxOverlay } from './MapboxOverlay';
 import { initializeMapbox, OUTDOORS_STYLE_URL } from './mapboxSetup';
+import { useBaseMapLoading } from './useBaseMapLoading';
 
 const LOGO_WIDTH_PX = 88;
 
@@ -98,7 +99,10 @@ export function MapboxMapView({
   onFeaturePress,
 }: MapViewProps) {
   const [isInitialized, setIsInitialized] = useState(false);
-  const isBaseMapLoadedRef = useRef(false);
+  const loadingHandlers = useBaseMapLoading({
+    isBaseMapEnabled,
+    onBaseMapError,
+  });
   // A new handler on each render would send every overlay again.
   const onFeaturePressRef = useRef(onFeaturePress);
   const handleFeaturePress = useCallback(
@@ -147,14 +151,7 @@ export function MapboxMapView({
       onLongPress={({ geometry }) =>
         onLongPress?.(toLatLon(geometry.coordinates))
       }
-      onDidFinishLoadingStyle={() => {
-        isBaseMapLoadedRef.current = isBaseMapEnabled;
-      }}
-      onMapLoadingError={() => {
-        if (isBaseMapEnabled && !isBaseMapLoadedRef.current) {
-          onBaseMapError();
-        }
-      }}
+      {...loadingHandlers}
     >
       <MapboxCamera ref={ref} initialCamera={initialCamera} />
       <MapboxIcons iconNames={iconNames} color={palette.onWaypoint} />

@@ -38,6 +38,21 @@ describe('TripDetailScreen', () => {
     expect(screen.getByText('830 m at 300 m')).toBeVisible();
   });
 
+  it('draws the track on the map', async () => {
+    const { services } = await renderTripDetail();
+
+    expect(services.MapView.getRenderer().getFeatures('track')).toHaveLength(1);
+  });
+
+  it('draws the track on a grid in a build with no map', async () => {
+    const services = createTestServices();
+    services.tiles.isConfigured = false;
+
+    await renderTripDetail(services);
+
+    expect(screen.getByLabelText(/^Breadcrumb trail/)).toBeVisible();
+  });
+
   it('renames the trip', async () => {
     const { services } = await renderTripDetail();
 

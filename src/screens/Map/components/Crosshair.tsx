@@ -5,7 +5,7 @@ import type { MapController } from '../../../components/map/MapController';
 import { useMapPalette } from '../../../components/map/useMapPalette';
 import { useIsCenteredOnUser } from './useIsCenteredOnUser';
 
-const CROSSHAIR_PATH = 'M16 2v9M16 21v9M2 16h9M21 16h9';
+const CROSSHAIR_PATH = 'M16 2v7M16 23v7M2 16h7M23 16h7';
 
 /** Marks the centre of the map, unless the position dot does. */
 export const Crosshair = observer(function Crosshair({

@@ -1,5 +1,7 @@
 import { observer } from 'mobx-react-lite';
-import { HeadingNotice } from '../../../components/heading/HeadingNotice';
+import { useState } from 'react';
+import { CalibrationSheet } from '../../../components/heading/CalibrationSheet';
+import { useHeadingNotice } from '../../../components/heading/HeadingNotice';
 import { CoverageNotice } from '../../../components/map/CoverageNotice';
 import type { MapController } from '../../../components/map/MapController';
 import { MapNotice } from '../../../components/map/MapNotice';
@@ -11,19 +13,30 @@ export const MapNotices = observer(function MapNotices({
 }: {
   controller: MapController;
 }) {
-  const { heading } = useStores();
+  const { calibration, isCompassAbsent } = useStores().heading;
+  const [isCalibrationVisible, setIsCalibrationVisible] = useState(false);
+  const headingNotice = useHeadingNotice();
   const locationNotice = useLocationNotice(
     'The map uses your location to show where you are and to draw your trail.',
   );
   // A phone with no compass would otherwise show its notice on every visit.
-  const isHeadingExpected = controller.isHeadingUp || !heading.isCompassAbsent;
+  const isHeadingExpected = controller.isHeadingUp || !isCompassAbsent;
+  const calibrateAction =
+    calibration === null || calibration === 'good'
+      ? undefined
+      : { label: 'Calibrate', onPress: () => setIsCalibrationVisible(true) };
+
   return (
     <>
       <CoverageNotice controller={controller} />
       {locationNotice && <MapNotice {...locationNotice} />}
-      {!locationNotice && isHeadingExpected && (
-        <HeadingNotice NoticeComponent={MapNotice} />
+      {!locationNotice && isHeadingExpected && headingNotice && (
+        <MapNotice {...headingNotice} action={calibrateAction} />
       )}
+      <CalibrationSheet
+        isVisible={isCalibrationVisible}
+        onClose={() => setIsCalibrationVisible(false)}
+      />
     </>
   );
 });

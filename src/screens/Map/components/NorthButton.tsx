@@ -22,10 +22,10 @@ export const NorthButton = observer(function NorthButton({
       onPress={() => controller.toggleOrientation()}
     >
       <View style={[styles.needle, { transform: [{ rotate }] }]}>
-        <Icon name="navigation" color="dangerText" />
         <AppText variant="badge" style={styles.letter}>
           N
         </AppText>
+        <Icon name="navigation" color="dangerText" />
       </View>
     </Touchable>
   );
@@ -42,5 +42,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   headingUpButton: { borderWidth: 3, borderColor: colors.accent },
   needle: { alignItems: 'center' },
-  letter: { marginTop: -4 },
+  letter: { marginBottom: -3 },
 }));

@@ -38,7 +38,7 @@ function describeLimit(limit: RegionLimit, formatter: Formatter): Notice {
       return {
         icon: 'database-alert-outline',
         title: 'Not enough storage',
-        message: `${formatBytes(STORAGE_RESERVE_BYTES)} must stay free. Free some space, or choose a smaller area.`,
+        message: `Make room: ${formatBytes(STORAGE_RESERVE_BYTES)} must stay free.`,
       };
   }
 }

@@ -1,0 +1,285 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DEFAULT_POSITION } from '../../../dev/fakes/FakeLocationSource';
+import { seedRegion } from '../../../dev/sampleData/seedRegions';
+import { seedRoute } from '../../../dev/sampleData/seedRoutes';
+import { seedRecording } from '../../../dev/sampleData/seedTrips';
+import { seedSampleWaypoints } from '../../../dev/sampleData/seedWaypoints';
+import { createTestServices } from '../../../test/support/launchStores';
+import {
+  findGeometry,
+  measureSectorBearingDeg,
+} from '../../../test/support/map/mapFeatures';
+import {
+  pressButton,
+  renderApp,
+  runInAct,
+} from '../../../test/support/renderApp';
+import { createWalkPoints } from '../../../test/support/trips/createWalkPoints';
+import { simulateWalk } from '../../../test/support/trips/simulateWalk';
+import { MS_PER_MINUTE } from '../../utils/timeConstants';
+
+const BIG_BEN = { lat: 51.5007, lon: -0.1246 };
+/** Magnetic north is 15° east of true north here. */
+const SEATTLE = { lat: 47.6, lon: -122.3 };
+
+async function renderMap(setUp = (_services) => undefined) {
+  const services = createTestServices();
+  await setUp(services);
+  const app = await renderApp({ services, route: 'Map' });
+  await screen.findByRole('button', { name: 'Map menu' });
+  await runInAct(() => services.location.emitFix());
+  return { ...app, map: services.MapView.getRenderer() };
+}
+
+function moveTo({ clock, location }, position) {
+  return runInAct(async () => {
+    location.emitFix(position);
+    await clock.advanceBy(1000);
+  });
+}
+
+describe('camera', () => {
+  it('follows the position', async () => {
+    const { services, map } = await renderMap();
+
+    await moveTo(services, BIG_BEN);
+
+    expect(map.camera).toMatchObject({ center: BIG_BEN, zoom: 13.5 });
+  });
+
+  it('stays where the user panned', async () => {
+    const { services, map } = await renderMap();
+    await runInAct(() => map.simulateGesture({ center: BIG_BEN }));
+
+    await moveTo(services, DEFAULT_POSITION);
+
+    expect(screen.getByText('9C3XGV2G+75')).toBeVisible();
+  });
+
+  it('returns to the position on request', async () => {
+    const { map } = await renderMap();
+    await runInAct(() => map.simulateGesture({ center: BIG_BEN }));
+
+    await pressButton('Follow my position');
+
+    expect(map.camera.center).toEqual(DEFAULT_POSITION);
+  });
+
+  it('returns a rotated map to north up', async () => {
+    const { map } = await renderMap();
+    await runInAct(() => map.simulateGesture({ bearingDeg: 70 }));
+
+    await pressButton('North up');
+
+    expect(map.camera.bearingDeg).toBe(0);
+  });
+
+  it('turns to the true heading', async () => {
+    const { services, map } = await renderMap();
+    await moveTo(services, SEATTLE);
+
+    await pressButton('Turn map as I turn');
+
+    expect(map.camera.bearingDeg).toBe(15);
+  });
+
+  it('stays on a marker that arrives while the map is open', async () => {
+    const { services, navigation, map } = await renderMap();
+    const marker = { ...BIG_BEN, name: 'Clock', elevationM: null };
+
+    await runInAct(() => navigation.navigate('Map', { marker }));
+    await moveTo(services, DEFAULT_POSITION);
+
+    expect(map.camera.center).toEqual(BIG_BEN);
+  });
+
+  it('centres on a requested route and draws it', async () => {
+    const points = createWalkPoints(500, () => ({ lon: 10 }));
+    const { navigation, map } = await renderMap((services) =>
+      seedRoute(services, { id: 'route', name: 'Route' }, points),
+    );
+
+    await runInAct(() => navigation.navigate('Map', { routeId: 'route' }));
+
+    await waitFor(() => expect(map.camera.center.lon).toBeCloseTo(10));
+    expect(map.getFeatures('routes')).toHaveLength(1);
+  });
+});
+
+describe('position', () => {
+  it('points the heading sector by true north', async () => {
+    const { services, map } = await renderMap();
+
+    await moveTo(services, SEATTLE);
+
+    expect(measureSectorBearingDeg(map.getFeatures('position'))).toBeCloseTo(
+      15,
+      1,
+    );
+  });
+
+  it('draws no heading from an uncalibrated compass', async () => {
+    const { services, map } = await renderMap(({ orientation }) => {
+      orientation.accuracy = 'unreliable';
+    });
+
+    await runInAct(() => services.clock.advanceBy(5000));
+
+    expect(
+      findGeometry(map.getFeatures('position'), 'heading'),
+    ).toBeUndefined();
+  });
+
+  it('flags a stale fix and changes its dot', async () => {
+    const { services, map } = await renderMap();
+    const liveLayers = map.getOverlay('position').layers;
+
+    await runInAct(() => services.clock.skipBy(3 * MS_PER_MINUTE));
+
+    expect(screen.getByText('Stale position')).toBeVisible();
+    expect(map.getOverlay('position').layers).not.toEqual(liveLayers);
+  });
+
+  it('centres on a region without a dot when location is denied', async () => {
+    const { map } = await renderMap((services) => {
+      services.permissions.statuses.location = 'denied';
+      seedRegion(services);
+    });
+
+    expect(map.getFeatures('position')).toEqual([]);
+    expect(map.camera.center.lat).toBeCloseTo(36.515);
+  });
+});
+
+describe('offline coverage', () => {
+  it('draws the position, track and waypoints with no tiles', async () => {
+    const { map } = await renderMap((services) => {
+      seedSampleWaypoints(services);
+      return seedRecording(services);
+    });
+
+    expect(screen.getByText('No offline map here')).toBeVisible();
+    expect(map.props.isBaseMapEnabled).toBe(false);
+    expect(findGeometry(map.getFeatures('position'), 'dot')).toBeDefined();
+    expect(map.getFeatures('waypoints')).toHaveLength(6);
+    await waitFor(() => expect(map.getFeatures('track')).toHaveLength(1));
+  });
+
+  it('shows the banner after panning out of a region', async () => {
+    const { map } = await renderMap(seedRegion);
+    expect(screen.queryByText('No offline map here')).toBeNull();
+
+    await runInAct(() => map.simulateGesture({ center: BIG_BEN }));
+
+    expect(screen.getByText('No offline map here')).toBeVisible();
+  });
+
+  it('does not count a partly downloaded region', async () => {
+    await renderMap((services) =>
+      seedRegion(services, { state: 'queued', progress: 0.9 }),
+    );
+
+    expect(screen.getByText('No offline map here')).toBeVisible();
+  });
+
+  it('changes to the blank map when a connection does not deliver the style', async () => {
+    const { map } = await renderMap(({ network }) => network.setOnline(true));
+
+    await runInAct(() => map.props.onBaseMapError());
+
+    expect(map.props.isBaseMapEnabled).toBe(false);
+    expect(screen.getByText('No offline map here')).toBeVisible();
+  });
+
+  it('never abandons a downloaded map after a loading error', async () => {
+    const { map } = await renderMap(seedRegion);
+
+    await runInAct(() => map.props.onBaseMapError());
+
+    expect(map.props.isBaseMapEnabled).toBe(true);
+  });
+
+  it('explains a build with no token and creates no map view', async () => {
+    const { map } = await renderMap(({ tiles }) => {
+      tiles.isConfigured = false;
+    });
+
+    expect(screen.getByText('Maps are not set up')).toBeVisible();
+    expect(map).toBeUndefined();
+  });
+});
+
+describe('recording', () => {
+  it('records, pauses and saves a trip', async () => {
+    const { services, stores } = await renderMap();
+
+    await pressButton('Record');
+    await runInAct(() => simulateWalk(services, 60));
+    await pressButton('Pause');
+    await pressButton('Stop');
+    await pressButton('Save trip');
+
+    await waitFor(() => expect(stores.trips.savedTrips).toHaveLength(1));
+  });
+
+  it('replaces only the tail and the position while walking', async () => {
+    const { services, map } = await renderMap((services) => {
+      seedSampleWaypoints(services);
+      seedRegion(services);
+      return seedRecording(services);
+    });
+    await waitFor(() => expect(map.getFeatures('track')).toHaveLength(1));
+    const previousOverlays = map.props.overlays;
+
+    await runInAct(() => simulateWalk(services, 60));
+
+    const replacedOverlays = map.props.overlays.filter(
+      (overlay) => !previousOverlays.includes(overlay),
+    );
+    expect(replacedOverlays.map(({ id }) => id)).toEqual([
+      'trackTail',
+      'position',
+    ]);
+  });
+});
+
+describe('waypoints and menu', () => {
+  it('saves a waypoint at a long press', async () => {
+    const { map } = await renderMap();
+
+    await runInAct(() => map.props.onLongPress(BIG_BEN));
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Clock');
+    await pressButton('Save waypoint');
+
+    expect(map.getFeatures('waypointLabels')).toMatchObject([
+      {
+        properties: { name: 'Clock' },
+        geometry: { coordinates: [BIG_BEN.lon, BIG_BEN.lat] },
+      },
+    ]);
+  });
+
+  it('opens a pressed waypoint', async () => {
+    const { map } = await renderMap(seedSampleWaypoints);
+
+    await runInAct(() => map.props.onFeaturePress('spring'));
+
+    expect(
+      await screen.findByRole('heading', { name: 'Spring' }),
+    ).toBeOnTheScreen();
+  });
+
+  it.each([
+    [/^Offline maps/, 'Regions'],
+    [/^Waypoints/, 'Waypoints'],
+    [/^Routes,/, 'Routes'],
+    [/^Import GPX/, 'GpxImport'],
+  ])('leads from %s to %s', async (name, expectedRoute) => {
+    const { navigation } = await renderMap();
+
+    await pressButton('Map menu');
+    await pressButton(name);
+
+    expect(navigation.getCurrentRoute().name).toBe(expectedRoute);
+  });
+});
