@@ -88,6 +88,7 @@ it.each(['sos', 'metronome'])('shows only a banner during %s', async (kind) => {
 
 it.each([
   ['Get help now', 'GetHelp'],
+  ['First Aid', 'FirstAid'],
   ['Read out over radio', 'RadioReadout'],
 ])('%s opens %s uncovered while the alarm sounds', async (name, route) => {
   const { navigation } = await renderOverdue();
