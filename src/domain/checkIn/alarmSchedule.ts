@@ -25,7 +25,12 @@ export interface CheckInNotification {
   timeMs: number;
 }
 
-export function getNextAlarmMs(checkIn: CheckIn, nowMs: number): number {
+/** Changes with the deadline, so that an earlier schedule has other ids. */
+export function getNotificationIdPrefix(checkIn: CheckIn): string {
+  return `checkIn:${checkIn.id}:${getBackByMs(checkIn)}:${checkIn.graceMin}:`;
+}
+
+function getNextAlarmMs(checkIn: CheckIn, nowMs: number): number {
   const overdueAtMs = getOverdueAtMs(checkIn);
   if (checkIn.state === 'active' && nowMs < overdueAtMs) {
     return overdueAtMs;
@@ -43,10 +48,10 @@ export function listNotifications(
   checkIn: CheckIn,
   nowMs: number,
 ): CheckInNotification[] {
-  const idPrefix = `checkIn:${checkIn.id}:${getBackByMs(checkIn)}:${checkIn.graceMin}`;
+  const idPrefix = getNotificationIdPrefix(checkIn);
   return [...listAlarms(checkIn, nowMs), ...listReminders(checkIn)]
     .filter(({ timeMs }) => timeMs > nowMs)
-    .map((content) => ({ ...content, id: `${idPrefix}:${content.timeMs}` }));
+    .map((content) => ({ ...content, id: `${idPrefix}${content.timeMs}` }));
 }
 
 function listAlarms(

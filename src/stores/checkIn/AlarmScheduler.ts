@@ -6,6 +6,7 @@ import {
 } from 'mobx';
 import {
   ALARM_TITLE,
+  getNotificationIdPrefix,
   isCheckInNotificationId,
   listNotifications,
   type CheckInNotification,
@@ -57,7 +58,7 @@ export class AlarmScheduler {
     const didSucceed = await runSteps([
       // The next alarm is first, so that one is pending if the process ends here.
       () => this.scheduleNotifications(notifications.slice(0, 1)),
-      () => canCancel && this.cancelNotificationsExcept(ids),
+      () => this.cancelObsoleteNotifications(checkIn),
       () => this.scheduleNotifications(notifications),
       () => canCancel && this.cancelSystemAlarmsExcept(alarmTimesMs),
       () => this.scheduleSystemAlarms(alarmTimesMs),
@@ -83,14 +84,18 @@ export class AlarmScheduler {
     }
   }
 
-  private async cancelNotificationsExcept(
-    requiredIds: string[],
+  private async cancelObsoleteNotifications(
+    checkIn: CheckIn | null,
   ): Promise<void> {
     const { notifications } = this.stores.services;
     const obsoleteIds = [
       ...(await notifications.getScheduledIds()),
       ...(await notifications.getDisplayedIds()),
-    ].filter((id) => isCheckInNotificationId(id) && !requiredIds.includes(id));
+    ].filter(
+      (id) =>
+        isCheckInNotificationId(id) &&
+        (checkIn === null || !id.startsWith(getNotificationIdPrefix(checkIn))),
+    );
     obsoleteIds.forEach((id) => this.scheduledIds.delete(id));
     await notifications.cancel(obsoleteIds);
   }

@@ -97,6 +97,16 @@ describe('a running check-in', () => {
     expect(stores.alerts.activeAlerts[0].kind).toBe(kind);
   });
 
+  it('leaves a delivered reminder displayed', async () => {
+    const { services } = await launchWithCheckIn();
+
+    await advanceToMinute(services, 50);
+
+    expect(listMinutes(services.notifications.displayed, 'reminder')).toEqual([
+      45,
+    ]);
+  });
+
   it('is silent until the grace period ends', async () => {
     const { services } = await launchWithCheckIn();
 
