@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { SAMPLE_NOTE, seedCheckIn } from '../../../dev/sampleData/seedCheckIn';
 import { createTestServices } from '../../../test/support/launchStores';
 import {
@@ -87,13 +87,16 @@ it.each(['sos', 'metronome'])('shows only a banner during %s', async (kind) => {
 });
 
 it.each([
-  ['Get help now', 'GetHelp'],
+  ['Get help', 'GetHelp'],
   ['First Aid', 'FirstAid'],
   ['Read out over radio', 'RadioReadout'],
 ])('%s opens %s uncovered while the alarm sounds', async (name, route) => {
   const { navigation } = await renderOverdue();
 
-  await pressButton(name);
+  // The footer has a second Get help button.
+  await runInAct(() =>
+    fireEvent.press(screen.getAllByRole('button', { name })[0]),
+  );
 
   expect(navigation.getCurrentRoute().name).toBe(route);
   expect(queryTakeover()).toBeNull();

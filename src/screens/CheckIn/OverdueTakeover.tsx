@@ -3,7 +3,6 @@ import { useEffect, type PropsWithChildren } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '../../components/ErrorBoundary';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useCurrentRouteName } from '../../hooks/useCurrentRouteName';
 import { useStores } from '../../hooks/useStores';
@@ -33,7 +32,6 @@ export const OverdueTakeover = observer(function OverdueTakeover({
   children,
 }: PropsWithChildren) {
   const { alerts, checkIn, device } = useStores();
-  const navigation = useAppNavigation();
   const route = useCurrentRouteName() ?? 'Home';
   // The Check-in screen already shows the same content.
   const record =
@@ -63,12 +61,7 @@ export const OverdueTakeover = observer(function OverdueTakeover({
           <View style={StyleSheet.absoluteFill}>
             <ScreenFrame
               header={<View style={styles.header} />}
-              actions={
-                <OverdueActions
-                  record={record}
-                  onSilence={() => navigation.navigate('CheckIn')}
-                />
-              }
+              actions={<OverdueActions record={record} />}
             >
               <OverdueDetails record={record} isVisible={device.isForeground} />
             </ScreenFrame>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Gradient } from '../../../components/Gradient';
-import { IconBadge } from '../../../components/IconBadge';
+import { Icon } from '../../../components/Icon';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Touchable } from '../../../components/Touchable';
 import {
@@ -80,16 +80,16 @@ export const BackByField = observer(function BackByField({
           bottomColor="tileBottom"
           borderRadius={RADIUS.card}
         />
-        <View style={styles.text}>
+        <View style={styles.labelRow}>
           <AppText variant="label">Back by</AppText>
-          <AppText variant="display">{formatter.formatTime(backByMs)}</AppText>
-          <AppText>
-            {backByMs > nowMs
-              ? `In ${formatMinutesLeft(backByMs - nowMs)}, ${date}`
-              : date}
-          </AppText>
+          <Icon name="pencil-outline" />
         </View>
-        <IconBadge icon="pencil-outline" tone="neutral" />
+        <AppText variant="display">{formatter.formatTime(backByMs)}</AppText>
+        <AppText>
+          {backByMs > nowMs
+            ? `In ${formatMinutesLeft(backByMs - nowMs)}, ${date}`
+            : date}
+        </AppText>
       </Touchable>
       {errorMessage !== null && (
         <AppText variant="captionStrong" color="dangerText" aria-live="polite">
@@ -112,6 +112,10 @@ export const BackByField = observer(function BackByField({
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.lg },
-  text: { flex: 1 },
+  card: { padding: SPACING.lg },
+  labelRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

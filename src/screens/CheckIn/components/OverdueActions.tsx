@@ -4,35 +4,23 @@ import { Columns } from '../../../components/Columns';
 import type { CheckIn } from '../../../domain/checkIn/checkIn';
 import { formatOverdueText } from '../../../domain/checkIn/checkInText';
 import { useStores } from '../../../hooks/useStores';
+import { useTheme } from '../../../theme/theme';
 import { useShareWithPosition } from '../useShareWithPosition';
 import { CheckInButton } from './CheckInButton';
-
-interface OverdueActionsProps {
-  record: CheckIn;
-  onSilence?(): void;
-}
+import { SilenceButton } from './SilenceButton';
 
 export const OverdueActions = observer(function OverdueActions({
   record,
-  onSilence,
-}: OverdueActionsProps) {
-  const { checkIn, preferences } = useStores();
+}: {
+  record: CheckIn;
+}) {
+  const { preferences } = useStores();
+  const { isLargeText } = useTheme();
   const shareWithPosition = useShareWithPosition();
-
-  function silenceAlarm(): Promise<void> {
-    onSilence?.();
-    return checkIn.acknowledgeAlarm();
-  }
 
   return (
     <>
-      {checkIn.isAlarmSounding && (
-        <Button
-          label="Silence alarm"
-          icon="bell-off-outline"
-          onPress={silenceAlarm}
-        />
-      )}
+      {!isLargeText && <SilenceButton />}
       <Columns>
         <CheckInButton />
         <Button

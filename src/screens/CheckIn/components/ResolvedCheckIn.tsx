@@ -5,6 +5,8 @@ import { useStores } from '../../../hooks/useStores';
 import { HELP_TOPICS } from '../helpTopics';
 import { SchedulingFailureBanner } from './SchedulingFailureBanner';
 
+const SAFE_RETURN_TEXT = 'I am back safely. There is no need to call for help.';
+
 export function ResolvedCheckIn({ onDismiss }: { onDismiss(): void }) {
   const { sharing } = useStores().services;
   return (
@@ -12,12 +14,19 @@ export function ResolvedCheckIn({ onDismiss }: { onDismiss(): void }) {
       title="Check-in"
       helpTopics={HELP_TOPICS}
       actions={
-        <Button
-          label="Plan another check-in"
-          icon="timer-plus-outline"
-          variant="secondary"
-          onPress={onDismiss}
-        />
+        <>
+          <Button
+            label="Share that you are back"
+            icon="share-variant-outline"
+            onPress={() => sharing.shareText(SAFE_RETURN_TEXT)}
+          />
+          <Button
+            label="Plan another check-in"
+            icon="timer-plus-outline"
+            variant="secondary"
+            onPress={onDismiss}
+          />
+        </>
       }
     >
       <SchedulingFailureBanner />
@@ -25,14 +34,6 @@ export function ResolvedCheckIn({ onDismiss }: { onDismiss(): void }) {
         icon="check"
         title="You are checked in"
         message="If someone has your plan, tell them now so that they do not call for help."
-        action={{
-          label: 'Share that you are back',
-          icon: 'share-variant-outline',
-          onPress: () =>
-            sharing.shareText(
-              'I am back safely. There is no need to call for help.',
-            ),
-        }}
       />
     </Screen>
   );

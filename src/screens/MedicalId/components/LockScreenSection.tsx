@@ -34,7 +34,7 @@ export const LockScreenSection = observer(function LockScreenSection({
     },
   };
   const notice =
-    permissionNotice ??
+    (record.showOnLock ? permissionNotice : null) ??
     (medicalId.hasNotificationFailed ? failureNotice : null);
 
   async function handleToggle(isOn: boolean): Promise<void> {
@@ -61,7 +61,7 @@ export const LockScreenSection = observer(function LockScreenSection({
           onChange={(isOn) => void handleToggle(isOn)}
         />
       </ListCard>
-      {record.showOnLock && notice && <Banner {...notice} />}
+      {notice && <Banner {...notice} />}
       <LockScreenPreview summary={summarizeMedicalId(record)} />
       {record.showOnLock && platform === 'ios' && <IosWidgetSteps />}
       {record.showOnLock && platform === 'android' && (

@@ -1,0 +1,23 @@
+import { observer } from 'mobx-react-lite';
+import { Button } from '../../../components/Button';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useStores } from '../../../hooks/useStores';
+
+export const SilenceButton = observer(function SilenceButton() {
+  const { checkIn } = useStores();
+  const navigation = useAppNavigation();
+
+  function handlePress(): Promise<void> {
+    // The takeover ends with the alarm, and the position must stay on screen.
+    navigation.navigate('CheckIn');
+    return checkIn.acknowledgeAlarm();
+  }
+
+  return checkIn.isAlarmSounding ? (
+    <Button
+      label="Silence alarm"
+      icon="bell-off-outline"
+      onPress={handlePress}
+    />
+  ) : null;
+});
