@@ -17,7 +17,7 @@ function createRecordingScenario(name: string, time: string): Scenario {
       await seedRecording(services);
     },
     run: ({ services }) => services.clock.advanceBy(MAINTENANCE_DELAY_MS),
-    steps: [{ waitForText: 'The walk back takes' }],
+    steps: [{ waitForText: 'back · dark at' }],
   };
 }
 
@@ -26,7 +26,7 @@ const LATE_RECORDING = createRecordingScenario('alerts/turnAroundNow', '18:10');
 export const ALERT_SCENARIOS: Scenario[] = [
   { name: 'alerts/lowBattery', setUp: simulateLowBattery },
   createRecordingScenario('alerts/turnAroundPlanned', '14:00'),
-  createRecordingScenario('alerts/turnAroundSoon', '17:20'),
+  createRecordingScenario('alerts/turnAroundSoon', '17:40'),
   LATE_RECORDING,
   {
     ...LATE_RECORDING,
@@ -41,6 +41,6 @@ export const ALERT_SCENARIOS: Scenario[] = [
       seedStorm(services);
       simulateLowBattery(services);
     },
-    steps: [{ waitForText: 'The walk back takes' }, { press: 'Alerts' }],
+    steps: [{ waitForText: 'back · dark at' }, { press: 'Alerts' }],
   },
 ];

@@ -21,14 +21,18 @@ export interface ReturnLeg extends WalkingLeg {
   isReturning: boolean;
 }
 
-/** The path from `point` to the start through `node`. */
-function createNode({ lat, lon, altM }: TrailPoint, node: PathNode): PathNode {
+/** The path from `point` to the start through `node`, which is `stepM` away. */
+function createNode(
+  { lat, lon, altM }: TrailPoint,
+  node: PathNode,
+  stepM: number,
+): PathNode {
   const riseM = altM === null || node.altM === null ? 0 : node.altM - altM;
   return {
     lat,
     lon,
     altM: altM ?? node.altM,
-    distanceM: node.distanceM + computeDistanceM({ lat, lon }, node),
+    distanceM: node.distanceM + stepM,
     climbM: node.climbM + Math.max(0, riseM),
   };
 }
@@ -39,12 +43,15 @@ function createNode({ lat, lon, altM }: TrailPoint, node: PathNode): PathNode {
  */
 export class ReturnPath {
   private lastNode: PathNode;
+  private lastPoint: LatLon;
+  private distanceSinceNodeM = 0;
   private nodeCountSinceDecrease = Infinity;
   private readonly nodesByCell = new Map<string, PathNode[]>();
   private readonly project: ReturnType<typeof createPlaneProjection>;
 
   constructor({ lat, lon, altM }: TrailPoint) {
     this.lastNode = { lat, lon, altM, distanceM: 0, climbM: 0 };
+    this.lastPoint = this.lastNode;
     this.project = createPlaneProjection(this.lastNode);
     this.indexNode(this.lastNode);
   }
@@ -56,13 +63,21 @@ export class ReturnPath {
   }
 
   addPoint(point: TrailPoint): void {
+    this.distanceSinceNodeM += computeDistanceM(this.lastPoint, point);
+    this.lastPoint = point;
     if (computeDistanceM(point, this.lastNode) < NODE_SPACING_M) {
       return;
     }
-    const extendedNode = createNode(point, this.lastNode);
+    const extendedNode = createNode(
+      point,
+      this.lastNode,
+      this.distanceSinceNodeM,
+    );
     const minSavingM = this.leg.isReturning ? 0 : MIN_REJOIN_SAVING_M;
     const [node = extendedNode] = this.findNearbyNodes(point)
-      .map((nearbyNode) => createNode(point, nearbyNode))
+      .map((nearbyNode) =>
+        createNode(point, nearbyNode, computeDistanceM(point, nearbyNode)),
+      )
       .filter(
         ({ distanceM }) => extendedNode.distanceM - distanceM > minSavingM,
       )
@@ -73,6 +88,7 @@ export class ReturnPath {
         ? 0
         : this.nodeCountSinceDecrease + 1;
     this.lastNode = node;
+    this.distanceSinceNodeM = 0;
     this.indexNode(node);
   }
 

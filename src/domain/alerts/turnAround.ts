@@ -63,13 +63,6 @@ export function formatTurnAroundTitle(
     : `Turn around by ${formatter.formatTime(plan.turnAroundMs)}`;
 }
 
-export function describeReturn(
-  { returnDurationMs, darkMs }: TurnAroundPlan,
-  formatter: Formatter,
-): string {
-  return `The walk back takes about ${formatDuration(returnDurationMs)}, and it gets dark at ${formatter.formatTime(darkMs)}.`;
-}
-
 export function createTurnAroundAlert(
   plan: TurnAroundPlan,
   nowMs: number,
@@ -83,6 +76,6 @@ export function createTurnAroundAlert(
     kind: 'turnAround',
     severity: remainingMs > 0 || plan.isReturning ? 'warning' : 'danger',
     title: formatTurnAroundTitle(plan, nowMs, formatter),
-    detail: `${formatDuration(plan.returnDurationMs)} back · dark at ${formatter.formatTime(plan.darkMs)}`,
+    detail: `${formatDuration(plan.returnDurationMs)} to walk back`,
   };
 }

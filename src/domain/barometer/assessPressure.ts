@@ -1,7 +1,7 @@
 import { getElement } from '../../utils/arrays';
 import { MS_PER_HOUR } from '../../utils/timeConstants';
 import { matchesDailyCycle } from './dailyCycle';
-import { isLevel } from './isLevel';
+import { isLevel, MAX_LEVEL_CHANGE_M } from './isLevel';
 import type { PressureSample } from './PressureSample';
 
 export const STORM_FALL_HPA = 3;
@@ -12,6 +12,7 @@ const MAX_WINDOW_MS = 2 * STORM_WINDOW_MS;
 const MAX_LATEST_SAMPLE_AGE_MS = MS_PER_HOUR;
 const MIN_TREND_DURATION_MS = MS_PER_HOUR;
 const MAX_STEADY_CHANGE_HPA = 1;
+const SEA_LEVEL_HPA_PER_METRE = 0.12;
 
 export type PressureTrend =
   'fallingFast' | 'falling' | 'steady' | 'rising' | 'risingFast';
@@ -37,9 +38,12 @@ function selectWindow(
   samples: readonly PressureSample[],
   latest: PressureSample,
 ): PressureSample[] {
-  const recentSamples = samples.filter(
-    ({ timeMs }) =>
-      timeMs <= latest.timeMs && latest.timeMs - timeMs <= MAX_WINDOW_MS,
+  const lastExpiredIndex = samples.findLastIndex(
+    ({ timeMs }) => latest.timeMs - timeMs > MAX_WINDOW_MS,
+  );
+  const recentSamples = samples.slice(
+    lastExpiredIndex + 1,
+    samples.lastIndexOf(latest) + 1,
   );
   const startIndex = recentSamples.findLastIndex(
     ({ timeMs }) => latest.timeMs - timeMs >= STORM_WINDOW_MS,
@@ -65,11 +69,22 @@ function computeFallHpa(start: PressureSample, end: PressureSample): number {
   return Math.round((start.hPa - end.hPa) * 100) / 100;
 }
 
-/** A fall over more than 3 hours must be proportionally larger. */
+/**
+ * A fall over more than 3 hours must be proportionally larger. One over less
+ * must remain after subtracting the climb, because a walk has many short spans
+ * in which GPS error could hide part of a climb.
+ */
 function isStormFall(start: PressureSample, end: PressureSample): boolean {
+  const climbM =
+    start.altM === null || end.altM === null ? 0 : end.altM - start.altM;
   const windowCount = (end.timeMs - start.timeMs) / STORM_WINDOW_MS;
+  const minFallHpa =
+    windowCount >= 1
+      ? STORM_FALL_HPA * windowCount
+      : STORM_FALL_HPA + Math.max(0, climbM) * SEA_LEVEL_HPA_PER_METRE;
   return (
-    computeFallHpa(start, end) >= STORM_FALL_HPA * Math.max(1, windowCount)
+    Math.abs(climbM) < MAX_LEVEL_CHANGE_M &&
+    computeFallHpa(start, end) >= minFallHpa
   );
 }
 

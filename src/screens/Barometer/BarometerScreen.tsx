@@ -44,13 +44,12 @@ const SENSOR_NOTICES: Record<PressureError, Notice> = {
     icon: 'gauge-empty',
     title: 'Not available on this device',
     message:
-      'This phone has no pressure sensor, so it cannot warn of storms. Altitude comes from GPS.',
+      'This phone has no pressure sensor to warn of storms. Altitude comes from GPS.',
   },
   timeout: {
     icon: 'gauge-empty',
     title: 'The pressure sensor is not responding',
-    message:
-      'Storm warnings are off until it does. Check that motion access is on, or restart the phone.',
+    message: 'Storm warnings are off until it does. Try restarting the phone.',
   },
 };
 

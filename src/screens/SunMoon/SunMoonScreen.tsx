@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
 import { observer } from 'mobx-react-lite';
 import { useMemo, useState } from 'react';
+import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
-import { Hint } from '../../components/Hint';
 import type { HelpTopic } from '../../components/layout/HelpButton';
 import { Screen } from '../../components/layout/Screen';
 import { useLocationNotice } from '../../components/permissions/useLocationNotice';
@@ -67,10 +67,9 @@ const AlmanacView = observer(function AlmanacView({ lat, lon }: LatLon) {
       <SunCard almanac={almanac} nowMs={nowMs} />
       <MoonCard almanac={almanac} />
       <SolunarCard almanac={almanac} nowMs={nowMs} />
-      <Hint icon="clock-outline">
-        Times are in your phone’s time zone, for a flat horizon. Hills hide the
-        sun sooner.
-      </Hint>
+      <AppText variant="caption" color="textMuted" align="center">
+        Times are in your phone’s time zone
+      </AppText>
     </>
   );
 });

@@ -1,6 +1,5 @@
 import {
   ADVANCE_WARNING_MS,
-  describeReturn,
   formatTurnAroundTitle,
   type TurnAroundPlan,
 } from '../../domain/alerts/turnAround';
@@ -11,7 +10,7 @@ import { TURN_AROUND_NOTIFY_AT_RECORD } from '../../storage/records/turnAround';
 import { logError } from '../../utils/logError';
 import { SerialQueue } from '../../utils/SerialQueue';
 import { MS_PER_HOUR } from '../../utils/timeConstants';
-import { toIsoString } from '../../utils/timeFormat';
+import { formatDuration, toIsoString } from '../../utils/timeFormat';
 import type { AppStores } from '../AppStores';
 
 const NOTIFICATION_ID = 'turnAround';
@@ -68,28 +67,34 @@ export class TurnAroundNotifier {
   }
 
   /** False again once the user has walked far enough back to have time left. */
-  private hasDelivered(plan: TurnAroundPlan, nowMs: number): boolean {
+  private async hasDelivered(plan: TurnAroundPlan): Promise<boolean> {
+    const { clock, notifications } = this.stores.services;
     const { notifyAtMs } = this;
-    return (
+    const nowMs = clock.getNowMs();
+    const wasDue =
       notifyAtMs !== null &&
       notifyAtMs <= nowMs &&
       plan.darkMs - notifyAtMs <= MAX_SAME_DAY_INTERVAL_MS &&
-      plan.turnAroundMs - nowMs <= ADVANCE_WARNING_MS
+      plan.turnAroundMs - nowMs <= ADVANCE_WARNING_MS;
+    // Android can postpone a notification without the exact-alarm permission.
+    return (
+      wasDue &&
+      !(await notifications.getScheduledIds()).includes(NOTIFICATION_ID)
     );
   }
 
   private async postNotification(plan: TurnAroundPlan): Promise<void> {
     const { clock, notifications } = this.stores.services;
     const { formatter } = this.stores.preferences;
-    const nowMs = clock.getNowMs();
-    if (this.hasDelivered(plan, nowMs)) {
+    if (await this.hasDelivered(plan)) {
       return;
     }
+    const nowMs = clock.getNowMs();
     const notification: LocalNotification = {
       id: NOTIFICATION_ID,
       kind: 'reminder',
       title: formatTurnAroundTitle(plan, plan.turnAroundMs, formatter),
-      body: describeReturn(plan, formatter),
+      body: `The walk back takes about ${formatDuration(plan.returnDurationMs)}, and it gets dark at ${formatter.formatTime(plan.darkMs)}.`,
       url: DEEP_LINKS.Odometer,
     };
     if (plan.turnAroundMs - nowMs >= MIN_SCHEDULE_DELAY_MS) {

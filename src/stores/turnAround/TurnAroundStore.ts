@@ -103,9 +103,13 @@ export class TurnAroundStore {
     reaction(getActivePlan, (plan) => this.notifier.applyPlan(plan));
     reaction(
       () => recording.breadcrumb?.tail,
-      (tail) => {
+      (tail, previousTail) => {
         if (tail && recording.tripId === this.loadedTripId) {
-          this.setPath(extendPath(this.path, tail.slice(-1)));
+          const lastAddedPoint = previousTail?.[previousTail.length - 1];
+          const newPoints = tail.slice(
+            tail.findLastIndex((point) => point === lastAddedPoint) + 1,
+          );
+          this.setPath(extendPath(this.path, newPoints));
         }
       },
     );

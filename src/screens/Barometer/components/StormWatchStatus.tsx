@@ -1,5 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { Banner, type Notice } from '../../../components/Banner';
+import { IconBadge } from '../../../components/IconBadge';
+import { ListCard } from '../../../components/ListCard';
+import { ListRow } from '../../../components/ListRow';
 import { usePermissionNotice } from '../../../components/permissions/usePermissionNotice';
 import type { PressureAssessment } from '../../../domain/barometer/assessPressure';
 import { useStores } from '../../../hooks/useStores';
@@ -28,6 +31,7 @@ const COVERAGE_NOTICES: Record<PressureAssessment['coverage'], Notice> = {
 export const StormWatchStatus = observer(function StormWatchStatus() {
   const { preferences, pressure, time } = useStores();
   const { storm, coverage } = pressure.assessment;
+  const { icon, title, message } = COVERAGE_NOTICES[coverage];
   const lastStormMs = pressure.getLastStormMs(time.coarseNowMs);
   const locationNotice = usePermissionNotice(
     'location',
@@ -46,8 +50,14 @@ export const StormWatchStatus = observer(function StormWatchStatus() {
           message="The storm may still be on its way."
         />
       )}
-      {storm === null && (
-        <Banner tone="neutral" {...COVERAGE_NOTICES[coverage]} />
+      {storm === null && lastStormMs === null && (
+        <ListCard>
+          <ListRow
+            title={title}
+            detail={message}
+            leading={<IconBadge icon={icon} tone="neutral" />}
+          />
+        </ListCard>
       )}
       {locationNotice && <Banner {...locationNotice} />}
       {notificationNotice && <Banner {...notificationNotice} />}

@@ -8,10 +8,10 @@ import { ListRow } from '../../../components/ListRow';
 import { usePermissionNotice } from '../../../components/permissions/usePermissionNotice';
 import {
   createTurnAroundAlert,
-  describeReturn,
   formatTurnAroundTitle,
 } from '../../../domain/alerts/turnAround';
 import { useStores } from '../../../hooks/useStores';
+import { formatDuration } from '../../../utils/timeFormat';
 
 export const TurnAroundCard = observer(function TurnAroundCard() {
   const { preferences, time, turnAround } = useStores();
@@ -29,7 +29,7 @@ export const TurnAroundCard = observer(function TurnAroundCard() {
       <ListCard>
         <ListRow
           title="Turn-around alert is off"
-          detail="It comes back on for your next trip."
+          detail="For this trip only"
           leading={<IconBadge icon="arrow-u-left-top" tone="neutral" />}
           trailing={
             <IconButton
@@ -48,7 +48,7 @@ export const TurnAroundCard = observer(function TurnAroundCard() {
       <ListCard>
         <ListRow
           title={formatTurnAroundTitle(plan, time.coarseNowMs, formatter)}
-          detail={describeReturn(plan, formatter)}
+          detail={`${formatDuration(plan.returnDurationMs)} back · dark at ${formatter.formatTime(plan.darkMs)}`}
           leading={
             <IconBadge
               icon="arrow-u-left-top"

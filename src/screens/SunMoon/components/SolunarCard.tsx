@@ -17,7 +17,23 @@ import type { AlmanacProps } from './AlmanacProps';
 import { SolunarTimeline } from './SolunarTimeline';
 
 const RATING_ICON_SIZE = 20;
+const NO_BREAK_SPACE = '\u00a0';
 const PERIOD_LABELS = { major: 'Major periods', minor: 'Minor periods' };
+
+function getPeriodNote(
+  { startMs, endMs }: SolunarPeriod,
+  almanac: Almanac,
+): string | null {
+  if (startMs < almanac.startMs) {
+    return `from ${dayjs(startMs).format('dddd')}`;
+  }
+  if (endMs >= almanac.endMs) {
+    return `into ${dayjs(endMs).format('dddd')}`;
+  }
+  return dayjs(startMs).utcOffset() === dayjs(endMs).utcOffset()
+    ? null
+    : 'as the clocks change';
+}
 
 const PeriodList = observer(function PeriodList({
   almanac,
@@ -27,30 +43,36 @@ const PeriodList = observer(function PeriodList({
   kind: SolunarPeriod['kind'];
 }) {
   const { formatter } = useStores().preferences;
+  const periods = almanac.solunarPeriods.filter(
+    (period) => period.kind === kind,
+  );
 
-  /** A time on the previous or next day carries its weekday. */
-  function formatBoundary(timeMs: number): string {
-    const time = formatter.formatTime(timeMs);
-    const isInDay = timeMs >= almanac.startMs && timeMs < almanac.endMs;
-    return isInDay ? time : `${time} ${dayjs(timeMs).format('ddd')}`;
+  function renderPeriod(period: SolunarPeriod) {
+    const note = getPeriodNote(period, almanac);
+    return (
+      <View key={period.startMs}>
+        <AppText variant="bodyStrong">
+          {`${formatter.formatTime(period.startMs)}–${formatter.formatTime(period.endMs)}`.replaceAll(
+            ' ',
+            NO_BREAK_SPACE,
+          )}
+        </AppText>
+        {note !== null && (
+          <AppText variant="caption" color="textMuted">
+            {note}
+          </AppText>
+        )}
+      </View>
+    );
   }
 
-  const ranges = almanac.solunarPeriods
-    .filter((period) => period.kind === kind)
-    .map(
-      ({ startMs, endMs }) =>
-        `${formatBoundary(startMs)}–${formatBoundary(endMs)}`,
-    );
   return (
     <View accessible>
       <AppText variant="caption" color="textMuted">
         {PERIOD_LABELS[kind]}
       </AppText>
-      {(ranges.length > 0 ? ranges : ['None']).map((range) => (
-        <AppText key={range} variant="bodyStrong">
-          {range}
-        </AppText>
-      ))}
+      {periods.map(renderPeriod)}
+      {periods.length === 0 && <AppText variant="bodyStrong">None</AppText>}
     </View>
   );
 });

@@ -7,7 +7,7 @@ import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useTheme } from '../../../theme/theme';
 import type { AlmanacProps } from './AlmanacProps';
 
-const HEIGHT = 104;
+const HEIGHT = 92;
 const HALO_RADIUS = 15;
 const SUN_RADIUS = 9;
 const STEP_COUNT = 72;

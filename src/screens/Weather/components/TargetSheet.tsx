@@ -29,8 +29,12 @@ interface TargetOption {
 
 type CloseProps = Pick<SheetVisibilityProps, 'onClose'>;
 
-/** Regions, then waypoints, each newest first. */
-function listDestinations({ regions, waypoints }: AppStores): TargetOption[] {
+/** Those with a saved forecast, then regions, then waypoints. */
+function listDestinations({
+  forecast,
+  regions,
+  waypoints,
+}: AppStores): TargetOption[] {
   const regionOptions = regions.sortedRegions.map(
     ({ id, name, bounds }): TargetOption => ({
       target: {
@@ -40,16 +44,17 @@ function listDestinations({ regions, waypoints }: AppStores): TargetOption[] {
       icon: 'map-outline',
     }),
   );
-  const waypointOptions = [...waypoints.repository.items]
-    .sort(
-      (first, second) =>
-        Date.parse(second.createdAt) - Date.parse(first.createdAt),
-    )
-    .map(({ id, name, lat, lon, icon }) => ({
+  const waypointOptions = waypoints.repository.items.map(
+    ({ id, name, lat, lon, icon }) => ({
       target: { lat, lon, destination: { id: `waypoint:${id}`, name } },
       icon: getWaypointIcon(icon).glyph,
-    }));
-  return [...regionOptions, ...waypointOptions];
+    }),
+  );
+  const options = [...regionOptions, ...waypointOptions];
+  return [
+    ...options.filter(({ target }) => forecast.findCache(target) !== null),
+    ...options.filter(({ target }) => forecast.findCache(target) === null),
+  ];
 }
 
 const TargetRow = observer(function TargetRow({
@@ -105,10 +110,10 @@ const UserTargetCard = observer(function UserTargetCard({
   );
 });
 
-const DestinationList = observer(function DestinationList({
+function SearchableOptions({
+  options,
   onClose,
-}: CloseProps) {
-  const options = listDestinations(useStores());
+}: CloseProps & { options: TargetOption[] }) {
   const [query, setQuery] = useState('');
   const searchText = query.trim().toLowerCase();
   const visibleOptions = options
@@ -148,6 +153,17 @@ const DestinationList = observer(function DestinationList({
         </ListCard>
       )}
     </>
+  );
+}
+
+const DestinationList = observer(function DestinationList({
+  onClose,
+}: CloseProps) {
+  return (
+    <SearchableOptions
+      options={listDestinations(useStores())}
+      onClose={onClose}
+    />
   );
 });
 
