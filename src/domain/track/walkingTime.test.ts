@@ -36,6 +36,12 @@ describe('estimateWalkingTimeMs', () => {
     expect(estimateWalkingTimeMs(FLAT_LEG, sample)).toBe(MS_PER_HOUR);
   });
 
+  it('does not infer a fast flat pace from a fast climb', () => {
+    const sample = { distanceM: 3000, gainM: 500, movingTimeMs: MS_PER_HOUR };
+
+    expect(estimateWalkingTimeMs(FLAT_LEG, sample)).toBe(MS_PER_HOUR);
+  });
+
   it('stays near the default pace after a few slow steps', () => {
     const sample = { distanceM: 15, gainM: 0, movingTimeMs: MS_PER_MINUTE };
 

@@ -34,9 +34,15 @@ function computePaceMsPerM(sample: PaceSample): number {
   if (sample.movingTimeMs < walkedM * MIN_PACE_MS_PER_M) {
     return DEFAULT_PACE_MS_PER_M;
   }
-  return (
-    (sample.movingTimeMs + DEFAULT_PACE_WEIGHT_M * DEFAULT_PACE_MS_PER_M) /
-    (walkedM + DEFAULT_PACE_WEIGHT_M)
+  const weightedTimeMs =
+    sample.movingTimeMs + DEFAULT_PACE_WEIGHT_M * DEFAULT_PACE_MS_PER_M;
+  const scaledPaceMsPerM = weightedTimeMs / (walkedM + DEFAULT_PACE_WEIGHT_M);
+  const groundPaceMsPerM =
+    weightedTimeMs / (sample.distanceM + DEFAULT_PACE_WEIGHT_M);
+  // Climbing fast does not show that the user can exceed the default on the flat.
+  return Math.max(
+    scaledPaceMsPerM,
+    Math.min(groundPaceMsPerM, DEFAULT_PACE_MS_PER_M),
   );
 }
 
