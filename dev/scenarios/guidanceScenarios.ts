@@ -27,7 +27,7 @@ export const GUIDANCE_SCENARIOS: Scenario[] = [
   {
     ...RETRACE,
     name: 'retrace/late',
-    run: ({ services }) => services.clock.skipBy(MS_PER_HOUR),
+    run: ({ services }) => services.clock.skipBy(2 * MS_PER_HOUR),
   },
   {
     ...RETRACE,

@@ -46,6 +46,16 @@ export class AnchorStore {
       : computeDistanceM(lastFix, this.activeAnchor);
   }
 
+  /** Returns `baseName`, with a number if an anchor already has that name. */
+  suggestName(baseName: string): string {
+    const usedNames = new Set(this.repository.items.map(({ name }) => name));
+    let name = baseName;
+    for (let suffix = 2; usedNames.has(name); suffix++) {
+      name = `${baseName} ${suffix}`;
+    }
+    return name;
+  }
+
   /** Saves and activates `draft`, or activates the anchor with the same name and position. */
   async addAnchor(draft: AnchorDraft): Promise<boolean> {
     const nowMs = this.stores.services.clock.getNowMs();

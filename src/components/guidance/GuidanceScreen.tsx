@@ -47,7 +47,7 @@ const GuidanceView = observer(function GuidanceView({
         icon="map-marker-question-outline"
         tone="danger"
         title="Could not open this trail"
-        message="It was deleted, or it has no points that can be read."
+        message="It was deleted, or it could not be read."
         action={{ label: 'Try again', onPress: () => session.load() }}
       />
     );

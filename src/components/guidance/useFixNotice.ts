@@ -1,3 +1,4 @@
+import { formatFixAge } from '../../domain/coordinates/positionText';
 import { assessFix } from '../../domain/guidance/assessFix';
 import { useStores } from '../../hooks/useStores';
 import type { Notice } from '../Banner';
@@ -10,16 +11,19 @@ export function useFixNotice(): Notice | null {
     'Backbearing uses GPS to point the way from where you are.',
   );
   const fix = location.lastFix;
-  if (locationNotice !== null || fix === null) {
+  if (
+    fix === null ||
+    (location.status !== 'live' && location.status !== 'stale')
+  ) {
     return locationNotice;
   }
   switch (assessFix(fix, time.nowMs)) {
     case 'stale':
       return {
-        icon: 'satellite-variant',
-        title: 'Waiting for GPS',
+        icon: 'clock-alert-outline',
+        title: `Old position · ${formatFixAge(fix, time.nowMs)}`,
         message:
-          'The arrow points from your last position. Find a clear view of the sky.',
+          'Directions are from where you were then. Find a clear view of the sky.',
       };
     case 'poor':
       return {

@@ -1,4 +1,9 @@
-import { rotateVector, type Quaternion } from '../compass/quaternion';
+import { clamp } from '../../utils/numbers';
+import {
+  createRotation,
+  rotateVector,
+  type Quaternion,
+} from '../compass/quaternion';
 import {
   computeDotProduct,
   X_AXIS,
@@ -6,14 +11,19 @@ import {
   Z_AXIS,
   type Vector3,
 } from '../compass/vector';
-import { toDegrees, toRadians } from '../geodesy/angles';
+import { normalizeSignedAngle, toDegrees, toRadians } from '../geodesy/angles';
 
 /** Along the long side of a typical main camera's 4:3 image (26 mm equivalent). */
-const FIELD_OF_VIEW_DEG = 67;
+export const CAMERA_FIELD_OF_VIEW_DEG = 67;
+
+/** Without a camera image to match, the view widens to fit the pole and its pointers. */
+export const CHART_FIELD_OF_VIEW_DEG = 88;
 const IMAGE_ASPECT_RATIO = 4 / 3;
 
 /** Directions further than 84° from the camera's axis are not projected. */
 const MIN_DEPTH = 0.1;
+
+const MAX_ARROW_TURN_DEG = 45;
 
 interface ViewSize {
   width: number;
@@ -38,6 +48,7 @@ export interface SkyCamera extends ViewSize {
 export function createSkyCamera(
   trueAttitude: Quaternion,
   { width, height }: ViewSize,
+  fieldOfViewDeg: number,
 ): SkyCamera {
   'worklet';
   const imageHeightPx = Math.max(height, width * IMAGE_ASPECT_RATIO);
@@ -47,8 +58,7 @@ export function createSkyCamera(
     right: rotateVector(trueAttitude, X_AXIS),
     up: rotateVector(trueAttitude, Y_AXIS),
     backward: rotateVector(trueAttitude, Z_AXIS),
-    focalLengthPx:
-      imageHeightPx / 2 / Math.tan(toRadians(FIELD_OF_VIEW_DEG / 2)),
+    focalLengthPx: imageHeightPx / 2 / Math.tan(toRadians(fieldOfViewDeg / 2)),
   };
 }
 
@@ -85,8 +95,21 @@ export function projectVisibleVector(
   return isVisible ? point : null;
 }
 
+/** The shortest arc to a target behind the user passes overhead. Limiting the turn makes it lead sideways. */
+function limitTurn({ right, backward }: SkyCamera, vector: Vector3): Vector3 {
+  'worklet';
+  // The right edge gives the azimuth of a flat phone, and the camera that of a phone on its side.
+  const facingRad = Math.atan2(-right.y - backward.x, right.x - backward.y);
+  const turnDeg = normalizeSignedAngle(
+    toDegrees(Math.atan2(vector.x, vector.y) - facingRad),
+  );
+  const excessDeg =
+    turnDeg - clamp(turnDeg, -MAX_ARROW_TURN_DEG, MAX_ARROW_TURN_DEG);
+  return rotateVector(createRotation(Z_AXIS, excessDeg), vector);
+}
+
 /**
- * Places an arrow `insetPx` inside the view's edge, pointing the shortest way to
+ * Places an arrow `insetPx` inside the view's edge, pointing the way to
  * `vector`. `angleDeg` is clockwise from up. Returns null while `vector` is visible.
  */
 export function computeEdgeArrow(
@@ -98,9 +121,10 @@ export function computeEdgeArrow(
   if (projectVisibleVector(camera, vector) !== null) {
     return null;
   }
+  const aim = limitTurn(camera, vector);
   const angleRad = Math.atan2(
-    computeDotProduct(vector, camera.right),
-    computeDotProduct(vector, camera.up),
+    computeDotProduct(aim, camera.right),
+    computeDotProduct(aim, camera.up),
   );
   const sine = Math.sin(angleRad);
   const cosine = Math.cos(angleRad);

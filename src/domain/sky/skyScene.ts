@@ -28,7 +28,9 @@ export interface SceneLine {
 /** The sky at one position and time, as unit vectors in the axes east, true north, up. */
 export interface SkyScene {
   targets: SkyTarget[];
+  isDay: boolean;
   constellationStars: SceneStar[];
+  /** Empty by day. */
   fieldStars: SceneStar[];
   constellationLines: SceneLine[];
   pointerLines: SceneLine[];
@@ -56,11 +58,16 @@ export function buildSkyScene(position: LatLon, timeMs: number): SkyScene {
     names.map((name) => toSceneStar(NAMED_STARS[name]));
   const hemisphere = position.lat < 0 ? 'south' : 'north';
   const pole = toWorldVector(computePoleTarget(position, timeMs));
+  const targets = computeSkyTargets(position, timeMs);
+  const isDay = targets.some(({ id }) => id === 'sun');
 
   return {
-    targets: computeSkyTargets(position, timeMs),
+    targets,
+    isDay,
     constellationStars: Object.values<Star>(NAMED_STARS).map(toSceneStar),
-    fieldStars: FIELD_STARS.map(toSceneStar).filter((star) => star.z > 0),
+    fieldStars: isDay
+      ? []
+      : FIELD_STARS.map(toSceneStar).filter((star) => star.z > 0),
     constellationLines: CONSTELLATIONS.flatMap(({ lines }) => lines)
       .map(toVectors)
       .flatMap((vectors) =>

@@ -230,3 +230,33 @@ describe('GPS course', () => {
     expect([heading.status, heading.reading]).toEqual(['noCourse', null]);
   });
 });
+
+describe('lastCalibration', () => {
+  it.each([
+    ['good', {}],
+    ['lowAccuracy', { accuracy: 'low' }],
+    ['noCompass', { isPresent: false }],
+  ])('stays %s after the sensor stops', async (expectedState, sensorState) => {
+    const { heading, release } = await startHeading(sensorState);
+
+    release();
+
+    expect(heading.lastCalibration).toBe(expectedState);
+  });
+});
+
+describe('cameraDirection', () => {
+  it('is the true azimuth and the altitude of the rear camera', async () => {
+    const { heading, location, clock } = await startHeading({
+      angles: { headingDeg: 30, pitchDeg: 130, rollDeg: 0 },
+    });
+
+    location.emitFix(SEATTLE);
+    await clock.advanceBy(1000);
+
+    expect(heading.cameraDirection).toEqual({
+      azimuthDeg: 45,
+      altitudeDeg: 40,
+    });
+  });
+});

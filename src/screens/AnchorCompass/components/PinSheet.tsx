@@ -56,7 +56,7 @@ const PinForm = observer(function PinForm({
   const locationNotice = useLocationNotice(
     'Backbearing uses GPS to pin where you are.',
   );
-  const name = typedName ?? getWaypointIcon(icon).label;
+  const name = typedName ?? anchors.suggestName(getWaypointIcon(icon).label);
   const nameResult = nameSchema.safeParse(name);
   const fix = location.lastFix;
   const warning =

@@ -5,6 +5,10 @@ import { Banner } from '../../../components/Banner';
 import { CameraPreview } from '../../../components/CameraPreview';
 import { HeadingNotice } from '../../../components/heading/HeadingNotice';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import {
+  CAMERA_FIELD_OF_VIEW_DEG,
+  CHART_FIELD_OF_VIEW_DEG,
+} from '../../../domain/sky/skyProjection';
 import type { SkyScene } from '../../../domain/sky/skyScene';
 import type { SkyTarget } from '../../../domain/sky/skyTargets';
 import { useStores } from '../../../hooks/useStores';
@@ -27,11 +31,11 @@ export const SkyInstrument = observer(function SkyInstrument({
   const { heading } = useStores();
   const camera = useCameraToggle();
   const [targetId, setTargetId] = useState<SkyTarget['id'] | null>(null);
-  const { targets } = scene;
+  const { targets, isDay } = scene;
   const target =
     targets.find(({ id }) => id === targetId) ?? getElement(targets, 0);
-  const isDay = targets.some(({ id }) => id === 'sun');
   const isFixedChart = heading.isCompassAbsent;
+  const hasCameraImage = camera.isOn && !isFixedChart;
 
   return (
     <>
@@ -50,7 +54,7 @@ export const SkyInstrument = observer(function SkyInstrument({
           { backgroundColor: isDay ? skyColors.daySky : skyColors.nightSky },
         ]}
       >
-        {camera.isOn && !isFixedChart && (
+        {hasCameraImage && (
           <>
             <CameraPreview onError={camera.handleError} />
             <View
@@ -61,7 +65,14 @@ export const SkyInstrument = observer(function SkyInstrument({
             />
           </>
         )}
-        <SkyOverlay scene={scene} target={target} isFixedChart={isFixedChart} />
+        <SkyOverlay
+          fieldOfViewDeg={
+            hasCameraImage ? CAMERA_FIELD_OF_VIEW_DEG : CHART_FIELD_OF_VIEW_DEG
+          }
+          scene={scene}
+          target={target}
+          isFixedChart={isFixedChart}
+        />
         {!isFixedChart && <CameraButton camera={camera} />}
       </View>
       <SkyReadout target={target} />

@@ -32,12 +32,18 @@ const HORIZON_LABELS = [
 interface SkyOverlayProps {
   scene: SkyScene;
   target: SkyTarget;
+  fieldOfViewDeg: number;
   /** Centres `target` instead of following the phone. */
   isFixedChart: boolean;
 }
 
 /** Follows the phone on the UI thread. It draws nothing while the attitude is unknown. */
-export function SkyOverlay({ scene, target, isFixedChart }: SkyOverlayProps) {
+export function SkyOverlay({
+  scene,
+  target,
+  fieldOfViewDeg,
+  isFixedChart,
+}: SkyOverlayProps) {
   const [size, handleLayout] = useLayoutSize();
   const trueAttitude = useTrueAttitude();
   const fixedAttitude = isFixedChart
@@ -51,7 +57,7 @@ export function SkyOverlay({ scene, target, isFixedChart }: SkyOverlayProps) {
     const attitude = fixedAttitude ?? trueAttitude.get();
     return attitude === null || size.width === 0
       ? null
-      : createSkyCamera(attitude, size);
+      : createSkyCamera(attitude, size, fieldOfViewDeg);
   });
 
   return (
