@@ -153,6 +153,7 @@ export function drawPouring(
     drawReachingHand(
       poseHand(transformPoint(bottle, [0, -48]), 200, 'fist'),
       3.2,
+      175,
     ),
   ];
 }

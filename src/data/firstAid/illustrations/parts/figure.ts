@@ -163,6 +163,18 @@ function drawPosedArm(pose: Pose, side: number, layer: ArmLayer): Drawing {
   );
 }
 
+function drawForegroundArms(pose: Pose): Drawing {
+  const nearArm = drawPosedArm(pose, NEAR_SIDE, 'overTorso');
+  const isFarArmInFront = pose.farArm?.isInFront;
+  if (pose.view === 'front') {
+    const farArm = drawPosedArm(pose, FAR_SIDE, 'overTorso');
+    return isFarArmInFront ? [nearArm, farArm] : [farArm, nearArm];
+  }
+  return isFarArmInFront
+    ? [drawPosedArm(pose, FAR_SIDE, 'forearm'), nearArm]
+    : nearArm;
+}
+
 function drawPosedLeg(pose: Pose, side: number): Drawing {
   const { view = 'side', character, scale } = pose;
   const hipX = side * TORSOS[view].hipX;
@@ -213,8 +225,6 @@ export function drawFigure(pose: Pose, ...heldContent: Drawing[]): Drawing {
     character.top === character.skin ? neck : [],
     drawPosedHead(pose),
     heldContent,
-    view === 'front' ? drawPosedArm(pose, FAR_SIDE, 'overTorso') : [],
-    pose.farArm?.isInFront ? drawPosedArm(pose, FAR_SIDE, 'forearm') : [],
-    drawPosedArm(pose, NEAR_SIDE, 'overTorso'),
+    drawForegroundArms(pose),
   ];
 }

@@ -23,7 +23,7 @@ import { drawHand, getHandTransform, type HandPose } from './hand';
 export interface ArmPose extends HandPose {
   /** Overrides the solved elbow, for a foreshortened arm. */
   elbow?: Point;
-  /** Paints a far arm's forearm over whatever the figure holds. */
+  /** Paints a far arm over what the figure holds or, in the front view, over the near arm. */
   isInFront?: boolean;
 }
 
@@ -85,14 +85,10 @@ export function drawArm(
       bendSign,
     );
   const elbowRadius = (hasLongSleeves ? 5.4 : 4.5) * width;
+  const wristRadius = hasLongSleeves ? 4 * width : 3.2 * handSize;
   const forearmPath =
     getEllipsePath(elbow, elbowRadius) +
-    getTaperPath(
-      elbow,
-      elbowRadius,
-      wrist,
-      hasLongSleeves ? 4 * width : 3.2 * handSize,
-    );
+    getTaperPath(elbow, elbowRadius, wrist, wristRadius);
 
   function getSleevePath(fraction: number): string {
     const start = interpolatePoint(shoulder, elbow, fraction);
@@ -125,12 +121,26 @@ export function drawArm(
       5 * width,
       elbow,
       elbowRadius,
-    ) +
-      forearmPath +
-      getEllipsePath(wrist, 3.2 * handSize),
+    ) + forearmPath,
     skin,
   );
-  return [drawOutline(bareArm), hand, bareArm, sleeve];
+  // The lower forearm is painted again, since it can cross the sleeve.
+  const lowerForearm = fillPath(
+    getTaperPath(
+      interpolatePoint(elbow, wrist, 0.3),
+      0.92 * elbowRadius,
+      wrist,
+      wristRadius,
+    ),
+    skin,
+  );
+  return [
+    mergeShapes(bareArm),
+    sleeve,
+    drawOutline(lowerForearm),
+    hand,
+    fillPath(forearmPath + getEllipsePath(wrist, wristRadius), skin),
+  ];
 }
 
 export function drawLeg(

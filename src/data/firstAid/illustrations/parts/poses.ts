@@ -34,7 +34,7 @@ export function poseStanding(
   const ankleY = groundY - 8 * scale;
   return {
     character: RESCUER,
-    hip: [x, ankleY - 89.2 * scale],
+    hip: [x, ankleY - 89.8 * scale],
     scale,
     nearLeg: { ankle: [x - stride, ankleY], footAngleDeg: 0 },
     farLeg: { ankle: [x + stride, ankleY], footAngleDeg: 0 },

@@ -22,13 +22,13 @@ import { CHEST_LANDMARKS } from '../parts/closeUps';
 import { DEFIBRILLATOR, ELECTRODE_PAD } from '../parts/equipment';
 import {
   drawFigure,
-  drawPosedHead,
   getHeadPoint,
   getTorsoPoint,
   getTorsoTransform,
   type Pose,
 } from '../parts/figure';
-import { drawHand, drawReachingHand, poseHand } from '../parts/hand';
+import { drawReachingHand, poseHand } from '../parts/hand';
+import type { ArmPose, LegPose } from '../parts/limbs';
 import {
   alignHead,
   poseLeaningOver,
@@ -118,43 +118,34 @@ export function drawOpenAirway(): Drawing {
 
 /** The rescuer's mouth covers the casualty's. She pinches the nose, except a baby's. */
 export function drawMouthToMouth(casualty: Pose, scale: number): Drawing {
-  const { isBaby } = casualty.character;
   const mouth: Transform = {
-    at: getHeadPoint(casualty, [10.5, isBaby ? 5 : 7.2]),
+    at: getHeadPoint(casualty, [10.5, casualty.character.isBaby ? 5 : 7.2]),
     scale,
   };
-  const foreheadHand = isBaby
-    ? poseHand(getHeadPoint(casualty, [-2, -16]), 40, 'flat')
-    : poseHand(getHeadPoint(casualty, [11, 2.5]), -5, 'pinch');
-  const hiddenLeg = {
-    knee: transformPoint(mouth, [14, -10]),
-    ankle: transformPoint(mouth, [14, -12]),
+  const leg: LegPose = {
+    knee: transformPoint(mouth, [84, 12]),
+    ankle: transformPoint(mouth, [128, 12]),
+  };
+  const chinHand: ArmPose = {
+    ...poseHand(getHeadPoint(casualty, [8, 13.5]), 176, 'pointing'),
+    elbow: transformPoint(mouth, [52, -4]),
   };
   const rescuer: Pose = {
     character: RESCUER,
     hip: [0, 0],
     scale,
-    view: 'front',
-    headView: 'side',
     isMirrored: true,
-    angleDeg: -12,
-    nodDeg: 56,
-    torsoLength: 0.5,
-    nearLeg: hiddenLeg,
-    farLeg: hiddenLeg,
-    nearArm: {
-      ...poseHand(getHeadPoint(casualty, [6, 13.5]), 178, 'pointing'),
-      elbow: transformPoint(mouth, [50, -8]),
-    },
-    farArm: { ...foreheadHand, elbow: transformPoint(mouth, [-38, -8]) },
+    angleDeg: -100,
+    nodDeg: -22,
+    nearLeg: leg,
+    farLeg: leg,
+    nearArm: chinHand,
+    farArm: chinHand,
   };
-  const alignedRescuer = alignHead(rescuer, [10.5, 7.2], mouth.at);
-  return [
-    drawFigure(alignedRescuer, drawFigure(casualty)),
-    drawPosedHead(alignedRescuer),
-    drawPosedHead(casualty),
-    drawHand(foreheadHand, scale, RESCUER.skin),
-  ];
+  return drawFigure(
+    alignHead(rescuer, [11.5, 7.2], mouth.at),
+    drawFigure(casualty),
+  );
 }
 
 const VENTILATED_ADULT = poseLying({ scale: 3, hip: [384, 186], nodDeg: -22 });
@@ -163,14 +154,25 @@ export function drawRescueBreaths(
   breathCount: number,
   casualty = VENTILATED_ADULT,
 ): Drawing {
+  const { isBaby } = casualty.character;
+  const headHand = isBaby
+    ? poseHand(getHeadPoint(casualty, [-4, -25]), 5)
+    : {
+        ...poseHand(getHeadPoint(casualty, [11.5, 3]), -12, 'pinch'),
+        isFlipped: true,
+      };
   return [
     GROUND,
-    drawMouthToMouth(casualty, 3),
+    drawMouthToMouth(casualty, 3.2),
+    drawReachingHand(headHand, 2.6, 10),
+    drawHighlight(
+      getHeadPoint(casualty, [11, isBaby ? 5 : 7.4]),
+      isBaby ? 15 : 11,
+    ),
     drawLeftLabel(
       `${breathCount} breaths`,
-      casualty.character.isBaby ? 'over mouth and nose' : 'pinch the nose',
+      isBaby ? 'over mouth and nose' : 'pinch the nose',
     ),
-    drawRightLabel('1 second each', 'see the chest rise'),
   ];
 }
 
@@ -178,11 +180,11 @@ export function drawCprCycle(): Drawing {
   return [
     GROUND,
     applyTransform(
-      { at: [-26, 62], scale: 0.7 },
+      { at: [-24, 74], scale: 0.65 },
       drawTwoHandedPress([130, 180], drawFigure(poseLying())),
     ),
     drawMouthToMouth(
-      poseLying({ scale: 1.3, hip: [362, 199], nodDeg: -22 }),
+      poseLying({ scale: 1.3, hip: [306, 199], nodDeg: -22 }),
       1.3,
     ),
     drawLabel([72, 60], '30 pushes', '', 'middle'),

@@ -61,24 +61,27 @@ export function drawInjectThigh(): Drawing {
   const casualty: Pose = {
     character: CASUALTY,
     view: 'front',
-    scale: 2.3,
+    expression: 'pained',
+    scale: 1.8,
     angleDeg: -90,
-    hip: [116, 66],
-    nearArm: poseHand([64, 76], -30),
-    farArm: poseHand([50, 50], 30),
+    hip: [176, 70],
+    nearArm: { ...poseHand([126, 66], -105), elbow: [136, 118] },
   };
   return [
     drawFigure(casualty),
-    drawHighlight([168, 105], 16),
-    applyTransform({ at: [168, 107], angleDeg: 180 }, INJECTOR),
+    drawHighlight([218, 98], 15),
+    applyTransform({ at: [218, 100], angleDeg: 180, scale: 0.9 }, INJECTOR),
     drawReachingHand(
-      { ...poseHand([167, 166], 180, 'fist'), isFlipped: true },
-      3.2,
+      { ...poseHand([217, 152], 180, 'fist'), isFlipped: true },
+      3,
       205,
     ),
-    drawArrow([134, 184], [134, 128]),
-    drawLabel([16, 176], 'Outer thigh', 'push until it clicks'),
-    drawTimer([306, 146], 'Hold'),
+    drawArrow([186, 180], [186, 124]),
+    drawLabel(
+      [16, 208],
+      'Middle of outer thigh',
+      'push until it clicks, then hold',
+    ),
   ];
 }
 

@@ -6,6 +6,7 @@ import {
 } from '../../../../domain/illustration/drawing';
 import {
   drawArrow,
+  drawCaption,
   drawDashedLine,
   drawDimension,
   drawLabel,
@@ -16,8 +17,14 @@ import {
   drawWaves,
 } from '../parts/annotations';
 import { PHONE } from '../parts/equipment';
-import { drawFigure, getHeadPoint, getTorsoPoint } from '../parts/figure';
+import {
+  drawFigure,
+  drawPosedHead,
+  getHeadPoint,
+  getTorsoPoint,
+} from '../parts/figure';
 import { poseHand } from '../parts/hand';
+import type { LegPose } from '../parts/limbs';
 import {
   poseKneeling,
   poseLeaningOver,
@@ -93,28 +100,33 @@ export function drawCallForHelp(): Drawing {
 
 /** The rescuer's cheek is over the mouth, and she looks along the chest. */
 export function drawBreathingCheck(duration: string, caption: string): Drawing {
-  const casualty = poseLying({ scale: 2.3, hip: [282, 192], nodDeg: -20 });
-  const rescuer = poseLeaningOver(92, {
+  const casualty = poseLying({ scale: 2.3, hip: [290, 196], nodDeg: -20 });
+  const hiddenLeg: LegPose = { knee: [120, 190], ankle: [190, 196] };
+  const rescuer = poseLeaningOver(100, {
     scale: 2.2,
-    hip: [82, 178],
-    angleDeg: 10,
+    hip: [100, 188],
+    angleDeg: 4,
     torsoLength: 0.55,
     headView: 'side',
-    nodDeg: 22,
+    nodDeg: 24,
+    nearLeg: hiddenLeg,
+    farLeg: hiddenLeg,
     nearArm: {
-      ...poseHand(getHeadPoint(casualty, [8, -11]), -20, 'flat'),
-      elbow: [22, 150],
+      ...poseHand(getHeadPoint(casualty, [6, -14]), 20, 'flat'),
+      elbow: [20, 160],
     },
     farArm: {
-      ...poseHand(getHeadPoint(casualty, [8, 14]), 195, 'pointing'),
-      elbow: [188, 152],
+      ...poseHand(getHeadPoint(casualty, [8.5, 14]), 170, 'pointing'),
+      elbow: [204, 146],
     },
   });
   return [
     GROUND,
     drawFigure(rescuer, drawFigure(casualty)),
-    drawDashedLine([142, 104], [222, 156]),
-    drawTimer([292, 40], duration, caption),
+    drawPosedHead(rescuer),
+    drawArrow([238, 156], [238, 120]),
+    drawCaption([252, 142], 'chest rising?', 'start'),
+    drawTimer([292, 36], duration, caption),
     drawLeftLabel('Look, listen, feel'),
   ];
 }

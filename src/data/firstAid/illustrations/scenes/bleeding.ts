@@ -13,18 +13,27 @@ import {
 import type { IllustrationColor } from '../../../../theme/firstAidColors';
 import {
   drawArrow,
+  drawCaption,
   drawDimension,
   drawLabel,
   drawLeftLabel,
   drawRightLabel,
   drawTimer,
 } from '../parts/annotations';
-import { drawLegCloseUp } from '../parts/closeUps';
+import { CASUALTY } from '../parts/characters';
 import { BANDAGE_ROLL, GAUZE_PAD } from '../parts/equipment';
 import { drawReachingHand, poseHand } from '../parts/hand';
+import { drawLeg } from '../parts/limbs';
 
-/** Lies along y = 154, with the knee at x = 272. */
-const THIGH = applyTransform({ at: [0, -110], scale: 1.6 }, drawLegCloseUp());
+/** Lies along y = 154, with the knee at x = 284. */
+const THIGH = [
+  drawLeg(
+    { at: [40, 154], character: CASUALTY, scale: 4.8, bendSign: -1 },
+    { knee: [284, 154], ankle: [400, 330] },
+  ),
+  drawHairline('M296 132q14 6 14 22'),
+  drawSolid('M-5 94H29Q42 154 29 213H-5Z', 'yellowTop'),
+];
 
 const DEEP_WOUND = [
   drawSolid(
@@ -75,8 +84,9 @@ export function drawPlaceTourniquet(): Drawing {
     drawRod('M142 136V186', 'metal', 8),
     drawReachingHand(poseHand([114, 58], 0, 'fist'), 3.4, 15),
     drawArrow([164, 84], [144, 36]),
-    drawDimension([155, 210], [194, 210]),
-    drawLabel([204, 226], '5–7 cm (2–3 in)'),
+    drawDimension([155, 208], [194, 208]),
+    drawLabel([174, 233], '5–7 cm (2–3 in)', '', 'middle'),
+    drawCaption([312, 112], 'knee'),
     drawRightLabel('Above the wound', 'not on a joint'),
   ];
 }
@@ -106,7 +116,7 @@ export function drawImproviseTourniquet(): Drawing {
     drawSolid(getEllipsePath([142, 150], 10), 'blueTop'),
     drawReachingHand(poseHand([170, 129], 128, 'pinch')),
     drawArrow([92, 160], [136, 94], 36),
-    drawLeftLabel('Wide cloth, strong stick', 'twist, then tie it down'),
+    drawLeftLabel('Cloth and a stick', 'twist, then tie it down'),
   ];
 }
 

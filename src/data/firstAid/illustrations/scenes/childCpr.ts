@@ -78,9 +78,9 @@ export function drawChildCompressions(): Drawing {
 export function drawBabyResponse(): Drawing {
   return [
     GROUND,
-    drawFigure({ ...LYING_BABY, hip: [176, 192] }),
-    drawReachingHand(poseHand([270, 190], 150, 'pointing'), 3.2),
-    drawImpact([266, 172], -100),
+    drawFigure({ ...LYING_BABY, scale: 1.7, hip: [186, 186] }),
+    drawReachingHand(poseHand([292, 184], 130, 'pointing'), 3.2),
+    drawImpact([280, 162], -110),
     drawLeftLabel('Tap the sole', 'and call to the baby'),
   ];
 }

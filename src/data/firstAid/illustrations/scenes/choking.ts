@@ -1,9 +1,10 @@
-import type { Drawing } from '../../../../domain/illustration/drawing';
+import { drawRod, type Drawing } from '../../../../domain/illustration/drawing';
 import {
   drawArrow,
   drawCaption,
   drawHighlight,
   drawLeader,
+  drawLeftLabel,
   drawRightLabel,
   drawSpeech,
   drawWaves,
@@ -15,12 +16,12 @@ import {
   getTorsoPoint,
   type Pose,
 } from '../parts/figure';
-import { drawHand, poseHand } from '../parts/hand';
+import { drawHand, drawReachingHand, poseHand } from '../parts/hand';
 import { drawArm, type ArmPose } from '../parts/limbs';
 import { posePortrait, poseStanding } from '../parts/poses';
 
 const STOOPED_CASUALTY = poseStanding(
-  190,
+  178,
   {
     character: CASUALTY,
     scale: 1.7,
@@ -62,65 +63,63 @@ export function drawEncourageCough(): Drawing {
 }
 
 export function drawBackBlows(): Drawing {
-  const target = getTorsoPoint(STOOPED_CASUALTY, [-14, -42]);
+  const target = getTorsoPoint(STOOPED_CASUALTY, [-14, -46]);
+  const supportingHand = poseHand(
+    getTorsoPoint(STOOPED_CASUALTY, [12, -30]),
+    -115,
+    'fist',
+  );
   return [
     drawFigure(
       poseStanding(
-        132,
+        146,
         {
           scale: 1.7,
-          angleDeg: 12,
-          nodDeg: 14,
-          nearArm: poseHand(target, -36, 'flat'),
-          farArm: poseHand([244, 164], 20),
+          angleDeg: 6,
+          nodDeg: 18,
+          nearArm: poseHand(target, -34, 'flat'),
+          farArm: supportingHand,
         },
-        345,
+        341,
       ),
-      drawFigure(
-        STOOPED_CASUALTY,
-        drawHand(
-          poseHand(getTorsoPoint(STOOPED_CASUALTY, [13, -32]), -110, 'fist'),
-          1.7,
-          'darkSkin',
-        ),
-      ),
+      drawFigure(STOOPED_CASUALTY, drawHand(supportingHand, 1.7, RESCUER.skin)),
     ),
-    drawArrow([214, 58], [236, 104], 8),
+    drawArrow([214, 56], [228, 102], 8),
     drawRightLabel('5 blows', 'heel of the hand'),
   ];
 }
 
 export function drawFistPosition(): Drawing {
-  const casualty = posePortrait(120, {
+  const casualty = posePortrait(130, {
     view: 'front',
     expression: 'pained',
     scale: 2.2,
-    hip: [120, 228],
-    nearArm: poseHand([16, 256], 115),
-    farArm: poseHand([224, 256], 65),
+    hip: [130, 228],
+    nearArm: { ...poseHand([110, 112], -25), elbow: [42, 148] },
+    farArm: { ...poseHand([150, 112], -155), elbow: [218, 148] },
   });
   const nearArm: ArmPose = {
-    ...poseHand([121, 186], 0, 'fist'),
-    elbow: [74, 184],
+    ...poseHand([131, 186], 0, 'fist'),
+    elbow: [76, 184],
   };
-  const farArm: ArmPose = { ...poseHand([150, 182], 180), elbow: [184, 184] };
+  const farArm: ArmPose = { ...poseHand([156, 184], 180), elbow: [190, 184] };
   const root = { character: RESCUER, scale: 2.2, bendSign: 1 };
   return [
     drawFigure({
       ...casualty,
       character: RESCUER,
       expression: 'calm',
-      hip: [124, 226],
-      angleDeg: 11,
+      hip: [130, 226],
+      angleDeg: 10,
       nearArm,
       farArm,
     }),
     drawFigure(casualty),
-    drawArm({ ...root, at: [78, 166] }, nearArm, 'forearm'),
-    drawArm({ ...root, at: [182, 166] }, farArm, 'forearm'),
+    drawArm({ ...root, at: [80, 178] }, nearArm, 'forearm'),
+    drawArm({ ...root, at: [190, 176] }, farArm, 'forearm'),
     drawHand(nearArm, 2.2, RESCUER.skin),
-    drawHighlight([119, 185], 20),
-    drawLeader([250, 211], [120, 211]),
+    drawHighlight([129, 185], 20),
+    drawLeader([250, 211], [130, 211]),
     drawCaption([256, 215], 'navel', 'start'),
     drawRightLabel('Make a fist', 'just above the navel'),
   ];
@@ -171,7 +170,7 @@ export function drawChestThrusts(): Drawing {
   };
   const farArm: ArmPose = {
     ...poseHand(getTorsoPoint(casualty, [14, -42]), -95, 'flat'),
-    elbow: [232, 164],
+    elbow: [212, 186],
   };
   return [
     drawFigure(
@@ -184,61 +183,57 @@ export function drawChestThrusts(): Drawing {
     drawFigure(casualty),
     drawHand(nearArm, 1.8, RESCUER.skin),
     drawHand(farArm, 1.8, RESCUER.skin),
-    drawArrow([270, 196], [200, 190]),
+    drawArrow([272, 152], [206, 156]),
     drawRightLabel('5 thrusts', 'centre of the chest'),
   ];
 }
 
 /** The baby lies head down along the forearm of a seated rescuer. */
 function drawBabyOnForearm(isFaceUp: boolean): Drawing {
+  const limbs: Partial<Pose> = isFaceUp
+    ? { nearLeg: { ankle: [76, 112] }, farLeg: { ankle: [80, 102] } }
+    : { nearArm: poseHand([206, 214], 70), nearLeg: { ankle: [82, 150] } };
   const baby: Pose = {
     character: BABY,
-    scale: 0.85,
-    hip: [150, 140],
+    scale: 1.35,
+    hip: [140, 130],
     angleDeg: 108,
     isMirrored: isFaceUp,
     expression: 'pained',
-    ...(!isFaceUp && {
-      nearArm: poseHand([196, 190], 70),
-      nearLeg: { ankle: [116, 164] },
-    }),
+    ...limbs,
   };
-  const leg = { knee: [196, 216], ankle: [190, 310] } as const;
-  return drawFigure(
-    {
-      character: RESCUER,
-      scale: 2,
-      hip: [84, 200],
-      angleDeg: 14,
-      nodDeg: 22,
-      nearLeg: leg,
-      farLeg: leg,
-      farArm: { ...poseHand([206, 180], 14), elbow: [132, 158] },
-      nearArm: {
-        ...poseHand(
-          getTorsoPoint(baby, [isFaceUp ? 12 : -12, -44]),
-          -22,
-          'flat',
-        ),
-        elbow: [134, 118],
-      },
-    },
+  return [
+    drawRod('M-20 190 250 240 262 320', RESCUER.trousers, 54),
+    drawReachingHand(
+      isFaceUp ? poseHand([246, 198], 6, 'flat') : poseHand([190, 183], 8),
+      3,
+      16,
+    ),
     drawFigure(baby),
-  );
+    drawReachingHand(
+      poseHand(
+        getTorsoPoint(baby, [isFaceUp ? 10 : -10, -41]),
+        104,
+        'pressing',
+      ),
+      3,
+      80,
+    ),
+  ];
 }
 
 export function drawBabyBackBlows(): Drawing {
   return [
     drawBabyOnForearm(false),
-    drawArrow([216, 72], [198, 116]),
-    drawRightLabel('5 back blows', 'face down, head low'),
+    drawArrow([156, 62], [166, 106]),
+    drawLeftLabel('5 back blows', 'face down, head low'),
   ];
 }
 
 export function drawBabyChestThrusts(): Drawing {
   return [
     drawBabyOnForearm(true),
-    drawArrow([216, 72], [198, 116]),
-    drawRightLabel('5 chest thrusts', 'face up, head low'),
+    drawArrow([156, 62], [166, 106]),
+    drawLeftLabel('5 chest thrusts', 'face up, head low'),
   ];
 }

@@ -135,7 +135,7 @@ export function drawWrapLayers(): Drawing {
 
 export function drawWarmDrink(): Drawing {
   const casualty = poseSitting(130, {
-    character: WARMLY_DRESSED,
+    character: { ...WARMLY_DRESSED, top: 'blanket' },
     nearArm: poseHand([172, 120], -40, 'fist'),
   });
   return [
@@ -157,14 +157,14 @@ export function drawThawInWater(): Drawing {
     GROUND,
     drawSolid(basinPath, 'ice'),
     drawArm(
-      { at: [-30, -10], character: WARMLY_DRESSED, scale: 3.6, bendSign: -1 },
+      { at: [-30, -10], character: CASUALTY, scale: 3.6, bendSign: -1 },
       poseHand([146, 156], 58),
       'underTorso',
     ),
     fillPath(
       'M72 144H248L238 212Q236 220 226 220H94Q84 220 82 212Z',
       'water',
-      0.45,
+      0.3,
     ),
     drawHairline('M72 144H248'),
     drawRod('M214 196 232 92', 'dressing', 9),

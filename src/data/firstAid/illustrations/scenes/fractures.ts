@@ -25,13 +25,14 @@ import { drawReachingHand, poseHand } from '../parts/hand';
 import { drawLeg } from '../parts/limbs';
 import { posePortrait } from '../parts/poses';
 
-/** Seen from above, along y = 140. The break is in the shin, at x = 226. */
+/** Lies along y = 140. The break is in the shin, at x = 226. */
 const BROKEN_LEG = [
   drawLeg(
     { at: [20, 140], character: CASUALTY, scale: 3, bendSign: -1 },
     { knee: [160, 140], ankle: [292, 140] },
-    true,
   ),
+  drawSolid('M-5 102H18Q26 140 18 178H-5Z', 'yellowTop'),
+  drawHairline('M164 128q8 12 0 24'),
   strokePath('M228 126l-6 9 9 7-7 12', 'blood', 3.5),
 ];
 
@@ -66,9 +67,9 @@ export function drawPadSplint(): Drawing {
   return [
     BROKEN_LEG,
     PADDING,
-    drawRod('M62 66 336 76M62 214 336 204', 'wood', 8),
-    drawArrow([326, 86], [326, 110]),
-    drawArrow([326, 194], [326, 170]),
+    drawRod('M62 64 336 72M62 216 336 208', 'wood', 8),
+    drawArrow([226, 80], [226, 101]),
+    drawArrow([226, 200], [226, 179]),
     drawLeftLabel('Padding, then poles', 'past the knee and the ankle'),
   ];
 }

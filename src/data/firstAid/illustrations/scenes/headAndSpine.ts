@@ -4,6 +4,7 @@ import {
 } from '../../../../domain/illustration/drawing';
 import {
   drawArrow,
+  drawCaption,
   drawDashedLine,
   drawHighlight,
   drawLabel,
@@ -45,13 +46,13 @@ export function drawLiftJaw(): Drawing {
     GROUND,
     drawFigure(casualty),
     drawReachingHand(
-      poseHand(getHeadPoint(casualty, [-1, 9]), -14, 'pointing'),
+      poseHand(getHeadPoint(casualty, [-2.5, 10]), -14, 'pointing'),
       4,
       8,
     ),
     drawArrow([226, 104], [226, 58]),
     drawLeftLabel('Lift the jaw', 'keep the neck still'),
-    drawLabel([344, 230], 'Fingers behind its corners', '', 'end'),
+    drawCaption([180, 233], 'fingers behind the corners of the jaw'),
   ];
 }
 
@@ -60,7 +61,6 @@ export function drawLogRoll(): Drawing {
     view: 'front',
     scale: 1.2,
     hip: [226, 192],
-    nearArm: poseHand([214, 224], 5),
   });
   return [
     GROUND,
@@ -76,7 +76,7 @@ export function drawLogRoll(): Drawing {
         poseLeaningOver(204, {
           scale: 1.25,
           hip: [204, 146],
-          nearArm: poseHand([174, 168], 100),
+          nearArm: poseHand([168, 160], 100),
           farArm: poseHand([234, 172], 80),
         }),
         drawFigure(casualty),

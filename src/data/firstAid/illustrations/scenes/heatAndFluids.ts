@@ -50,8 +50,8 @@ export function drawRestInShade(): Drawing {
 export function drawImmerse(): Drawing {
   const casualty = poseLying({
     hip: [224, 214],
-    angleDeg: -52,
-    nodDeg: 14,
+    angleDeg: -42,
+    nodDeg: 10,
     nearLeg: { ankle: [346, 226] },
     farLeg: { ankle: [342, 222] },
     nearArm: poseHand([240, 206], 0, 'flat'),
@@ -60,17 +60,17 @@ export function drawImmerse(): Drawing {
   return [
     drawFigure(
       poseKneeling(
-        92,
+        116,
         {
-          angleDeg: 30,
-          nearArm: poseHand([138, 162], 10),
-          farArm: poseHand([150, 168], 10),
+          angleDeg: 28,
+          nearArm: poseHand([178, 180], 5),
+          farArm: poseHand([156, 138], -10),
         },
-        216,
+        222,
       ),
       drawFigure(casualty),
     ),
-    drawWater(170),
+    drawWater(154),
     drawRightLabel('Up to the neck', 'hold the head clear'),
   ];
 }

@@ -32,7 +32,7 @@ const ARM_OUT: Pose = {
 
 const HAND_ON_CHEEK: Pose = {
   ...ARM_OUT,
-  farArm: { ...poseHand([86, 126], 172), elbow: [136, 108] },
+  farArm: { ...poseHand([82, 132], 180), elbow: [134, 118], isInFront: true },
 };
 
 export function drawRecoveryArm(): Drawing {
@@ -50,7 +50,7 @@ export function drawRecoveryHand(): Drawing {
   return [
     SURFACE,
     drawFigure(HAND_ON_CHEEK),
-    drawReachingHand(poseHand([84, 148], -115), 1.8),
+    drawReachingHand(poseHand([78, 156], -115), 1.8),
     drawArrow([180, 62], [104, 74], -16),
     drawLeftLabel('Back of the hand on the cheek'),
   ];
@@ -63,7 +63,7 @@ export function drawRecoveryRoll(): Drawing {
       ...HAND_ON_CHEEK,
       farLeg: { knee: [232, 54], ankle: [274, 94], footAngleDeg: -40 },
     }),
-    drawReachingHand(poseHand([84, 148], -115), 1.8),
+    drawReachingHand(poseHand([78, 156], -115), 1.8),
     drawReachingHand(poseHand([231, 66], -85), 1.8),
     drawArrow([266, 48], [272, 186], 44),
     drawLeftLabel('Pull the far knee', 'towards you'),
@@ -77,9 +77,9 @@ export function drawRecoveryPosition(): Drawing {
     scale: 1.55,
     isMirrored: true,
     angleDeg: -92,
-    nodDeg: -18,
-    hip: [190, 92],
-    nearArm: { ...poseHand([84, 116], -150), elbow: [124, 144] },
+    nodDeg: -28,
+    hip: [190, 98],
+    nearArm: { ...poseHand([80, 114], -150), elbow: [124, 144] },
     farArm: { ...poseHand([50, 160], 175), elbow: [102, 150] },
     nearLeg: { knee: [196, 161], ankle: [265, 166] },
   };

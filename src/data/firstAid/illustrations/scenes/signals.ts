@@ -22,11 +22,16 @@ import {
   drawSpeech,
   drawWaves,
 } from '../parts/annotations';
-import { RESCUER } from '../parts/characters';
+import { HELPER, RESCUER } from '../parts/characters';
 import { drawFigure } from '../parts/figure';
 import { drawReachingHand, poseHand } from '../parts/hand';
 import type { Expression } from '../parts/head';
-import { posePortrait, poseStanding } from '../parts/poses';
+import {
+  poseKneeling,
+  poseLying,
+  posePortrait,
+  poseStanding,
+} from '../parts/poses';
 import { GROUND, PINE } from '../parts/scenery';
 
 /** Centred, with the talk button on its left. */
@@ -90,10 +95,10 @@ function drawRadioOperator(expression: Expression): Drawing {
   );
 }
 
-function drawTransmission(...lines: string[]): Drawing {
+function drawTransmission(centreY: number, ...lines: string[]): Drawing {
   return [
     drawRadioOperator('shouting'),
-    drawSpeech([252, 100], [140, 116], ...lines),
+    drawSpeech([252, centreY], [140, 116], ...lines),
   ];
 }
 
@@ -108,28 +113,57 @@ export function drawPickChannel(): Drawing {
 }
 
 export function drawCallMayday(): Drawing {
-  return drawTransmission(
-    'Mayday, Mayday,',
-    'Mayday. This is',
-    '(name, 3 times)',
-  );
+  return [
+    drawTransmission(
+      92,
+      'Mayday, Mayday,',
+      'Mayday. This is',
+      '(name, 3 times)',
+    ),
+    drawWaves([125, 72], -90),
+    drawLabel([170, 196], 'Hold the button', 'while you speak'),
+  ];
 }
 
 export function drawGivePosition(): Drawing {
-  return drawTransmission(
-    'Mayday, (name).',
-    'My position is',
-    '(digit by digit)',
-  );
+  return [
+    drawTransmission(
+      56,
+      'Mayday, (name).',
+      'My position is',
+      '(digit by digit)',
+    ),
+    drawSolid(getBoxPath([250, 176], 64, 112, 10), 'gear'),
+    fillPath(getBoxPath([250, 176], 54, 98, 5), 'ice'),
+    drawSolid('M250 168C228 142 238 134 250 134S272 142 250 168Z', 'blood'),
+    strokePath('M230 180h10m6 0h24M230 191h17m6 0h17', 'outline', 4),
+    drawReachingHand(poseHand([236, 220], -20, 'fist'), 3.6),
+  ];
 }
 
 export function drawDescribeEmergency(): Drawing {
-  return drawTransmission(
-    '(What happened.)',
-    'We need (help).',
-    'We are (number).',
-    'Over.',
-  );
+  return [
+    GROUND,
+    drawFigure(
+      poseKneeling(250, {
+        character: HELPER,
+        scale: 0.8,
+        isMirrored: true,
+        nearArm: poseHand([230, 206], 140),
+        farArm: poseHand([226, 204], 140),
+      }),
+      drawFigure(
+        poseLying({ scale: 0.9, hip: [256, 216], expression: 'pained' }),
+      ),
+    ),
+    drawTransmission(
+      64,
+      '(What happened.)',
+      'We need (help).',
+      'We are (number).',
+      'Over.',
+    ),
+  ];
 }
 
 export function drawListenForReply(): Drawing {

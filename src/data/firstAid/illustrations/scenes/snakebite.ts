@@ -20,6 +20,7 @@ import {
   drawLeader,
   drawLeftLabel,
   drawRightLabel,
+  drawWaves,
 } from '../parts/annotations';
 import { CASUALTY } from '../parts/characters';
 import { drawLegCloseUp, FOREARM, RUNOFF } from '../parts/closeUps';
@@ -86,18 +87,20 @@ export function drawKeepStill(): Drawing {
     GROUND,
     drawFigure(
       poseKneeling(
-        196,
+        216,
         {
-          angleDeg: 22,
-          farArm: { ...poseHand([246, 186], 40), isInFront: true },
-          nearArm: poseHand([206, 84], -100, 'fist'),
-          nodDeg: 0,
+          angleDeg: 26,
+          nodDeg: -8,
+          expression: 'shouting',
+          nearArm: poseHand([240, 190], 30),
+          farArm: poseHand([264, 112], -60, 'fist'),
         },
         208,
       ),
       drawFigure(poseLying({ expression: 'calm' })),
-      applyTransform({ at: [192, 70], angleDeg: -20, scale: 0.8 }, PHONE),
+      applyTransform({ at: [268, 96], angleDeg: 12 }, PHONE),
     ),
+    drawWaves([278, 82], -40),
     strokePath('M280 204h.1m7 0h.1', 'blood', 4),
     drawHighlight([284, 204], 14),
     drawLeftLabel('Lie still', 'no walking'),
@@ -117,19 +120,19 @@ export function drawWashBite(): Drawing {
 }
 
 export function drawMarkSwelling(): Drawing {
+  const handwrittenTime =
+    'M48 143v14M59 143l-6 10h9m-3-10v14M67 147h.1M67 154h.1M72 146q4-6 7 0 0 4-7 11h8M89 143c-6 0-6 14 0 14s6-14 0-14';
   return [
     FOREARM,
     drawFangMarks([140, 150]),
     strokePath(
-      'M168 140C150 126 108 130 108 150S172 174 172 150',
+      `M168 140C150 126 108 130 108 150S172 174 172 150${handwrittenTime}`,
       'outline',
       2,
     ),
     applyTransform({ at: [172, 149], angleDeg: 30 }, PEN),
     drawReachingHand(poseHand([186, 122], 160, 'pinch'), 4),
     drawLeftLabel('Draw round the edge', 'and write the time'),
-    drawLabel([96, 214], '14:20', '', 'middle'),
-    drawLeader([96, 196], [96, 162]),
   ];
 }
 

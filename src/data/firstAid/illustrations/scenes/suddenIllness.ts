@@ -12,7 +12,6 @@ import {
 import {
   drawArrow,
   drawLabel,
-  drawLeader,
   drawLeftLabel,
   drawRightLabel,
   drawSpeech,
@@ -44,7 +43,7 @@ const CONVULSING_CASUALTY = poseLying({
 });
 
 const TREMOR_LINES = strokePath(
-  'M182 148l5 5-2 6 5 5M190 142l5 5-2 6 5 5M230 162l6-4 6 3 6-4M322 176l5 5-2 6 5 5',
+  'M182 148l5 5-2 6 5 5M190 142l5 5-2 6 5 5M230 152l6-4 6 3 6-4M322 176l5 5-2 6 5 5',
   'arrow',
   2.2,
 );
@@ -58,7 +57,7 @@ export function drawSitSupported(): Drawing {
         angleDeg: -20,
         nodDeg: 14,
         expression: 'pained',
-        nearArm: poseHand([156, 146], -70),
+        nearArm: { ...poseHand([160, 146], -105), elbow: [160, 180] },
       }),
     ),
     drawRightLabel('Back supported', 'knees bent'),
@@ -70,7 +69,6 @@ export function drawGiveAspirin(): Drawing {
     drawFigure(
       posePortrait(96, {
         expression: 'shouting',
-        nearArm: poseHand([124, 166], -70),
       }),
     ),
     drawReachingHand(poseHand([194, 104], 200, 'pinch'), 3.2, 215),
@@ -184,7 +182,6 @@ export function drawCushionHead(): Drawing {
     drawFigure(CONVULSING_CASUALTY),
     TREMOR_LINES,
     drawReachingHand(poseHand([40, 212], 50), 1.7, 68),
-    drawLabel([70, 80], 'Something soft', 'under the head'),
-    drawLeader([84, 106], [96, 224]),
+    drawLabel([70, 100], 'Something soft', 'under the head'),
   ];
 }

@@ -18,6 +18,7 @@ import {
   drawRightLabel,
   drawTimer,
 } from '../parts/annotations';
+import { CASUALTY } from '../parts/characters';
 import { FOREARM, RUNOFF } from '../parts/closeUps';
 import {
   drawBandage,
@@ -78,7 +79,7 @@ export function drawDressWound(): Drawing {
     applyTransform({ at: [132, 150] }, GAUZE_PAD),
     drawBandage([140, 150], 25, [206, 150], 18),
     drawBandageEnd([153, 128]),
-    drawLeftLabel('Pad, then', 'bandage it in place'),
+    drawLeftLabel('A clean pad', 'then a bandage'),
   ];
 }
 
@@ -145,6 +146,7 @@ export function drawRaiseBurn(): Drawing {
     GROUND,
     drawFigure(
       poseSitting(130, {
+        character: { ...CASUALTY, top: 'blanket' },
         nearArm: { ...poseHand([204, 74], -62), elbow: [176, 122] },
       }),
       drawSeatedBlanket(130),
