@@ -62,7 +62,7 @@ export const WAYPOINT_ICONS: readonly WaypointIcon[] = [
   },
   {
     id: 'crossing',
-    label: 'Crossing',
+    label: 'Bridge',
     glyph: 'bridge',
     gpxSymbols: ['Crossing', 'Bridge'],
   },
