@@ -52,21 +52,6 @@ export const DAISY_SVG = drawOnGrass(`
   ${repeatShape(22, (index) => `<ellipse cx="240" cy="140" rx="16" ry="${66 + (index % 3) * 4}" fill="#FCFCFA" stroke="#C9CCC8" transform="rotate(${index * 16.4} 240 240)"/>`)}
   <circle cx="240" cy="240" r="48" fill="url(#disc)"/>`);
 
-export const BUCKEYE_SVG = drawOnGrass(`
-  ${defineGradient('seed', '#A8481C', '#351006')}${defineGradient('scar', '#E6D2AE', '#B39468')}
-  ${[
-    'translate(250 165) rotate(20)',
-    'translate(160 275) rotate(-50)',
-    'translate(315 300) rotate(100)',
-  ]
-    .map(
-      (transform) => `<g transform="${transform}">
-        <ellipse rx="86" ry="76" fill="url(#seed)"/>
-        <ellipse cx="18" cy="24" rx="42" ry="34" fill="url(#scar)"/>
-        <ellipse cx="-28" cy="-38" rx="20" ry="8" fill="#FFF" opacity="0.7" filter="url(#blur)"/></g>`,
-    )
-    .join('')}`);
-
 export const FOXGLOVE_SVG = drawOnGrass(`
   ${defineGradient('bell', '#EE9AD6', '#A83A8E')}
   <path d="M240 480V30" stroke="#8DB05A" stroke-width="9"/>

@@ -1,5 +1,5 @@
 import { SPECIES_MODEL_NAMES } from '../../src/domain/identifier/ImageModel';
-import { BUCKEYE_SVG, toDataUri } from '../sampleData/sampleDrawings';
+import { FLY_AGARIC_SVG, toDataUri } from '../sampleData/sampleDrawings';
 import {
   SAMPLE_FINDS,
   scriptFind,
@@ -44,7 +44,7 @@ export const IDENTIFIER_SCENARIOS: Scenario[] = [
     name: 'identifier/realModels',
     route: 'Identifier',
     run: ({ stores }) =>
-      stores.identifier.identifyPhoto(toDataUri(BUCKEYE_SVG)),
+      stores.identifier.identifyPhoto(toDataUri(FLY_AGARIC_SVG)),
   },
   createCaptureScenario('camera'),
   { ...createCaptureScenario('help'), steps: [{ press: 'About Identifier' }] },
@@ -90,11 +90,18 @@ export const IDENTIFIER_SCENARIOS: Scenario[] = [
       ...SAMPLE_FINDS.fungus,
       subject: 'plant',
     }),
-    steps: [{ scrollToEnd: true }],
+    steps: [{ scrollToText: 'Closest matches' }],
   },
   {
     ...createResultScenario('saved', SAMPLE_FINDS.foxglove),
     steps: [{ press: 'Enlarge photo' }, { press: 'Save sighting' }],
+  },
+  {
+    ...createCaptureScenario('locationDenied', ({ permissions }) => {
+      permissions.statuses.location = 'denied';
+    }),
+    run: ({ stores }) => stores.identifier.identifyPickedPhoto(),
+    steps: [{ scrollToEnd: true }],
   },
   { name: 'identifier/locked', route: 'Identifier', isPro: false },
 

@@ -15,7 +15,6 @@ interface CandidateRowProps {
 
 export function CandidateRow({ candidate, isEmphasized }: CandidateRowProps) {
   const { commonName, scientificName, confidence } = candidate;
-  const hazard = findHazard(scientificName ?? '');
   const variant = isEmphasized ? 'heading' : 'bodyStrong';
   return (
     <View style={styles.row}>
@@ -31,7 +30,9 @@ export function CandidateRow({ candidate, isEmphasized }: CandidateRowProps) {
             {scientificName}
           </AppText>
         )}
-        {hazard && <ToxicityBadge hazard={hazard} />}
+        {scientificName !== null && (
+          <ToxicityBadge hazard={findHazard(scientificName)} />
+        )}
       </ChipRow>
       <ProgressBar
         label={`Confidence in ${commonName}`}

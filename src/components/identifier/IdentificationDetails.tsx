@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { findHazards } from '../../domain/identifier/findHazard';
 import type { Identification } from '../../domain/identifier/Identification';
 import { Banner } from '../Banner';
@@ -8,12 +9,17 @@ import { CandidateRow } from './CandidateRow';
 import { HazardCard } from './HazardCard';
 import { HazardRow } from './HazardRow';
 
+interface IdentificationDetailsProps {
+  identification: Identification;
+  /** Shown between the warnings and the names. */
+  children?: ReactNode;
+}
+
 /** The warnings of a result, then its names. */
 export function IdentificationDetails({
   identification,
-}: {
-  identification: Identification;
-}) {
+  children,
+}: IdentificationDetailsProps) {
   const { candidates, hazardTaxa, isUncertain } = identification;
   const [mainHazard, ...otherHazards] = findHazards(hazardTaxa);
 
@@ -42,6 +48,7 @@ export function IdentificationDetails({
           ))}
         </ListCard>
       )}
+      {children}
       <SectionLabel>Closest matches</SectionLabel>
       <ListCard>
         {candidates.map((candidate, index) => (

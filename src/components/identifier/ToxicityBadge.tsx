@@ -3,8 +3,8 @@ import { Chip } from '../Chip';
 import { HAZARD_KINDS } from './hazardKinds';
 
 /** There is no reassuring variant: a taxon outside the hazard table is unknown. */
-export function ToxicityBadge({ hazard }: { hazard: Hazard | undefined }) {
-  if (hazard === undefined) {
+export function ToxicityBadge({ hazard }: { hazard: Hazard | null }) {
+  if (hazard === null) {
     return (
       <Chip
         tone="warning"

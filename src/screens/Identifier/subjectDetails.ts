@@ -32,7 +32,7 @@ export const SUBJECT_DETAILS: Record<Subject, SubjectDetails> = {
   insect: {
     label: 'Insect',
     noun: 'an insect',
-    icon: 'bee',
+    icon: 'butterfly-outline',
     tip: 'Fill the frame. Stay clear of nests.',
   },
   animal: {

@@ -55,7 +55,9 @@ export const SightingDetailScreen = observer(function SightingDetailScreen({
           <Button
             label="Show on map"
             icon="map-outline"
-            onPress={() => navigation.navigate('Map', { marker })}
+            onPress={() =>
+              navigation.navigate('Map', { marker }, { pop: true })
+            }
           />
         )
       }

@@ -13,7 +13,7 @@ const HELP_TOPICS: HelpTopic[] = [
   },
   {
     icon: 'food-off-outline',
-    title: 'It can warn, never clear',
+    title: 'It can be wrong',
     text: 'It misses some dangerous species and confuses others. Never eat or touch anything because of a result.',
   },
   {

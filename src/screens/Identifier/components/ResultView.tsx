@@ -1,8 +1,10 @@
+import { observer } from 'mobx-react-lite';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Columns } from '../../../components/Columns';
 import { ExpandablePhoto } from '../../../components/identifier/ExpandablePhoto';
 import { IdentificationDetails } from '../../../components/identifier/IdentificationDetails';
+import { usePermissionNotice } from '../../../components/permissions/usePermissionNotice';
 import { SectionLabel } from '../../../components/SectionLabel';
 import { showToast } from '../../../components/ToastHost';
 import type { Assessment } from '../../../domain/identifier/assessPredictions';
@@ -19,13 +21,17 @@ interface ResultViewProps {
   isSaved: boolean;
 }
 
-export function ResultView({
+export const ResultView = observer(function ResultView({
   sightingId,
   assessment,
   isSaved,
 }: ResultViewProps) {
   const { identifier, sightings } = useStores();
   const navigation = useAppNavigation();
+  const locationNotice = usePermissionNotice(
+    'location',
+    'A sighting can keep the spot where you found it.',
+  );
   const { suggestedSubject } = assessment;
 
   async function handleSavePress(): Promise<void> {
@@ -61,20 +67,24 @@ export function ResultView({
       }
     >
       <ExpandablePhoto sightingId={sightingId} />
-      <IdentificationDetails identification={assessment} />
+      <IdentificationDetails identification={assessment}>
+        {suggestedSubject && !isSaved && (
+          <Button
+            variant="secondary"
+            icon={SUBJECT_DETAILS[suggestedSubject].icon}
+            label={`Check it as ${SUBJECT_DETAILS[suggestedSubject].noun}`}
+            onPress={() => void identifier.chooseSubject(suggestedSubject)}
+          />
+        )}
+      </IdentificationDetails>
       <MissingModelNotice />
       {!isSaved && (
         <>
           <SectionLabel>Check it as something else</SectionLabel>
-          {suggestedSubject && (
-            <Banner
-              icon={SUBJECT_DETAILS[suggestedSubject].icon}
-              title={`This looks more like ${SUBJECT_DETAILS[suggestedSubject].noun}`}
-            />
-          )}
           <SubjectPicker />
+          {locationNotice && <Banner tone="neutral" {...locationNotice} />}
         </>
       )}
     </IdentifierFrame>
   );
-}
+});

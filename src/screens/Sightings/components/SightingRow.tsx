@@ -27,7 +27,7 @@ export const SightingRow = observer(function SightingRow({
   const { preferences, time } = useStores();
   const navigation = useAppNavigation();
   const styles = useStyles();
-  const [mainHazard] = findHazards(sighting.hazardTaxa);
+  const [mainHazard = null] = findHazards(sighting.hazardTaxa);
   const dateTime = preferences.formatter.formatDateTime(
     Date.parse(sighting.t),
     time.coarseNowMs,
