@@ -9,9 +9,9 @@ import type { LatLon } from '../../../domain/geodesy/LatLon';
 import { createCamera } from '../../../domain/map/camera';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useStores } from '../../../hooks/useStores';
-import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { FontScaleLimit } from '../../../theme/FontScaleLimit';
 import { SPACING } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/theme';
 import { useFollowingCamera } from '../useFollowingCamera';
 import { useMapTarget, type MapTarget } from '../useMapTarget';
 import { Crosshair } from './Crosshair';
@@ -23,7 +23,7 @@ import { RecordingPanel } from './RecordingPanel';
 const MAX_CONTROL_FONT_SCALE = 1.25;
 
 export function InteractiveMap({ target }: { target: MapTarget }) {
-  const styles = useStyles();
+  const { colors, isDark } = useTheme();
   const stores = useStores();
   const insets = useSafeAreaInsets();
   const controller = useMapController(() =>
@@ -49,7 +49,14 @@ export function InteractiveMap({ target }: { target: MapTarget }) {
         onLongPress={handleLongPress}
         onFeaturePress={setWaypointId}
       />
-      <View style={[styles.statusBarScrim, { height: insets.top }]} />
+      {isDark && (
+        <View
+          style={[
+            styles.statusBarScrim,
+            { height: insets.top, backgroundColor: colors.backgroundTop },
+          ]}
+        />
+      )}
       <Crosshair controller={controller} />
       <FontScaleLimit maxFontScale={MAX_CONTROL_FONT_SCALE}>
         <View
@@ -81,17 +88,13 @@ export function InteractiveMap({ target }: { target: MapTarget }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, isDark }) => ({
-  screen: { flex: 1, backgroundColor: colors.surfaceMuted },
-  statusBarScrim: {
-    backgroundColor: colors.backgroundTop,
-    opacity: isDark ? 0.7 : 0,
-    pointerEvents: 'none',
-  },
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  statusBarScrim: { opacity: 0.7, pointerEvents: 'none' },
   controls: {
     gap: SPACING.sm,
     padding: SPACING.md,
     paddingTop: SPACING.xs,
     pointerEvents: 'box-none',
   },
-}));
+});
