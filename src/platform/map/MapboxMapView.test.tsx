@@ -1,5 +1,5 @@
 import '@rnmapbox/maps/setup-jest';
-import { MapView, ShapeSource } from '@rnmapbox/maps';
+import { MapView } from '@rnmapbox/maps';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 import { flushMicrotasks } from '../../../dev/fakes/FakeClock';
