@@ -16,6 +16,8 @@ const settingsSchema = z.object({
   theme: z.enum(['system', 'light', 'dark', 'night']),
   batterySaverOn: z.boolean(),
   hasSeenIntroduction: z.boolean(),
+  /** Mirrors the knot pictures. */
+  isLeftHanded: z.boolean().optional(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
