@@ -1,3 +1,5 @@
+import type { KnotDiagram } from '../../domain/knots/KnotDiagram';
+
 export type KnotId =
   | 'overhand'
   | 'figureEight'
@@ -40,4 +42,13 @@ export interface Knot {
   limits: string;
   /** Other names, and the tasks that a user would search for. */
   keywords: readonly string[];
+}
+
+export interface KnotStep {
+  title: string;
+  /** Names no side and no colour, since the mirror and the themes change them. */
+  text: string;
+  diagram: KnotDiagram;
+  /** A knot that the step uses without teaching it. */
+  requiredKnotId?: KnotId;
 }
