@@ -7,6 +7,7 @@ import { ALERT_SCENARIOS } from './alertScenarios';
 import { BAROMETER_SCENARIOS } from './barometerScenarios';
 import { HOME_SCENARIOS } from './homeScenarios';
 import { IDENTIFIER_SCENARIOS } from './identifierScenarios';
+import { KNOT_SCENARIOS } from './knotScenarios';
 import { LIGHT_SCENARIOS } from './lightScenarios';
 import { METRONOME_SCENARIOS } from './metronomeScenarios';
 import { CHECK_IN_SCENARIOS } from './checkInScenarios';
@@ -36,6 +37,7 @@ export const SCENARIOS: readonly Scenario[] = [
   ...METRONOME_SCENARIOS,
   ...CHECK_IN_SCENARIOS,
   ...MEDICAL_ID_SCENARIOS,
+  ...KNOT_SCENARIOS,
   ...POSITION_SCENARIOS,
   ...WAYPOINT_SCENARIOS,
   ...ROUTE_SCENARIOS,

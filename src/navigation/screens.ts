@@ -12,6 +12,8 @@ import { HomeScreen } from '../screens/Home/HomeScreen';
 import { MedicalIdScreen } from '../screens/MedicalId/MedicalIdScreen';
 import { MedicalIdFormScreen } from '../screens/MedicalIdForm/MedicalIdFormScreen';
 import { MapScreen } from '../screens/Map/MapScreen';
+import { KnotGuideScreen } from '../screens/KnotGuide/KnotGuideScreen';
+import { KnotsScreen } from '../screens/Knots/KnotsScreen';
 import { OdometerScreen } from '../screens/Odometer/OdometerScreen';
 import { PositionScreen } from '../screens/Position/PositionScreen';
 import { RadioReadoutScreen } from '../screens/RadioReadout/RadioReadoutScreen';
@@ -48,6 +50,8 @@ export const SCREENS: ScreenRegistry = {
   CheckIn: () => CheckInScreen,
   MedicalId: () => MedicalIdScreen,
   MedicalIdForm: () => MedicalIdFormScreen,
+  Knots: () => KnotsScreen,
+  KnotGuide: () => KnotGuideScreen,
   Position: () => PositionScreen,
   RadioReadout: () => RadioReadoutScreen,
   Waypoints: () => WaypointsScreen,

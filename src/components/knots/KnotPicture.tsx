@@ -1,0 +1,51 @@
+import { memo } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
+import Svg, { G, Text } from 'react-native-svg';
+import type { KnotDrawing } from '../../domain/knots/knotDrawing';
+import { useTheme } from '../../theme/theme';
+import { FONT_FAMILIES } from '../../theme/typography';
+import { KnotStroke } from './KnotStroke';
+
+interface KnotPictureProps {
+  drawing: KnotDrawing;
+  size: number;
+  isMirrored: boolean;
+  /** From 0 to 1. Without it the picture is still. */
+  progress?: SharedValue<number>;
+}
+
+export const KnotPicture = memo(function KnotPicture({
+  drawing,
+  size,
+  isMirrored,
+  progress,
+}: KnotPictureProps) {
+  const { colors } = useTheme();
+  const { viewBox, centerX, strokes, labels, labelSize } = drawing;
+  return (
+    <Svg width={size} height={size} viewBox={viewBox}>
+      <G
+        transform={
+          isMirrored ? `translate(${2 * centerX} 0) scale(-1 1)` : 'scale(1)'
+        }
+      >
+        {strokes.map((stroke, index) => (
+          <KnotStroke key={index} stroke={stroke} progress={progress} />
+        ))}
+      </G>
+      {labels.map(({ text, x, y }) => (
+        <Text
+          key={text}
+          x={isMirrored ? 2 * centerX - x : x}
+          y={y}
+          textAnchor="middle"
+          fill={colors.textMuted}
+          fontFamily={FONT_FAMILIES.bodyStrong}
+          fontSize={labelSize}
+        >
+          {text}
+        </Text>
+      ))}
+    </Svg>
+  );
+});

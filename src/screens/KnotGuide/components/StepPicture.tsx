@@ -1,0 +1,76 @@
+import { useMemo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { IconButton } from '../../../components/IconButton';
+import { KnotPicture } from '../../../components/knots/KnotPicture';
+import type { KnotStep } from '../../../data/knots/Knot';
+import { createKnotDrawing } from '../../../domain/knots/knotDrawing';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { RADIUS, SPACING } from '../../../theme/metrics';
+import { useStepAnimation } from './useStepAnimation';
+
+/** Leaves room for the step's text on a short screen. */
+const MAX_HEIGHT_FRACTION = 0.425;
+const BORDER_WIDTH = 1;
+
+interface StepPictureProps {
+  step: KnotStep;
+  isCurrent: boolean;
+  isMirrored: boolean;
+}
+
+export function StepPicture({ step, isCurrent, isMirrored }: StepPictureProps) {
+  const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  const size = Math.min(
+    width - 2 * (SPACING.lg + BORDER_WIDTH),
+    Math.round(height * MAX_HEIGHT_FRACTION),
+  );
+  const drawing = useMemo(() => createKnotDrawing(step.diagram), [step]);
+  const animation = useStepAnimation(drawing.travelRatio, isCurrent);
+
+  return (
+    <View style={styles.card}>
+      <View
+        accessible
+        role="img"
+        aria-label={`${isMirrored ? 'Left-handed picture' : 'Picture'}: ${step.title}`}
+      >
+        <KnotPicture
+          drawing={drawing}
+          size={size}
+          isMirrored={isMirrored}
+          progress={animation?.progress}
+        />
+      </View>
+      {animation && (
+        <View
+          style={[
+            styles.replayButton,
+            isMirrored ? styles.mirroredCorner : styles.corner,
+          ]}
+        >
+          <IconButton
+            icon="replay"
+            label="Replay step"
+            isFloating
+            onPress={animation.playStep}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    alignSelf: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  replayButton: { position: 'absolute', bottom: SPACING.sm },
+  corner: { right: SPACING.sm },
+  mirroredCorner: { left: SPACING.sm },
+}));

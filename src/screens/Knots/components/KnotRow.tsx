@@ -1,0 +1,53 @@
+import { observer } from 'mobx-react-lite';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { KnotPicture } from '../../../components/knots/KnotPicture';
+import { ListRow } from '../../../components/ListRow';
+import type { Knot } from '../../../data/knots/Knot';
+import { KNOT_STEPS } from '../../../data/knots/knotSteps';
+import { createKnotDrawing } from '../../../domain/knots/knotDrawing';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useStores } from '../../../hooks/useStores';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { RADIUS } from '../../../theme/metrics';
+import { getElement } from '../../../utils/arrays';
+
+const THUMBNAIL_SIZE = 96;
+
+export const KnotRow = observer(function KnotRow({ knot }: { knot: Knot }) {
+  const styles = useStyles();
+  const { preferences } = useStores();
+  const navigation = useAppNavigation();
+  const drawing = useMemo(() => {
+    const steps = KNOT_STEPS[knot.id];
+    return createKnotDrawing({
+      ...getElement(steps, steps.length - 1).diagram,
+      arrows: [],
+    });
+  }, [knot.id]);
+
+  return (
+    <ListRow
+      title={knot.name}
+      detail={knot.summary}
+      leading={
+        <View aria-hidden style={styles.thumbnail}>
+          <KnotPicture
+            drawing={drawing}
+            size={THUMBNAIL_SIZE}
+            isMirrored={preferences.settings.isLeftHanded ?? false}
+          />
+        </View>
+      }
+      onPress={() => navigation.navigate('KnotGuide', { knotId: knot.id })}
+    />
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  thumbnail: {
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.successSurface,
+  },
+}));
