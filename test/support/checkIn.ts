@@ -29,8 +29,12 @@ export async function launchWithCheckIn({
   return { services, stores, checkIn: stores.checkIn };
 }
 
-export function advanceToMinute({ clock }, minuteCount) {
-  return clock.advanceBy(getTimeAtMinute(minuteCount) - clock.getNowMs());
+/** Skips up to a minute at a time, so that the audio's frequent timers run once per step. */
+export async function advanceToMinute({ clock }, minuteCount) {
+  const endMs = getTimeAtMinute(minuteCount);
+  while (clock.getNowMs() < endMs) {
+    await clock.skipBy(Math.min(MS_PER_MINUTE, endMs - clock.getNowMs()));
+  }
 }
 
 /** The minute of each notification of `kind`. */

@@ -1,9 +1,7 @@
 import { compareStructural, computed, makeObservable, reaction } from 'mobx';
-import { createCheckInAlert } from '../../domain/alerts/checkInAlert';
 import { recoverCheckIn } from '../../domain/checkIn/alarmSchedule';
 import {
   createCheckIn,
-  getBackByMs,
   getOverdueAtMs,
   isOverdue,
   toCheckInFix,
@@ -14,8 +12,6 @@ import {
 } from '../../domain/checkIn/checkIn';
 import type { LocationFix } from '../../domain/geodesy/LocationFix';
 import { shouldReplaceFix } from '../../domain/geodesy/shouldReplaceFix';
-import { DEEP_LINKS } from '../../navigation/deepLinks';
-import type { ForegroundNotification } from '../../services/ForegroundService';
 import { RecordRepository } from '../../storage/RecordRepository';
 import { CHECK_IN_RECORD } from '../../storage/records/checkIn';
 import { createRecordId } from '../../utils/createRecordId';
@@ -23,28 +19,21 @@ import type { Unsubscribe } from '../../utils/EventEmitter';
 import { logError } from '../../utils/logError';
 import { SerialQueue } from '../../utils/SerialQueue';
 import { MS_PER_MINUTE } from '../../utils/timeConstants';
-import { formatDate, toIsoString } from '../../utils/timeFormat';
+import { toIsoString } from '../../utils/timeFormat';
 import type { AppStores } from '../AppStores';
 import { AlarmScheduler } from './AlarmScheduler';
+import {
+  startCheckInEffects,
+  type EffectDependencies,
+} from './startCheckInEffects';
 
 /** The longest delay in noticing a clock change or retrying a failed schedule. */
 export const REFRESH_INTERVAL_MS = 30_000;
 
 const MIN_FIX_SAVE_INTERVAL_MS = MS_PER_MINUTE;
 
-type Dependencies = Pick<
-  AppStores,
-  | 'services'
-  | 'database'
-  | 'device'
-  | 'time'
-  | 'alerts'
-  | 'preferences'
-  | 'permissions'
-  | 'foregroundService'
-  | 'audio'
-  | 'location'
->;
+type Dependencies = EffectDependencies &
+  Pick<AppStores, 'database' | 'device' | 'permissions'>;
 
 export class CheckInStore {
   private readonly repository: RecordRepository<CheckIn>;
@@ -99,25 +88,8 @@ export class CheckInStore {
   }
 
   start(): void {
-    const {
-      alerts,
-      device,
-      foregroundService,
-      location,
-      permissions,
-      preferences,
-      time,
-    } = this.stores;
-    alerts.addSource(
-      () =>
-        this.running &&
-        createCheckInAlert(
-          this.running,
-          time.coarseNowMs,
-          preferences.formatter,
-        ),
-    );
-    foregroundService.addTask('checkIn', () => this.describeForegroundTask());
+    const { device, location, permissions } = this.stores;
+    startCheckInEffects(this, this.stores);
     location.subscribeToFixes((fix) => this.handleFix(fix));
 
     this.alarmQueue
@@ -135,19 +107,6 @@ export class CheckInStore {
       ],
       () => void this.rescheduleAlarms(),
       { equals: compareStructural },
-    );
-    reaction(
-      () => this.running !== null,
-      (isRunning) => {
-        this.releaseLocation?.();
-        this.releaseLocation = isRunning ? location.acquire('periodic') : null;
-      },
-      { fireImmediately: true },
-    );
-    reaction(
-      () => this.isAlarmSounding,
-      (isSounding) => this.setAlarmSound(isSounding),
-      { fireImmediately: true },
     );
   }
 
@@ -272,32 +231,6 @@ export class CheckInStore {
       // The fix event substitutes for a suspended timer.
       void this.refreshAlarms();
     }
-  }
-
-  private setAlarmSound(isSounding: boolean): void {
-    const { audio, services } = this.stores;
-    if (isSounding) {
-      audio.startSound('alarm');
-      services.device.vibrate('warning');
-    } else {
-      audio.stopSound('alarm');
-    }
-  }
-
-  private describeForegroundTask(): ForegroundNotification | null {
-    if (this.running === null) {
-      return null;
-    }
-    const backByMs = getBackByMs(this.running);
-    const time = this.stores.preferences.formatter.formatTime(backByMs);
-    return {
-      title:
-        this.state === 'overdue'
-          ? 'Check-in is overdue'
-          : 'Check-in is running',
-      body: `Back by ${time} on ${formatDate(backByMs, this.getNowMs())}`,
-      url: DEEP_LINKS.CheckIn,
-    };
   }
 }
 

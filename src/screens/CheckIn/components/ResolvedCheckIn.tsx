@@ -1,6 +1,6 @@
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/layout/Screen';
-import { Button } from '../../../components/Button';
 import { useStores } from '../../../hooks/useStores';
 import { HELP_TOPICS } from '../helpTopics';
 import { SchedulingFailureBanner } from './SchedulingFailureBanner';
