@@ -13,24 +13,31 @@ describe.each([
   'hike_garmin_connect.gpx',
   'hike_garmin_etrex32x.gpx',
 ])('a simulated walker on %s', (fileName) => {
-  const segments = readHikeFixes(fileName);
-  const importedPoints = segments.flatMap((fixes, segmentIndex) =>
-    fixes.map((fix) => ({ ...fix, segmentIndex })),
-  );
-  const recordedPoints = recordTrack(segments.flat()).points;
+  let importedPoints;
+  let recordedPoints;
+
+  beforeAll(async () => {
+    const segments = await readHikeFixes(fileName);
+    importedPoints = segments.flatMap((fixes, segmentIndex) =>
+      fixes.map((fix) => ({ ...fix, segmentIndex })),
+    );
+    recordedPoints = recordTrack(segments.flat()).points;
+  });
 
   describe.each([0.4, 0.7, 1])('after %d of the recording', (fraction) => {
-    const points = recordedPoints
-      .slice(0, Math.round(fraction * recordedPoints.length))
-      .reverse();
+    const getReturnPoints = () =>
+      recordedPoints
+        .slice(0, Math.round(fraction * recordedPoints.length))
+        .reverse();
 
     it('retraces to the start', async () => {
       expectArrival(
-        await simulateWalker(points, { skipsLoops: true, ...NOISE }),
+        await simulateWalker(getReturnPoints(), { skipsLoops: true, ...NOISE }),
       );
     });
 
     it('retraces from 200 m off the trail', async () => {
+      const points = getReturnPoints();
       const start = findOffTrailPosition(points, 0, 200);
 
       expectArrival(

@@ -79,6 +79,17 @@ describe('on the trail', () => {
     expect(guidance.target.alongM).toBeLessThan(82);
   });
 
+  it('stays on its leg while steady fixes drift onto the next leg', async () => {
+    const addFix = await followCorners(TRAIL_SHAPES.switchbacks, true);
+    addFix(8, 2);
+    addFix(10, 10);
+    addFix(12, 18);
+
+    const guidance = addFix(14, 26);
+
+    expect(guidance.target.alongM).toBeLessThan(82);
+  });
+
   it('aims at a hairpin bend instead of across it', async () => {
     const addFix = await followCorners(TRAIL_SHAPES.switchbacks, true);
 

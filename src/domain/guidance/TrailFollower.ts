@@ -3,6 +3,11 @@ import { computeBearingDeg, computeDistanceM } from '../geodesy/greatCircle';
 import type { LatLon } from '../geodesy/LatLon';
 import { hasArrived, type GuidanceFix } from './arrival';
 import {
+  computeOverlapToleranceM,
+  findLastPass,
+  findOverlappingPasses,
+} from './overlappingPasses';
+import {
   selectNearestMatch,
   type Trail,
   type TrailMatch,
@@ -22,16 +27,16 @@ const MIN_OFF_TRAIL_DISTANCE_M = 30;
 const OFF_TRAIL_DISTANCE_PER_ACCURACY = 2;
 const REJOIN_DISTANCE_M = 15;
 
+const MAX_TRACKING_STEP_M = 10;
+const MAX_TRACKING_LAG_M = 10;
+const MAX_TRACKING_OFFSET_M = 25;
+
+/** While tracking, a shorter loop is more likely a hairpin whose legs GPS error has joined. */
+const MIN_LOOP_LENGTH_M = 200;
+
 /** Another stretch must be this much nearer than the current one to replace it. */
 const MIN_REMATCH_MARGIN_M = 10;
 const REMATCH_MARGIN_PER_ACCURACY = 1.5;
-
-/**
- * Two passes count as the same path when their separation is small against the
- * length of trail between them. The legs of a switchback diverge faster.
- */
-const OVERLAP_TOLERANCE_PER_ALONG_M = 0.02;
-const MAX_OVERLAP_TOLERANCE_M = 15;
 
 /** Going back further than this along a two-way stretch selects its return pass. */
 const MAX_BACKTRACK_M = 100;
@@ -52,22 +57,12 @@ export interface Guidance {
   remainingClimbM: number | null;
 }
 
-function computeOverlapToleranceM(
-  first: TrailMatch,
-  second: TrailMatch,
-): number {
-  return Math.min(
-    MAX_OVERLAP_TOLERANCE_M,
-    OVERLAP_TOLERANCE_PER_ALONG_M *
-      Math.abs(first.point.alongM - second.point.alongM),
-  );
-}
-
 /** Tracks progress along a trail, and aims at a point further along it. */
 export class TrailFollower {
   private progress: TrailPoint;
   private target: TrailPoint;
   private maxProgressM = 0;
+  private previousPosition: LatLon | null = null;
   private isOffTrail = false;
 
   /** With `skipsLoops`, wherever the trail meets itself it continues on the pass nearest its end. */
@@ -81,9 +76,18 @@ export class TrailFollower {
 
   addFix(fix: GuidanceFix): Guidance {
     const { end, hasElevation } = this.trail;
-    const candidates = this.findCandidates(fix, this.getSearchLimitM(fix));
+    const candidates = findOverlappingPasses(
+      this.trail,
+      fix,
+      this.getSearchLimitM(fix),
+    );
     const nearest = selectNearestMatch(candidates);
-    this.updateProgress(this.matchFix(fix, nearest, candidates));
+    const isTracking = this.isTracking(fix);
+    const match = isTracking
+      ? this.matchLookahead(fix)
+      : this.selectMatch(fix, nearest, candidates);
+    this.updateProgress(match.point, isTracking ? MIN_LOOP_LENGTH_M : 0);
+    this.previousPosition = fix;
     this.updateOffTrailState(fix, nearest.distanceM);
 
     const target = this.isOffTrail ? nearest.point : this.target;
@@ -118,49 +122,63 @@ export class TrailFollower {
       : Infinity;
   }
 
-  /** Returns the nearest match and those of the passes that overlap it, in trail order. */
-  private findCandidates(position: LatLon, maxAlongM = Infinity): TrailMatch[] {
-    const matches = this.trail.findPasses(
-      position,
-      MAX_OVERLAP_TOLERANCE_M,
-      maxAlongM,
+  /**
+   * True while the user moves steadily beside the current stretch. A nearer
+   * stretch, such as the next leg of a switchback, is then only GPS error.
+   */
+  private isTracking(fix: GuidanceFix): boolean {
+    const { previousPosition, progress, target, trail } = this;
+    if (
+      previousPosition === null ||
+      computeDistanceM(previousPosition, fix) > MAX_TRACKING_STEP_M
+    ) {
+      return false;
+    }
+    const minAlongM = progress.alongM - MAX_TRACKING_LAG_M;
+    const { point, distanceM } = trail.matchStretch(
+      fix,
+      minAlongM,
+      target.alongM,
     );
-    const nearest = selectNearestMatch(matches);
-    return matches.filter(
-      (match) =>
-        match.distanceM <=
-        nearest.distanceM + computeOverlapToleranceM(match, nearest),
-    );
+    return point.alongM > minAlongM && distanceM <= MAX_TRACKING_OFFSET_M;
   }
 
-  private matchFix(
-    fix: GuidanceFix,
-    nearest: TrailMatch,
-    candidates: readonly TrailMatch[],
-  ): TrailPoint {
+  private matchLookahead(fix: GuidanceFix): TrailMatch {
     const { progress, target, trail } = this;
     // After an interval without fixes the user can be beyond the target.
     const maxAlongM = Math.max(
       target.alongM,
       progress.alongM + Math.min(computeDistanceM(progress, fix), MAX_STEP_M),
     );
-    const current = trail.matchStretch(fix, progress.alongM, maxAlongM);
+    return trail.matchStretch(fix, progress.alongM, maxAlongM);
+  }
+
+  private selectMatch(
+    fix: GuidanceFix,
+    nearest: TrailMatch,
+    candidates: readonly TrailMatch[],
+  ): TrailMatch {
+    const current = this.matchLookahead(fix);
     const marginM =
       Math.max(
         MIN_REMATCH_MARGIN_M,
         REMATCH_MARGIN_PER_ACCURACY * fix.accuracyM,
       ) + computeOverlapToleranceM(current, nearest);
     if (current.distanceM <= nearest.distanceM + marginM) {
-      return current.point;
+      return current;
     }
     const nextMatch = candidates.find(
       ({ point }) => point.alongM >= this.maxProgressM - MAX_BACKTRACK_M,
     );
-    return (nextMatch ?? getElement(candidates, 0)).point;
+    return nextMatch ?? getElement(candidates, 0);
   }
 
-  private updateProgress(point: TrailPoint): void {
-    this.progress = this.options.skipsLoops ? this.findLastPass(point) : point;
+  private updateProgress(point: TrailPoint, minLoopLengthM: number): void {
+    const lastPass = this.options.skipsLoops
+      ? findLastPass(this.trail, point)
+      : point;
+    this.progress =
+      lastPass.alongM - point.alongM >= minLoopLengthM ? lastPass : point;
     this.target = this.findTarget();
     const { alongM } = this.progress;
     if (
@@ -169,13 +187,6 @@ export class TrailFollower {
     ) {
       this.maxProgressM = alongM;
     }
-  }
-
-  private findLastPass(point: TrailPoint): TrailPoint {
-    return this.findCandidates(point).reduce(
-      (last, match) => (match.point.alongM > last.alongM ? match.point : last),
-      point,
-    );
   }
 
   /**

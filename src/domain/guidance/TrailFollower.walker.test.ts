@@ -12,6 +12,9 @@ import { recordTrack } from '../../../test/support/track/recordTrack';
 import { TUNING_ROUTES } from '../../../test/support/track/simulatedRoutes';
 import { simulateFixes } from '../../../test/support/track/simulateFixes';
 import fc from 'fast-check';
+import { normalizeSignedAngle } from '../geodesy/angles';
+import { buildTrail } from './buildTrail';
+import { TrailFollower } from './TrailFollower';
 
 describe.each(Object.entries(TRAIL_SHAPES))(
   'a simulated walker on %s',
@@ -110,6 +113,38 @@ describe('a simulated walker', () => {
 
     expectArrival(await simulateWalker(points, { skipsLoops: false }));
   });
+
+  it.each(TUNING_ROUTES)(
+    'who keeps to the true path of $name is never pointed backwards for 25 m',
+    async (route) => {
+      const { points } = recordTrack(simulateFixes(route, { sigmaM: 3 }).fixes);
+      const follower = new TrailFollower(
+        await buildTrail(points.toReversed()),
+        { skipsLoops: true },
+      );
+      const returnFixes = simulateFixes(route, {
+        sigmaM: 3,
+        seed: 2,
+        intervalS: 3,
+        hasVelocity: true,
+      })
+        .fixes.filter((fix) => fix.speedMps > 0.5)
+        .reverse();
+
+      let backwardRunM = 0;
+      const backwardRunsM = returnFixes.map((fix) => {
+        // `courseDeg` is the outbound direction.
+        const angleDeg = normalizeSignedAngle(
+          follower.addFix(fix).bearingDeg - fix.courseDeg,
+        );
+        backwardRunM =
+          Math.abs(angleDeg) < 60 ? backwardRunM + 3 * fix.speedMps : 0;
+        return backwardRunM;
+      });
+
+      expect(Math.max(...backwardRunsM)).toBeLessThan(25);
+    },
+  );
 
   it('reaches the end of any trail', async () => {
     const coordinate = fc.integer({ min: -150, max: 150 });
