@@ -24,7 +24,8 @@ export const SKY_SCENARIOS: Scenario[] = [
   {
     ...SKY,
     name: 'sky/main',
-    setUp: (services) => setUpSky(services, { elapsedHours: 7, pitchDeg: 122 }),
+    setUp: (services) =>
+      setUpSky(services, { elapsedHours: 9, headingDeg: 20, pitchDeg: 121 }),
   },
   {
     ...SKY,

@@ -33,14 +33,16 @@ export function CalibrationBanner({ notice, onPress }: CalibrationBannerProps) {
         </AppText>
         <AppText variant="caption">{notice.message}</AppText>
       </View>
-      <Icon name="chevron-right" color="warningText" />
+      <View style={styles.chevron}>
+        <Icon name="chevron-right" color="warningText" />
+      </View>
     </Touchable>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   banner: {
-    flexDirection: 'row',
+    flexDirection: isLargeText ? 'column' : 'row',
     alignItems: 'center',
     gap: SPACING.sm,
     padding: SPACING.sm,
@@ -55,5 +57,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   illustration: { transform: [{ scale: 0.3 }] },
-  text: { flex: 1 },
+  text: isLargeText ? { alignSelf: 'stretch' } : { flex: 1 },
+  chevron: isLargeText
+    ? { position: 'absolute', top: SPACING.xl, right: SPACING.sm }
+    : {},
 }));

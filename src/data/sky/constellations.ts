@@ -2,6 +2,8 @@ import type { StarName } from './namedStars';
 
 export interface Constellation {
   name: string;
+  /** Set where the name would cover the pole's marker. */
+  isLabelHidden?: boolean;
   /** Each is drawn as one connected line. */
   lines: readonly (readonly StarName[])[];
   /** A dashed line leads from the midpoint of `stars` to the pole of `hemisphere`. */
@@ -24,6 +26,7 @@ export const CONSTELLATIONS: readonly Constellation[] = [
   },
   {
     name: 'Little Dipper',
+    isLabelHidden: true,
     lines: [
       ['Polaris', 'Yildun', 'Epsilon UMi', 'Zeta UMi'],
       ['Zeta UMi', 'Eta UMi', 'Pherkad', 'Kochab', 'Zeta UMi'],

@@ -80,9 +80,11 @@ export function buildSkyScene(position: LatLon, timeMs: number): SkyScene {
         ? { from: computeMeanDirection(toVectors(pointer.stars)), to: pole }
         : [],
     ),
-    labels: CONSTELLATIONS.map(({ name, lines }) => ({
-      name,
-      vector: computeMeanDirection(toVectors(lines.flat())),
-    })).filter(({ vector }) => vector.z > 0),
+    labels: CONSTELLATIONS.filter(({ isLabelHidden }) => !isLabelHidden)
+      .map(({ name, lines }) => ({
+        name,
+        vector: computeMeanDirection(toVectors(lines.flat())),
+      }))
+      .filter(({ vector }) => vector.z > 0),
   };
 }

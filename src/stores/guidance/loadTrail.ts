@@ -38,12 +38,13 @@ export async function loadTrail(
   source: TrailSource,
 ): Promise<LoadedTrail> {
   const isTrip = source.kind === 'trip';
+  // Started before the read, so that its first slice does not extend the read's last one.
+  const timeSlicer = new TimeSlicer();
   // A recording grows while its points load, so its count is read first.
   const expectedPointCount = await loadPointCount(stores, source);
   const points = await (isTrip ? stores.trips : stores.routes).loadPoints(
     source.id,
   );
-  const timeSlicer = new TimeSlicer();
   return {
     lines: await simplifyTrack(points, timeSlicer),
     trail: await buildTrail(isTrip ? points.toReversed() : points, timeSlicer),

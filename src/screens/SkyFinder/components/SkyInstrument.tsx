@@ -88,10 +88,10 @@ export const SkyInstrument = observer(function SkyInstrument({
   );
 });
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   viewport: {
     flexGrow: 1,
-    minHeight: 260,
+    minHeight: isLargeText ? 400 : 260,
     overflow: 'hidden',
     borderRadius: RADIUS.card,
     borderWidth: 1,

@@ -6,6 +6,9 @@ import { ProjectedView, type ProjectionProps } from './ProjectedView';
 
 const TICK_HEIGHT_PX = 16;
 
+/** Above the stars, where it cannot meet a horizon label. */
+const CONSTELLATION_OFFSET_Y_PX = -52;
+
 interface LabelProps extends ProjectionProps {
   name: string;
 }
@@ -25,7 +28,7 @@ export function HorizonLabel({ name, ...projection }: LabelProps) {
 export function ConstellationLabel({ name, ...projection }: LabelProps) {
   const colors = useSkyColors();
   return (
-    <ProjectedView {...projection} offsetYPx={SPACING.xl}>
+    <ProjectedView {...projection} offsetYPx={CONSTELLATION_OFFSET_Y_PX}>
       <AppText variant="caption" style={{ color: colors.line }}>
         {name}
       </AppText>
