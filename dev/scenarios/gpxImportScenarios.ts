@@ -50,6 +50,12 @@ export const GPX_IMPORT_SCENARIOS: Scenario[] = [
   { ...PREVIEW, name: 'gpxImport/saved', run: importFile },
   {
     ...PREVIEW,
+    name: 'gpxImport/onMap',
+    run: importFile,
+    steps: [{ press: 'Show on map' }],
+  },
+  {
+    ...PREVIEW,
     name: 'gpxImport/duplicate',
     async run(context) {
       await importFile(context);

@@ -35,6 +35,11 @@ export const WAYPOINT_SCENARIOS: Scenario[] = [
     setUp: (services) => seedWaypoints(services, [IMPORTED_WAYPOINT]),
     steps: [{ press: 'Laurel Branch' }],
   },
+  {
+    name: 'waypoints/onMap',
+    route,
+    steps: [OPEN_CAMP, { press: 'Show on map' }],
+  },
   { name: 'waypoints/add', route, steps: [OPEN_ADD_SHEET] },
   { name: 'waypoints/addNoFix', route, fix: null, steps: [OPEN_ADD_SHEET] },
   { name: 'waypoints/edit', route, steps: [OPEN_CAMP, { press: 'Edit' }] },
