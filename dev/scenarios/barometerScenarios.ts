@@ -1,7 +1,7 @@
 import { computeStandardPressureHpa } from '../../src/domain/barometer/barometricAltitude';
+import { FIRST_PRESSURE_TIMEOUT_MS } from '../../src/services/PressureSensor';
 import { MS_PER_HOUR } from '../../src/utils/timeConstants';
 import { toIsoString } from '../../src/utils/timeFormat';
-import { FIRST_PRESSURE_TIMEOUT_MS } from '../../src/services/PressureSensor';
 import { DEFAULT_TIME_MS } from '../fakes/FakeClock';
 import {
   computeFairPressureHpa,

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Alert } from '../../domain/alerts/alert';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useStores } from '../../hooks/useStores';
 import { openRoute } from '../../navigation/openRoute';
 import { TONE_COLORS } from '../../theme/colors';
@@ -36,6 +37,7 @@ function getSecondLine([firstAlert, ...otherAlerts]: readonly Alert[]): string {
 export const AlertSlot = observer(function AlertSlot() {
   const { colors } = useTheme();
   const navigation = useAppNavigation();
+  const isNarrowWindow = useIsNarrowWindow();
   const { activeAlerts } = useStores().alerts;
   const [isListVisible, setIsListVisible] = useState(false);
   const [firstAlert] = activeAlerts;
@@ -58,16 +60,18 @@ export const AlertSlot = observer(function AlertSlot() {
           { backgroundColor: colors[TONE_COLORS[tone].background] },
         ]}
       >
-        <Icon
-          name={
-            firstAlert
-              ? ALERT_PRESENTATION[firstAlert.kind].icon
-              : 'bell-outline'
-          }
-          color={
-            tone === 'neutral' ? 'accentText' : TONE_COLORS[tone].foreground
-          }
-        />
+        {!isNarrowWindow && (
+          <Icon
+            name={
+              firstAlert
+                ? ALERT_PRESENTATION[firstAlert.kind].icon
+                : 'bell-outline'
+            }
+            color={
+              tone === 'neutral' ? 'accentText' : TONE_COLORS[tone].foreground
+            }
+          />
+        )}
         <View style={styles.text}>
           <AppText variant="captionStrong" numberOfLines={1}>
             {title}

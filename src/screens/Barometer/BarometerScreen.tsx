@@ -11,8 +11,8 @@ import { useLocationWatch } from '../../hooks/useLocationWatch';
 import { useSharedResource } from '../../hooks/useSharedResource';
 import { useStores } from '../../hooks/useStores';
 import type { PressureError } from '../../services/PressureSensor';
-import { AltitudeCard } from './components/AltitudeCard';
 import { AltimeterCalibrationSheet } from './components/AltimeterCalibrationSheet';
+import { AltitudeCard } from './components/AltitudeCard';
 import { PressureCard } from './components/PressureCard';
 import { StormWatchStatus } from './components/StormWatchStatus';
 

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import type { RecordDefinition } from '../RecordRepository';
 import { idSchema, timestampSchema } from './fields';
 

@@ -94,7 +94,7 @@ export class TurnAroundNotifier {
       id: NOTIFICATION_ID,
       kind: 'reminder',
       title: formatTurnAroundTitle(plan, plan.turnAroundMs, formatter),
-      body: `The walk back takes about ${formatDuration(plan.returnDurationMs)}, and it gets dark at ${formatter.formatTime(plan.darkMs)}.`,
+      body: `Retracing your trail takes about ${formatDuration(plan.returnDurationMs)}, and it gets dark at ${formatter.formatTime(plan.darkMs)}.`,
       url: DEEP_LINKS.Odometer,
     };
     if (plan.turnAroundMs - nowMs >= MIN_SCHEDULE_DELAY_MS) {

@@ -1,17 +1,16 @@
 import dayjs from 'dayjs';
 import { observer } from 'mobx-react-lite';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { formatForecastDay } from '../../../components/conditions/formatForecastDay';
 import { getWeatherCondition } from '../../../components/conditions/weatherConditions';
 import { Icon, type IconName } from '../../../components/Icon';
 import type { ForecastDay } from '../../../domain/forecast/Forecast';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useStores } from '../../../hooks/useStores';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { ICON_SIZE, SPACING } from '../../../theme/metrics';
 import { TemperatureBar, type TemperatureRange } from './TemperatureBar';
-
-const MIN_WINDOW_WIDTH_WITH_BAR = 360;
 
 interface ForecastRowProps {
   day: ForecastDay;
@@ -36,7 +35,7 @@ export const ForecastRow = observer(function ForecastRow({
   weekRange,
 }: ForecastRowProps) {
   const styles = useStyles();
-  const windowWidth = useWindowDimensions().width;
+  const isNarrowWindow = useIsNarrowWindow();
   const { formatter } = useStores().preferences;
   const condition = getWeatherCondition(day.code);
   const texts = formatForecastDay(day, formatter);
@@ -72,7 +71,7 @@ export const ForecastRow = observer(function ForecastRow({
         <AppText color="textMuted" align="right" style={styles.temperature}>
           {texts.low}
         </AppText>
-        {windowWidth >= MIN_WINDOW_WIDTH_WITH_BAR && (
+        {!isNarrowWindow && (
           <TemperatureBar dayRange={dayRange} weekRange={weekRange} />
         )}
         <AppText variant="bodyStrong" align="right" style={styles.temperature}>

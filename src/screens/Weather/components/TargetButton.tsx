@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
@@ -23,22 +24,21 @@ export const TargetButton = observer(function TargetButton({
     cache.destination === null && forecast.isFarAway
       ? 'Where I was'
       : getTargetName(cache);
-  const label =
-    cache.elevationM === null
-      ? name
-      : `${name} · ${preferences.formatter.formatLength(cache.elevationM).text} elevation`;
   return (
     <Touchable
-      aria-label={`Change place: ${label}`}
+      aria-label={`Change place: ${name}`}
       onPress={onPress}
       style={styles.button}
     >
       <Icon
         name={cache.destination ? 'map-marker-outline' : 'crosshairs-gps'}
       />
-      <AppText variant="bodyStrong" style={styles.label}>
-        {label}
-      </AppText>
+      <View style={styles.label}>
+        <AppText variant="bodyStrong">{name}</AppText>
+        {cache.elevationM !== null && (
+          <AppText variant="caption">{`Elevation ${preferences.formatter.formatLength(cache.elevationM).text}`}</AppText>
+        )}
+      </View>
       <Icon name="chevron-down" />
     </Touchable>
   );
