@@ -1,9 +1,6 @@
 import type { Identification } from '../../src/domain/identifier/Identification';
+import { getGenus } from '../../src/domain/identifier/parseLabel';
 import type { PhotoEvaluation } from './evaluatePhotos';
-
-function getGenus(scientificName: string): string | undefined {
-  return scientificName.split(' ')[0];
-}
 
 function hasWarning({ hazardTaxa }: Identification): boolean {
   return hazardTaxa.length > 0;
@@ -17,14 +14,12 @@ function hasGenusInTop(
   { row, assessment }: PhotoEvaluation,
   candidateCount: number,
 ): boolean {
-  const expectedGenera = row.scientific_name.split(' or ').map(getGenus);
+  const expectedGenera = row.scientific_name
+    .split(' or ')
+    .map((scientificName) => getGenus({ scientificName }));
   return assessment.candidates
     .slice(0, candidateCount)
-    .some(
-      ({ scientificName }) =>
-        scientificName !== null &&
-        expectedGenera.includes(getGenus(scientificName)),
-    );
+    .some((candidate) => expectedGenera.includes(getGenus(candidate)));
 }
 
 export function summarizeEvaluations(evaluations: PhotoEvaluation[]) {

@@ -29,6 +29,11 @@ export class PhotoIdentifier {
       return assessPredictions(subject, {
         general: await general.classify(input),
         species: species && (await species.classify(input)),
+        mirroredSpecies:
+          species &&
+          (await species.classify(
+            packInputTensor(image, { isMirrored: true }),
+          )),
       });
     });
   }

@@ -8,11 +8,22 @@ const GENERAL_LABELS = readFileSync('assets/models/general-labels.txt', 'utf8')
   .split('\n')
   .map(parseLabel);
 
+function createSpeciesPredictions(confidences) {
+  return Object.entries(confidences).map(([name, confidence]) => ({
+    commonName: name,
+    scientificName: name,
+    // The general model has a snake at this index.
+    classIndex: 56,
+    confidence,
+  }));
+}
+
 /** Takes confidences by the general model's common names and by species' scientific names. */
 function assessConfidences(
   subject,
   generalConfidences,
   speciesConfidences = null,
+  mirroredConfidences = speciesConfidences,
 ) {
   const general = Object.entries(generalConfidences).map(
     ([name, confidence]) => {
@@ -22,16 +33,12 @@ function assessConfidences(
       return { ...GENERAL_LABELS[classIndex], classIndex, confidence };
     },
   );
-  const species =
-    speciesConfidences &&
-    Object.entries(speciesConfidences).map(([name, confidence]) => ({
-      commonName: name,
-      scientificName: name,
-      // The general model has a snake at this index.
-      classIndex: 56,
-      confidence,
-    }));
-  return assessPredictions(subject, { general, species });
+  return assessPredictions(subject, {
+    general,
+    species: speciesConfidences && createSpeciesPredictions(speciesConfidences),
+    mirroredSpecies:
+      mirroredConfidences && createSpeciesPredictions(mirroredConfidences),
+  });
 }
 
 describe('candidates', () => {
@@ -78,6 +85,20 @@ describe('isUncertain', () => {
       );
     },
   );
+
+  it.each([
+    [{ 'Viola alba': 0.4, Bellis: 0.3 }, true],
+    [{ 'Viola alba': 0.4, 'Viola odorata': 0.3 }, false],
+  ])('with %j for the mirror image is %s', (mirroredConfidences, expected) => {
+    const assessment = assessConfidences(
+      'plant',
+      {},
+      { 'Viola alba': 0.7 },
+      mirroredConfidences,
+    );
+
+    expect(assessment.isUncertain).toBe(expected);
+  });
 
   it('is true when a species model names a non-organism', () => {
     expect(

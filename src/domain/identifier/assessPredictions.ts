@@ -6,6 +6,7 @@ import {
   UNNAMED_PLANT_TAXON,
 } from './generalClasses';
 import type { Identification, Subject } from './Identification';
+import { getGenus } from './parseLabel';
 
 const CANDIDATE_COUNT = 3;
 const MIN_CONFIDENCE = 0.5;
@@ -25,6 +26,8 @@ interface ModelPredictions {
   general: Prediction[];
   /** Null when the subject has no species model in this build. */
   species: Prediction[] | null;
+  /** The same model's predictions for the mirror image. */
+  mirroredSpecies: Prediction[] | null;
 }
 
 function findOwnHazardTaxon({ scientificName }: Prediction): string | null {
@@ -81,6 +84,19 @@ function hasConfidentName([top]: Prediction[]): boolean {
   );
 }
 
+/** Mirroring changes no species, so a genus that it removes was a chance match. */
+function confirmsTopGenus(
+  mirrored: Prediction[],
+  [top]: Prediction[],
+): boolean {
+  return (
+    top !== undefined &&
+    findProbableKeys(mirrored, getGenus).some(
+      (genus) => genus === getGenus(top),
+    )
+  );
+}
+
 function isNonOrganism([top]: Prediction[]): boolean {
   return (
     top?.scientificName === null &&
@@ -91,7 +107,7 @@ function isNonOrganism([top]: Prediction[]): boolean {
 /** Applies the uncertainty and warning rules to ranked predictions. */
 export function assessPredictions(
   subject: Subject,
-  { general, species }: ModelPredictions,
+  { general, species, mirroredSpecies }: ModelPredictions,
 ): Assessment {
   const evidentSubject = findEvidentSubject(general);
   const suggestedSubject = includesSubject(subject, evidentSubject)
@@ -105,6 +121,8 @@ export function assessPredictions(
   );
   const isUncertain =
     !hasConfidentName(candidates) ||
+    (mirroredSpecies !== null &&
+      !confirmsTopGenus(mirroredSpecies, candidates)) ||
     suggestedSubject !== null ||
     isNonOrganism(general);
 

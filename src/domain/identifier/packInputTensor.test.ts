@@ -35,6 +35,13 @@ describe('packInputTensor', () => {
     },
   );
 
+  it('mirrors each row on request', () => {
+    const tensor = packInputTensor(createImage('BGRA'), { isMirrored: true });
+
+    expect([...tensor.slice(0, 3)]).toEqual([236, 3, 7]);
+    expect([...tensor.slice(-3)]).toEqual([13, 226, 7]);
+  });
+
   it('rejects an unknown pixel format', () => {
     expect(() => packInputTensor(createImage('unknown', 'RGBA'))).toThrow(
       'received unknown',

@@ -44,7 +44,10 @@ function getChannelOffset(pixelFormat: string, channel: string): number {
 }
 
 /** Crops the centre of `image` and packs it as uint8 RGB. */
-export function packInputTensor(image: PixelImage): Uint8Array<ArrayBuffer> {
+export function packInputTensor(
+  image: PixelImage,
+  { isMirrored = false } = {},
+): Uint8Array<ArrayBuffer> {
   const { width, height, bytes, pixelFormat } = image;
   // iOS can report `RGB` for four-byte pixels, so the format does not give the stride.
   const bytesPerPixel = bytes.length / (width * height);
@@ -61,13 +64,15 @@ export function packInputTensor(image: PixelImage): Uint8Array<ArrayBuffer> {
   const blueOffset = getChannelOffset(pixelFormat, 'B');
   const left = Math.floor((width - INPUT_SIDE_PX) / 2);
   const top = Math.floor((height - INPUT_SIDE_PX) / 2);
+  const firstColumn = isMirrored ? left + INPUT_SIDE_PX - 1 : left;
+  const stepBytes = isMirrored ? -bytesPerPixel : bytesPerPixel;
 
   const tensor = new Uint8Array(INPUT_SIDE_PX * INPUT_SIDE_PX * 3);
   let tensorIndex = 0;
   for (let row = top; row < top + INPUT_SIDE_PX; row++) {
-    const rowStart = (row * width + left) * bytesPerPixel;
-    const rowEnd = rowStart + INPUT_SIDE_PX * bytesPerPixel;
-    for (let index = rowStart; index < rowEnd; index += bytesPerPixel) {
+    const rowStart = (row * width + firstColumn) * bytesPerPixel;
+    const rowEnd = rowStart + INPUT_SIDE_PX * stepBytes;
+    for (let index = rowStart; index !== rowEnd; index += stepBytes) {
       tensor[tensorIndex++] = bytes[index + redOffset] ?? 0;
       tensor[tensorIndex++] = bytes[index + greenOffset] ?? 0;
       tensor[tensorIndex++] = bytes[index + blueOffset] ?? 0;

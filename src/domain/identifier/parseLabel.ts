@@ -27,3 +27,9 @@ export function parseLabel(line: string): Label {
     scientificName,
   };
 }
+
+export function getGenus({
+  scientificName,
+}: Pick<Label, 'scientificName'>): string | null {
+  return scientificName?.split(' ')[0] ?? null;
+}
