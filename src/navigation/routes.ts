@@ -14,6 +14,7 @@ export type RouteParams = {
   Settings: undefined;
   Readiness: undefined;
   Paywall: undefined;
+  Privacy: undefined;
 
   GetHelp: undefined;
   Sos: undefined;

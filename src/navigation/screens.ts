@@ -16,6 +16,7 @@ import { KnotGuideScreen } from '../screens/KnotGuide/KnotGuideScreen';
 import { KnotsScreen } from '../screens/Knots/KnotsScreen';
 import { OdometerScreen } from '../screens/Odometer/OdometerScreen';
 import { PositionScreen } from '../screens/Position/PositionScreen';
+import { PrivacyScreen } from '../screens/Privacy/PrivacyScreen';
 import { RadioReadoutScreen } from '../screens/RadioReadout/RadioReadoutScreen';
 import { RetraceScreen } from '../screens/Retrace/RetraceScreen';
 import { RegionDownloadScreen } from '../screens/RegionDownload/RegionDownloadScreen';
@@ -42,6 +43,7 @@ type ScreenRegistry = {
 export const SCREENS: ScreenRegistry = {
   Home: () => HomeScreen,
   Search: () => SearchScreen,
+  Privacy: () => PrivacyScreen,
   GetHelp: () => GetHelpScreen,
   Sos: () => SosScreen,
   FirstAid: () => FirstAidScreen,
