@@ -28,7 +28,7 @@ export const MAP_PALETTES: Record<ThemeName, MapPalette> = {
   night: {
     ...LIGHT_PALETTE,
     dimmer: '#2A0000',
-    dimmerOpacity: 0.82,
+    dimmerOpacity: 0.78,
     casing: night.backgroundTop,
     track: night.text,
     route: night.textMuted,

@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, useMemo } from 'react';
 import { WAYPOINT_ICONS } from '../../data/waypointIcons';
 import { buildDimmerOverlay } from '../../domain/map/overlays/areaOverlays';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStores } from '../../hooks/useStores';
 import type { MapViewProps } from '../../services/MapViewProps';
 import { SPACING } from '../../theme/metrics';
@@ -33,6 +34,7 @@ export const TopoMap = observer(function TopoMap({
 }: TopoMapProps) {
   const { device, regions, services } = useStores();
   const { isOnline } = device;
+  const navigation = useAppNavigation();
   const palette = useMapPalette();
   const dimmerOverlay = useMemo(() => buildDimmerOverlay(palette), [palette]);
   // A ready region includes the style. The network or a partial download may have it.
@@ -42,6 +44,11 @@ export const TopoMap = observer(function TopoMap({
     (canAttemptBaseMap && !controller.hasBaseMapFailed);
 
   useEffect(() => controller.setBaseMapFailed(false), [controller, isOnline]);
+  // From iOS 26, a swipe to the right anywhere on a screen closes it by default.
+  useEffect(
+    () => navigation.setOptions({ fullScreenGestureEnabled: false }),
+    [navigation],
+  );
 
   return (
     <services.MapView

@@ -19,6 +19,8 @@ import { DownloadActions } from './DownloadActions';
 import { formatZoomRange } from './formatZoomRange';
 import { describeRegionStatus } from './regionStatus';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface RegionCardProps {
   region: MapRegion;
   onPress(): void;
@@ -51,7 +53,7 @@ export const RegionCard = observer(function RegionCard({
 
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
+      <View>
         <Touchable
           aria-label={[region.name, status.label, size, ...details].join(', ')}
           style={styles.summary}
@@ -64,7 +66,9 @@ export const RegionCard = observer(function RegionCard({
             <View style={styles.title}>
               <AppText variant="heading">{region.name}</AppText>
               <AppText variant="caption" color="textMuted">
-                {details.join(' · ')}
+                {details
+                  .map((detail) => detail.replaceAll(' ', NO_BREAK_SPACE))
+                  .join(' · ')}
               </AppText>
             </View>
           </View>
@@ -93,9 +97,8 @@ export const RegionCard = observer(function RegionCard({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  header: { flexDirection: 'row' },
-  summary: { flex: 1, gap: SPACING.sm },
+  summary: { gap: SPACING.sm },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  title: { flex: 1 },
-  menu: { marginTop: -SPACING.sm, marginRight: -SPACING.md },
+  title: { flex: 1, marginRight: SPACING.xl },
+  menu: { position: 'absolute', top: -SPACING.xs, right: -SPACING.md },
 });

@@ -1,12 +1,6 @@
 import { Camera, MapView, type MapState } from '@rnmapbox/maps';
 import type { Position } from 'geojson';
-import {
-  useCallback,
-  useEffect,
-  useImperativeHandle,
-  useRef,
-  useState,
-} from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { normalizeSignedAngle } from '../../domain/geodesy/angles';
 import type { LatLon } from '../../domain/geodesy/LatLon';
@@ -23,6 +17,7 @@ import { MapboxIcons } from './MapboxIcons';
 import { MapboxOverlay } from './MapboxOverlay';
 import { initializeMapbox, OUTDOORS_STYLE_URL } from './mapboxSetup';
 import { useBaseMapLoading } from './useBaseMapLoading';
+import { useStableCallback } from './useStableCallback';
 
 const LOGO_WIDTH_PX = 88;
 
@@ -103,16 +98,7 @@ export function MapboxMapView({
     isBaseMapEnabled,
     onBaseMapError,
   });
-  // A new handler on each render would send every overlay again.
-  const onFeaturePressRef = useRef(onFeaturePress);
-  const handleFeaturePress = useCallback(
-    (featureId: string) => onFeaturePressRef.current?.(featureId),
-    [],
-  );
-
-  useEffect(() => {
-    onFeaturePressRef.current = onFeaturePress;
-  }, [onFeaturePress]);
+  const handleFeaturePress = useStableCallback(onFeaturePress);
 
   useEffect(() => {
     initializeMapbox().then(
@@ -121,13 +107,15 @@ export function MapboxMapView({
     );
   }, []);
 
-  function handleCameraChange({ properties, gestures }: MapState): void {
-    const { center, zoom, heading } = properties;
-    onCameraChange(
-      { center: toLatLon(center), zoom, bearingDeg: heading },
-      gestures.isGestureActive,
-    );
-  }
+  const handleCameraChange = useStableCallback(
+    ({ properties, gestures }: MapState) => {
+      const { center, zoom, heading } = properties;
+      onCameraChange(
+        { center: toLatLon(center), zoom, bearingDeg: heading },
+        gestures.isGestureActive,
+      );
+    },
+  );
 
   if (!isInitialized) {
     return null;

@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { MapViewProps } from '../../services/MapViewProps';
 import { MS_PER_SECOND } from '../../utils/timeConstants';
 import { systemClock } from '../systemClock';
+import { useStableCallback } from './useStableCallback';
 
 export const STYLE_TIMEOUT_MS = 10 * MS_PER_SECOND;
 
@@ -15,18 +16,21 @@ export function useBaseMapLoading({
 }: Pick<MapViewProps, 'isBaseMapEnabled' | 'onBaseMapError'>) {
   const [isBaseMapLoaded, setIsBaseMapLoaded] = useState(false);
   const isLoading = isBaseMapEnabled && !isBaseMapLoaded;
-  const handleTimeout = useEffectEvent(onBaseMapError);
+  const handleLoad = useStableCallback(() =>
+    setIsBaseMapLoaded(isBaseMapEnabled),
+  );
+  const handleError = useStableCallback(() => isLoading && onBaseMapError());
 
   useEffect(
     () =>
       isLoading
-        ? systemClock.setTimeout(() => handleTimeout(), STYLE_TIMEOUT_MS)
+        ? systemClock.setTimeout(handleError, STYLE_TIMEOUT_MS)
         : undefined,
-    [isLoading],
+    [handleError, isLoading],
   );
 
   return {
-    onDidFinishLoadingStyle: () => setIsBaseMapLoaded(isBaseMapEnabled),
-    onMapLoadingError: () => isLoading && onBaseMapError(),
+    onDidFinishLoadingStyle: handleLoad,
+    onMapLoadingError: handleError,
   };
 }

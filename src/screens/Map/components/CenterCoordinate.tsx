@@ -15,6 +15,9 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../theme/metrics';
 /** The window width at which the longest coordinate fits at the default text size. */
 const FULL_SIZE_WINDOW_WIDTH = 380;
 
+/** The world view that shows before the first fix has no meaningful centre. */
+const MIN_VISIBLE_ZOOM = 4;
+
 interface CenterCoordinateProps {
   controller: MapController;
   onPress(): void;
@@ -31,6 +34,9 @@ export const CenterCoordinate = observer(function CenterCoordinate({
     controller.camera.center,
     useStores().preferences.settings.coordOrder,
   );
+  if (controller.camera.zoom < MIN_VISIBLE_ZOOM) {
+    return null;
+  }
   return (
     <Touchable
       aria-label={`Add waypoint at map centre, ${formatCoordinateTitle(coordinate)} ${coordinate.value}`}
