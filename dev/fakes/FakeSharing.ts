@@ -24,4 +24,8 @@ export class FakeSharing implements Sharing {
     }
     this.sharedFiles.push({ ...metadata, text });
   }
+
+  async deleteSharedFiles(): Promise<void> {
+    this.sharedFiles.length = 0;
+  }
 }

@@ -42,6 +42,11 @@ export function createSharing(): Sharing {
         failOnCancel: false,
       });
     },
+
+    async deleteSharedFiles() {
+      await cleanup;
+      await deleteExports();
+    },
   };
 }
 
@@ -58,8 +63,14 @@ async function writeExport(
   const path = `${directory}/${sanitizeFileName(file.baseName)}.${file.extension}`;
   await mkdir(directory);
   await writeFile(path, '', 'utf8');
-  for await (const chunk of file.chunks) {
-    await appendFile(path, chunk, 'utf8');
+  try {
+    for await (const chunk of file.chunks) {
+      await appendFile(path, chunk, 'utf8');
+    }
+  } catch (error) {
+    // A partial file may have filled the disk, which would stop a recording from saving.
+    await unlink(path);
+    throw error;
   }
   return path;
 }

@@ -12,4 +12,6 @@ export interface Sharing {
   copyText(text: string): void;
   shareText(text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the app's temporary copies, which otherwise last until the next launch. */
+  deleteSharedFiles(): Promise<void>;
 }

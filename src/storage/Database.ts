@@ -135,10 +135,12 @@ export class Database {
   }
 
   /** Resolves with false when a removal failed and is being retried. */
-  async eraseAllRecords(): Promise<boolean> {
+  async eraseAllRecords(keptKeys: readonly string[] = []): Promise<boolean> {
     const keys = await this.listKeys('');
     const didRemove = await this.removeRecords(
-      keys.filter((key) => key !== SCHEMA_VERSION_KEY),
+      keys.filter(
+        (key) => key !== SCHEMA_VERSION_KEY && !keptKeys.includes(key),
+      ),
     );
     await this.reloadRepositories();
     return didRemove;

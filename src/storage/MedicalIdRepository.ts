@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { MedicalId } from '../domain/medicalId/medicalId';
 import type { Keychain } from '../services/Keychain';
-import type { Database } from './Database';
+import type { Database, RecordsByKey } from './Database';
 import {
   MEDICAL_ID_KEYCHAIN_KEY,
   MEDICAL_ID_MARKER_KEY,
@@ -36,6 +36,32 @@ export class MedicalIdRepository {
       MEDICAL_ID_KEYCHAIN_KEY,
       JSON.stringify(medicalId),
     );
+  }
+
+  /**
+   * Writes a first Medical ID and `records`, or neither. The marker shares the
+   * transaction of `records`, so after a kill before it `read` removes the item.
+   */
+  async writeWithRecords(
+    medicalId: MedicalId,
+    records: RecordsByKey,
+  ): Promise<void> {
+    if (!(await this.database.removeRecords([MEDICAL_ID_MARKER_KEY]))) {
+      throw new Error(`Removing storage key ${MEDICAL_ID_MARKER_KEY} failed`);
+    }
+    await this.keychain.writeItem(
+      MEDICAL_ID_KEYCHAIN_KEY,
+      JSON.stringify(medicalId),
+    );
+    try {
+      await this.database.saveRecordsOrThrow({
+        ...records,
+        [MEDICAL_ID_MARKER_KEY]: true,
+      });
+    } catch (error) {
+      await this.remove();
+      throw error;
+    }
   }
 
   remove(): Promise<void> {

@@ -15,6 +15,7 @@ import {
   type MedicalSummary,
 } from '../domain/medicalId/medicalId';
 import { DEEP_LINKS } from '../navigation/deepLinks';
+import type { RecordsByKey } from '../storage/Database';
 import { MedicalIdRepository } from '../storage/MedicalIdRepository';
 import { medicalDetailsSchema } from '../storage/records/medicalId';
 import { logError } from '../utils/logError';
@@ -64,6 +65,11 @@ export class MedicalIdStore {
     return this.record?.showOnLock ? summarizeMedicalId(this.record) : null;
   }
 
+  /** False while the keychain is unread or unreadable. */
+  get isAbsent(): boolean {
+    return this.status === 'loaded' && this.record === null;
+  }
+
   /** Reads the keychain here, not in `load`, so that it cannot delay Home. */
   start(): void {
     const { device, permissions } = this.stores;
@@ -109,6 +115,21 @@ export class MedicalIdStore {
         showOnLock: this.record?.showOnLock ?? false,
       }),
     );
+  }
+
+  /** Saves `details` and `records` atomically. Rejects unless the phone is known to have no Medical ID. */
+  restoreDetails(
+    details: MedicalDetails,
+    records: RecordsByKey,
+  ): Promise<void> {
+    return this.queue.enqueue(async () => {
+      if (!this.isAbsent) {
+        throw new Error('restoreDetails must not replace a Medical ID');
+      }
+      const medicalId = { ...details, showOnLock: false };
+      await this.repository.writeWithRecords(medicalId, records);
+      this.setRecord(medicalId);
+    });
   }
 
   setShowOnLock(showOnLock: boolean): Promise<void> {

@@ -14,19 +14,7 @@ export class PreferencesStore {
   }
 
   get settings(): Settings {
-    return (
-      this.repository.value ?? {
-        units: this.stores.device.locale.usesMetricSystem
-          ? 'metric'
-          : 'imperial',
-        coordOrder: [...COORDINATE_FORMATS],
-        strobeOn: true,
-        soundOn: true,
-        theme: 'system',
-        batterySaverOn: false,
-        hasSeenIntroduction: false,
-      }
-    );
+    return this.repository.value ?? this.getDefaultSettings();
   }
 
   get formatter(): Formatter {
@@ -42,5 +30,25 @@ export class PreferencesStore {
 
   updateSettings(changes: Partial<Settings>): Promise<boolean> {
     return this.repository.save({ ...this.settings, ...changes });
+  }
+
+  /** Returns to the defaults without showing the introduction again. */
+  resetSettings(): Promise<boolean> {
+    return this.repository.save({
+      ...this.getDefaultSettings(),
+      hasSeenIntroduction: true,
+    });
+  }
+
+  private getDefaultSettings(): Settings {
+    return {
+      units: this.stores.device.locale.usesMetricSystem ? 'metric' : 'imperial',
+      coordOrder: [...COORDINATE_FORMATS],
+      strobeOn: true,
+      soundOn: true,
+      theme: 'system',
+      batterySaverOn: false,
+      hasSeenIntroduction: false,
+    };
   }
 }

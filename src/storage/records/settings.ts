@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { COORDINATE_FORMATS } from '../../domain/coordinates/CoordinateFormat';
 import type { RecordDefinition } from '../RecordRepository';
 
-const settingsSchema = z.object({
+export const settingsSchema = z.object({
   units: z.enum(['metric', 'imperial']),
   coordOrder: z
     .array(z.enum(COORDINATE_FORMATS))

@@ -134,6 +134,14 @@ export class LocationStore {
     return this.fixes.subscribe(listener);
   }
 
+  /** Removes the fix from memory and from storage. A running watch continues. */
+  clearLastFix(): Promise<boolean> {
+    return runInAction(() => {
+      this.receivedFix = null;
+      return this.repository.remove();
+    });
+  }
+
   private getRequestedIntervalMs(): number | null {
     const mode = this.stores.preferences.settings.batterySaverOn
       ? 'batterySaver'
