@@ -26,7 +26,7 @@ const LATE_RECORDING = createRecordingScenario('alerts/turnAroundNow', '18:10');
 export const ALERT_SCENARIOS: Scenario[] = [
   { name: 'alerts/lowBattery', setUp: simulateLowBattery },
   createRecordingScenario('alerts/turnAroundPlanned', '14:00'),
-  createRecordingScenario('alerts/turnAroundSoon', '17:40'),
+  createRecordingScenario('alerts/turnAroundSoon', '17:25'),
   LATE_RECORDING,
   {
     ...LATE_RECORDING,
