@@ -68,10 +68,14 @@ export class TreatmentTimeStore {
   }
 
   private getAlert(): Alert | null {
+    // Reading `time.nowMs` would start a timer for nothing.
+    if (this.treatments.length === 0) {
+      return null;
+    }
     const { time, preferences } = this.stores;
     return getTreatmentAlert(
       this.treatments,
-      time.coarseNowMs,
+      time.nowMs,
       preferences.formatter,
     );
   }

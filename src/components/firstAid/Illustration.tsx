@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import {
   drawIllustration,
@@ -14,6 +14,9 @@ import { useTheme } from '../../theme/theme';
 import { getTextStyle } from '../../theme/typography';
 
 const THUMBNAIL_WIDTH = 96;
+
+/** Leaves room for the step's text on a short screen. */
+const MAX_WIDTH_PER_WINDOW_HEIGHT = 0.45;
 
 /** Labels scale with the picture. The step's text follows the system size. */
 const FONTS = {
@@ -32,13 +35,17 @@ export const Illustration = memo(function Illustration({
   isThumbnail,
 }: IllustrationProps) {
   const styles = useStyles();
+  const maxWidth = useWindowDimensions().height * MAX_WIDTH_PER_WINDOW_HEIGHT;
   const xml = serializeSvg(drawIllustration(id), {
     colors: ILLUSTRATION_COLORS[useTheme().name],
     fonts: FONTS,
     hasAnnotations: !isThumbnail,
   });
   return (
-    <View aria-hidden style={[styles.frame, isThumbnail && styles.thumbnail]}>
+    <View
+      aria-hidden
+      style={[styles.frame, isThumbnail ? styles.thumbnail : { maxWidth }]}
+    >
       <SvgXml xml={xml} width="100%" height="100%" />
     </View>
   );
@@ -46,6 +53,8 @@ export const Illustration = memo(function Illustration({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
+    width: '100%',
+    alignSelf: 'center',
     aspectRatio: CANVAS_WIDTH / CANVAS_HEIGHT,
     overflow: 'hidden',
     pointerEvents: 'none',

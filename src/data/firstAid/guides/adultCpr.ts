@@ -33,8 +33,9 @@ export const ADULT_CPR_GUIDE: FirstAidGuide = {
       },
       {
         title: 'Check breathing',
-        text: 'Watch the chest for no more than 10 seconds. No breathing, or only gasps: start CPR now.',
+        text: 'Tilt the head back and watch the chest for up to 10 seconds. No breathing, or only gasps: start CPR now.',
         illustration: 'checkBreathing',
+        relatedGuideIds: ['recoveryPosition', 'childCpr', 'drowning'],
       },
       {
         title: 'Place your hands',
@@ -76,7 +77,7 @@ export const ADULT_CPR_GUIDE: FirstAidGuide = {
   doNot: ['spend time feeling for a pulse.', 'mistake gasping for breathing.'],
   evacuate: [
     'Always, by the fastest means, even if they recover.',
-    'After cold, drowning or lightning, keep going for longer and get medical advice before you stop.',
+    'After hypothermia, drowning or lightning, keep going for longer and get medical advice before you stop.',
   ],
   sources: [
     'Aid Training: What’s New in the 2025 UK Adult Basic Life Support Guidelines?',

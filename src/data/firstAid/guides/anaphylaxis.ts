@@ -36,8 +36,9 @@ export const ANAPHYLAXIS_GUIDE: FirstAidGuide = {
       },
       {
         title: 'Ready the injector',
-        text: 'Use their own adrenaline (epinephrine) and follow its label. For an EpiPen, hold it in your fist and pull off the blue cap. If unsure, give it.',
+        text: 'Use their own adrenaline (epinephrine) and follow its label. For an EpiPen, hold it in your fist and pull off the blue cap. If unsure, give it. No injector? Call for help now.',
         illustration: 'readyInjector',
+        control: 'getHelp',
       },
       {
         title: 'Inject the thigh',

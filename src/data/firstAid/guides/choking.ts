@@ -54,7 +54,7 @@ export const CHOKING_GUIDE: FirstAidGuide = {
           },
           {
             title: 'Give 5 thrusts',
-            text: 'Pull sharply in and up, up to 5 times. Keep repeating 5 back blows and 5 thrusts until it clears.',
+            text: 'Pull sharply in and up (straight in, on the chest), up to 5 times. Keep repeating 5 back blows and 5 thrusts until it clears.',
             illustration: 'abdominalThrusts',
           },
           COLLAPSE_STEP,

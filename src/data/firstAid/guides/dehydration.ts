@@ -27,7 +27,7 @@ export const DEHYDRATION_GUIDE: FirstAidGuide = {
     question: 'How much have they drunk?',
     options: [
       {
-        label: 'Little, and they are thirsty',
+        label: 'Drank little, and thirsty',
         detail: 'Dehydration',
         steps: [
           SHADE_STEP,
@@ -46,7 +46,7 @@ export const DEHYDRATION_GUIDE: FirstAidGuide = {
         doNot: ['add extra salt to the drink.'],
       },
       {
-        label: 'A lot, and they feel worse',
+        label: 'Drank a lot, and getting worse',
         detail: 'Low sodium (hyponatraemia)',
         steps: [
           {
@@ -74,6 +74,7 @@ export const DEHYDRATION_GUIDE: FirstAidGuide = {
   sources: [
     'Pathway: summary of the Wilderness Medical Society hyponatremia guidelines (2020)',
     'Wilderness & Environmental Medicine: Exercise-Associated Hyponatremia',
-    'ihatepsm: Sugar Salt Solution for Rehydration',
+    'familydoctor.org: Vomiting and Diarrhea',
+    'Sugar Salt Solution for Rehydration',
   ],
 };

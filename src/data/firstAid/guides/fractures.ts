@@ -55,6 +55,7 @@ export const FRACTURES_GUIDE: FirstAidGuide = {
   ],
   sources: [
     'Human Kinetics: How to treat fractures in the outdoors',
+    'St John Ambulance: Broken bones and fractures',
     'US Army course text: splinting',
     'Backpacker: When to Evacuate',
   ],

@@ -38,7 +38,7 @@ export const HEAD_AND_SPINE_INJURY_GUIDE: FirstAidGuide = {
         relatedGuideIds: ['adultCpr'],
       },
       {
-        title: 'Roll as one if sick',
+        title: 'Roll if they vomit',
         text: 'If they vomit, roll them onto their side with head, neck and body in line. If you have help, one person holds the head.',
         illustration: 'logRoll',
       },
@@ -63,6 +63,7 @@ export const HEAD_AND_SPINE_INJURY_GUIDE: FirstAidGuide = {
   sources: [
     'CDC: Concussion Danger Signs',
     'Global First Aid Reference Centre: Spinal injury',
+    'ProCPR: Spinal injury, jaw thrust',
     'Health and Care Portsmouth: Head injury',
     'First Aid for Life: Spinal recovery position',
   ],

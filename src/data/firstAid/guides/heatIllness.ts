@@ -23,25 +23,25 @@ export const HEAT_ILLNESS_GUIDE: FirstAidGuide = {
     question: 'Are they thinking clearly?',
     options: [
       {
-        label: 'No, or not sure',
+        label: 'Confused, or you are not sure',
         detail: 'Heat stroke: cool them now',
         steps: [
           {
             title: 'Into cold water',
-            text: 'Have someone call. If it is safe, put them in cold water up to the neck. Hold their head clear of the water the whole time.',
+            text: 'Have someone call. If it is safe, put them in cold water up to the neck. Hold their head clear of the water the whole time. Cool for 20 minutes or until they think clearly, before you evacuate them.',
             illustration: 'immerse',
             control: 'getHelp',
           },
           {
             title: 'Or soak and fan',
-            text: 'If you cannot, keep drenching them, cover them with cold wet cloths and fan hard. Either way, cool for 20 minutes or until they think clearly, before you move them.',
+            text: 'If you cannot put them in water, keep drenching them, cover them with cold wet cloths and fan hard.',
             illustration: 'soakAndFan',
           },
           MONITOR_STEP,
         ],
       },
       {
-        label: 'Yes',
+        label: 'Thinking clearly',
         detail: 'Heat exhaustion',
         steps: [
           SHADE_STEP,

@@ -23,6 +23,13 @@ export const HYPOTHERMIA_GUIDE: FirstAidGuide = {
   procedure: {
     steps: [
       {
+        title: 'Check for life',
+        text: 'Awake? Go to the next step. If not, look for breathing or movement for a full minute. If there is none, call for help, start CPR and keep going: very cold people can survive a long time.',
+        illustration: 'checkSignsOfLife',
+        control: 'getHelp',
+        relatedGuideIds: ['adultCpr', 'childCpr'],
+      },
+      {
         title: 'Get into shelter',
         text: 'Get them out of wind and rain, and off the ground. Move them gently. If they are not alert, keep them lying flat.',
         illustration: 'shelter',
@@ -46,12 +53,6 @@ export const HYPOTHERMIA_GUIDE: FirstAidGuide = {
         title: 'Feed only if alert',
         text: 'If they are fully alert, give sweet drinks and high-energy food. Keep them sitting or lying for at least 30 minutes.',
         illustration: 'warmDrink',
-      },
-      {
-        title: 'If unconscious',
-        text: 'Look for breathing or movement for a full minute. If there is none, start CPR and keep going: very cold people can survive a long time.',
-        illustration: 'checkSignsOfLife',
-        relatedGuideIds: ['adultCpr', 'childCpr'],
       },
     ],
   },

@@ -64,7 +64,7 @@ export const SEVERE_BLEEDING_GUIDE: FirstAidGuide = {
   doNot: [
     'loosen or remove a tourniquet.',
     'make one from wire or laces, or put one round the neck.',
-    'pull out an object that is stuck in the wound.',
+    'pull out an object that is stuck in the wound. Press around it.',
     'pack a wound in the chest or belly.',
     'leave a dressing on a chest wound if breathing gets worse.',
   ],

@@ -57,7 +57,9 @@ export const SNAKEBITE_GUIDE: FirstAidGuide = {
             illustration: 'markSwelling',
           },
         ],
-        doNot: ['put on a pressure bandage.'],
+        doNot: [
+          'put on a pressure bandage, unless the dispatcher tells you to.',
+        ],
       },
       {
         label: 'UK or Europe',

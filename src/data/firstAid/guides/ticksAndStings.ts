@@ -102,7 +102,7 @@ export const TICKS_AND_STINGS_GUIDE: FirstAidGuide = {
           },
           {
             title: 'Freeze it',
-            text: 'Spray an adult tick with ether freezing spray and let it drop off. Dab tiny ticks with permethrin cream. With neither, leave it and get medical help.',
+            text: 'With no known tick allergy, spray an adult tick with ether freezing spray and let it drop off. Dab tiny ticks with permethrin cream. With neither, leave it and get medical help.',
             illustration: 'freezeTick',
           },
           ALLERGY_STEP,

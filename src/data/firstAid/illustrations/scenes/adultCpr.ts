@@ -184,7 +184,7 @@ export function drawCprCycle(): Drawing {
       drawTwoHandedPress([130, 180], drawFigure(poseLying())),
     ),
     drawMouthToMouth(
-      poseLying({ scale: 1.3, hip: [306, 199], nodDeg: -22 }),
+      poseLying({ scale: 1.3, hip: [332, 199], nodDeg: -22 }),
       1.3,
     ),
     drawLabel([72, 60], '30 pushes', '', 'middle'),

@@ -38,7 +38,7 @@ const PEAKS = [
 ];
 
 const SLOPE_GRADIENT = 0.25;
-const SLOPE = fillPath('M0 150 360 240H0Z', 'ground');
+const SLOPE = drawSolid('M-8 148 380 245H-8Z', 'ground');
 
 export function drawStopAscent(): Drawing {
   return [

@@ -1,5 +1,6 @@
 import {
   applyTransform,
+  drawRod,
   drawSolid,
   fillPath,
   strokePath,
@@ -32,10 +33,10 @@ const SKIN_SURFACE = drawSolid('M-5 188Q180 178 365 188V245H-5Z', 'lightSkin');
 
 /** Head down, with the mouthparts at the origin. */
 const TICK = [
-  strokePath(
+  drawRod(
     'M8-20l14 2 6 10M12-27l16-1 8 7M14-35l16-5 8 4M14-43l13-10 8 0M-8-20l-14 2-6 10M-12-27l-16-1-8 7M-14-35l-16-5-8 4M-14-43l-13-10-8 0',
-    'outline',
-    2.4,
+    'wood',
+    1.4,
   ),
   drawSolid('M-2 4-6-14H6L2 4Z', 'gear'),
   drawSolid(getEllipsePath([0, -38], 18, 25), 'wood'),
