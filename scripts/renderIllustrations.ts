@@ -46,7 +46,6 @@ function rasterizeIllustration(
   const svg = serializeSvg(drawIllustration(id), {
     colors,
     fonts: FONTS,
-    hasAnnotations: true,
   });
   return sharp(Buffer.from(svg), { density: 72 * ZOOM })
     .flatten({ background: colors.surface })

@@ -13,7 +13,7 @@ import { RADIUS } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { getTextStyle } from '../../theme/typography';
 
-const THUMBNAIL_WIDTH = 96;
+const MAX_THUMBNAIL_WIDTH = 96;
 
 /** Leaves room for the step's text on a short screen. */
 const MAX_WIDTH_PER_WINDOW_HEIGHT = 0.45;
@@ -39,7 +39,7 @@ export const Illustration = memo(function Illustration({
   const xml = serializeSvg(drawIllustration(id), {
     colors: ILLUSTRATION_COLORS[useTheme().name],
     fonts: FONTS,
-    hasAnnotations: !isThumbnail,
+    isThumbnail,
   });
   return (
     <View
@@ -63,5 +63,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  thumbnail: { width: THUMBNAIL_WIDTH, borderRadius: RADIUS.small },
+  thumbnail: {
+    width: '30%',
+    maxWidth: MAX_THUMBNAIL_WIDTH,
+    borderRadius: RADIUS.small,
+  },
 }));

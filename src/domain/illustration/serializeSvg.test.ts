@@ -8,7 +8,7 @@ import {
 } from './drawing';
 import { serializeSvg } from './serializeSvg';
 
-const OPTIONS = { colors: ILLUSTRATION_COLORS.light, hasAnnotations: true };
+const OPTIONS = { colors: ILLUSTRATION_COLORS.light };
 
 function getStrokeWidth(drawing) {
   return Number(
@@ -43,15 +43,12 @@ describe('serializeSvg', () => {
     ]);
   });
 
-  it.each([true, false])(
-    'includes annotations only if hasAnnotations (%s)',
-    (hasAnnotations) => {
-      const svg = serializeSvg(markAnnotation(drawHairline('M0 0H1')), {
-        ...OPTIONS,
-        hasAnnotations,
-      });
+  it('omits annotations only from a thumbnail', () => {
+    const drawing = markAnnotation(drawHairline('M0 0H1'));
 
-      expect(svg.includes('<path')).toBe(hasAnnotations);
-    },
-  );
+    expect(serializeSvg(drawing, OPTIONS)).toContain('<path');
+    expect(
+      serializeSvg(drawing, { ...OPTIONS, isThumbnail: true }),
+    ).not.toContain('<path');
+  });
 });

@@ -10,11 +10,13 @@ import { getScaleFactors } from './geometry';
 import { formatPoint } from './paths';
 
 const OUTLINE_WIDTH = 1.1;
+const THUMBNAIL_OUTLINE_WIDTH = 2.2;
 
 export interface SvgOptions {
   colors: IllustrationColors;
   fonts: Record<Text['variant'], { fontFamily: string; fontSize: number }>;
-  hasAnnotations: boolean;
+  /** Omits the annotations and widens the outlines. */
+  isThumbnail?: boolean;
 }
 
 function serializeStroke(path: string, color: string, width: number): string {
@@ -48,7 +50,8 @@ function serializeNode(
   if (Array.isArray(node)) {
     return node.map((child) => serializeNode(child, scale, options)).join('');
   }
-  const lineWidth = OUTLINE_WIDTH / scale;
+  const lineWidth =
+    (options.isThumbnail ? THUMBNAIL_OUTLINE_WIDTH : OUTLINE_WIDTH) / scale;
   switch (node.type) {
     case 'shape':
       return serializeShape(node, options);
@@ -67,9 +70,9 @@ function serializeNode(
         )
         .join('');
     case 'annotation':
-      return options.hasAnnotations
-        ? serializeNode(node.content, scale, options)
-        : '';
+      return options.isThumbnail
+        ? ''
+        : serializeNode(node.content, scale, options);
     case 'group': {
       const { at, angleDeg = 0 } = node.transform;
       const factors = getScaleFactors(node.transform);

@@ -18,7 +18,7 @@ import { GuideRow } from './components/GuideRow';
 
 const ALL_GUIDE_IDS = GUIDE_CATEGORIES.flatMap(({ guideIds }) => guideIds);
 
-/** One screenful. Each thumbnail mounts about a hundred native views. */
+/** One screenful. Each thumbnail mounts dozens of native views. */
 const INITIAL_ROW_COUNT = 6;
 
 const HELP_TOPICS: HelpTopic[] = [

@@ -33,7 +33,7 @@ export const ADULT_CPR_GUIDE: FirstAidGuide = {
       },
       {
         title: 'Check breathing',
-        text: 'Tilt the head back and watch the chest for up to 10 seconds. No breathing, or only gasps: start CPR now.',
+        text: 'Tilt the head back and watch the chest for up to 10 seconds. No breathing, or only gasps: start CPR now. Breathing normally: use the recovery position.',
         illustration: 'checkBreathing',
         relatedGuideIds: ['recoveryPosition', 'childCpr', 'drowning'],
       },

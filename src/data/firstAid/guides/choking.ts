@@ -2,7 +2,7 @@ import type { FirstAidGuide, GuideStep } from '../FirstAidGuide';
 
 const COUGH_STEP: GuideStep = {
   title: 'Tell them to cough',
-  text: 'If they can cough, let them keep coughing. If they cannot, have someone call for help and go on at once.',
+  text: 'If they can cough hard, let them keep coughing. If they cannot, have someone call for help and go on at once.',
   illustration: 'encourageCough',
   control: 'getHelp',
 };
@@ -35,8 +35,8 @@ export const CHOKING_GUIDE: FirstAidGuide = {
     'baby choking',
   ],
   signs: [
-    'Mild: they can speak, cry or cough.',
-    'Severe: they cannot speak, cry, cough or breathe.',
+    'Mild: they can speak, cry or cough hard.',
+    'Severe: they cannot speak, cry or breathe, their cough is weak or silent, or they turn blue.',
   ],
   procedure: {
     question: 'Who is choking?',
@@ -66,7 +66,7 @@ export const CHOKING_GUIDE: FirstAidGuide = {
         steps: [
           {
             title: 'Give 5 back blows',
-            text: 'If the baby cannot cry or cough, have someone call for help. Lay the baby face down along your forearm, head low and jaw supported. Strike between the shoulder blades up to 5 times.',
+            text: 'If the baby cannot cry or cough hard, have someone call for help. Lay the baby face down along your forearm, head low and jaw supported. Strike between the shoulder blades up to 5 times.',
             illustration: 'babyBackBlows',
             control: 'getHelp',
           },
@@ -109,5 +109,6 @@ export const CHOKING_GUIDE: FirstAidGuide = {
     'epocrates: AHA updates CPR guidelines with new choking protocols (2025)',
     'Australian Red Cross: First aid for someone who is choking',
     'InformationNOW: Choking',
+    'HealthCommunities: Signs and Symptoms of Choking',
   ],
 };

@@ -35,7 +35,7 @@ export const KEEP_STILL_STEP: GuideStep = {
 
 export const BANDAGE_BITE_STEP: GuideStep = {
   title: 'Bandage the bite',
-  text: 'Wrap a broad elastic bandage over the bite, as firmly as for a sprain. It should be hard to slide a finger under it.',
+  text: 'Wrap an elastic bandage 10 to 15 cm (4 to 6 in) wide over the bite, as firmly as for a sprain. It should be hard to slide a finger under it.',
   illustration: 'bandageBite',
 };
 

@@ -9,7 +9,6 @@ function serializeIllustration(id, themeName = 'light') {
   return serializeSvg(drawIllustration(id), {
     colors: ILLUSTRATION_COLORS[themeName],
     fonts: { heading: FONT, caption: FONT },
-    hasAnnotations: true,
   });
 }
 

@@ -109,6 +109,13 @@ import {
   drawRinseMouth,
 } from './scenes/poisoning';
 import {
+  drawCallMayday,
+  drawDescribeEmergency,
+  drawGivePosition,
+  drawListenForReply,
+  drawPickChannel,
+} from './scenes/radio';
+import {
   drawReachFromBank,
   drawRecoveryArm,
   drawRecoveryHand,
@@ -117,13 +124,8 @@ import {
 } from './scenes/recovery';
 import {
   drawAircraftReply,
-  drawCallMayday,
-  drawDescribeEmergency,
-  drawGivePosition,
   drawGroundSymbols,
   drawLightFlashes,
-  drawListenForReply,
-  drawPickChannel,
   drawSignalHelicopter,
   drawWhistleBlasts,
 } from './scenes/signals';

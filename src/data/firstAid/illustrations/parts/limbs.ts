@@ -44,7 +44,7 @@ export interface LimbRoot {
   bendSign: number;
 }
 
-export const ARM_BONE_LENGTH = 31;
+const ARM_BONE_LENGTH = 31;
 export const LEG_BONE_LENGTH = 45;
 
 const BOOT_PATH =

@@ -9,7 +9,7 @@ import { poseHand } from './hand';
 import type { LegPose } from './limbs';
 
 /** Where feet, knees and backs touch the ground. */
-export const GROUND_Y = 218;
+const GROUND_Y = 218;
 
 /** Face up, with the head on the left. */
 export function poseLying(overrides: Partial<Pose> = {}): Pose {

@@ -60,10 +60,7 @@ export function drawHandPosition(): Drawing {
 }
 
 /** Straight arms and stacked hands, pressing down at `target`. */
-export function drawTwoHandedPress(
-  [x, y]: Point,
-  ...content: Drawing[]
-): Drawing {
+function drawTwoHandedPress([x, y]: Point, ...content: Drawing[]): Drawing {
   return drawFigure(
     poseLeaningOver(x, {
       hip: [x, y - 42],
@@ -116,8 +113,8 @@ export function drawOpenAirway(): Drawing {
   ];
 }
 
-/** The rescuer's mouth covers the casualty's. She pinches the nose, except a baby's. */
-export function drawMouthToMouth(casualty: Pose, scale: number): Drawing {
+/** The rescuer's mouth covers the casualty's, and her fingers lift the chin. */
+function drawMouthToMouth(casualty: Pose, scale: number): Drawing {
   const mouth: Transform = {
     at: getHeadPoint(casualty, [10.5, casualty.character.isBaby ? 5 : 7.2]),
     scale,

@@ -205,7 +205,7 @@ function drawBabyOnForearm(isFaceUp: boolean): Drawing {
   return [
     drawRod('M-20 190 250 240 262 320', RESCUER.trousers, 54),
     drawReachingHand(
-      isFaceUp ? poseHand([246, 198], 6, 'flat') : poseHand([190, 183], 8),
+      isFaceUp ? poseHand([230, 186], 2) : poseHand([190, 183], 8),
       3,
       16,
     ),
@@ -225,7 +225,7 @@ function drawBabyOnForearm(isFaceUp: boolean): Drawing {
 export function drawBabyBackBlows(): Drawing {
   return [
     drawBabyOnForearm(false),
-    drawArrow([156, 62], [166, 106]),
+    drawArrow([189, 42], [197, 90]),
     drawLeftLabel('5 back blows', 'face down, head low'),
   ];
 }
@@ -233,7 +233,7 @@ export function drawBabyBackBlows(): Drawing {
 export function drawBabyChestThrusts(): Drawing {
   return [
     drawBabyOnForearm(true),
-    drawArrow([156, 62], [166, 106]),
+    drawArrow([189, 42], [197, 90]),
     drawLeftLabel('5 chest thrusts', 'face up, head low'),
   ];
 }
