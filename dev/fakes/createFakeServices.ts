@@ -2,6 +2,7 @@ import { TextInput } from 'react-native';
 import type { Services } from '../../src/services/Services';
 import { FakeForecastSource } from '../../test/fakes/FakeForecastSource';
 import { FakeAudioPlayer } from './FakeAudioPlayer';
+import { FakeBilling } from './FakeBilling';
 import { createFakeCameraView } from './FakeCameraView';
 import { FakeClock } from './FakeClock';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
@@ -33,6 +34,7 @@ import { FakeWidgets } from './FakeWidgets';
 export function createFakeServices(clock = new FakeClock()) {
   return {
     audio: new FakeAudioPlayer(clock),
+    billing: new FakeBilling(clock),
     clock,
     device: new FakeDevice(),
     documentPicker: new FakeDocumentPicker(),

@@ -1,5 +1,6 @@
 import { COORDINATE_FORMATS } from '../../src/domain/coordinates/CoordinateFormat';
 import type { Entitlement } from '../../src/domain/entitlement/entitlement';
+import { PRODUCT_IDS } from '../../src/domain/entitlement/products';
 import type { RecordsByKey } from '../../src/storage/Database';
 import { ENTITLEMENT_RECORD } from '../../src/storage/records/entitlement';
 import {
@@ -44,10 +45,22 @@ export function seedProEntitlement(
   const nowMs = services.clock.getNowMs();
   const entitlement: Entitlement = {
     isPro: true,
-    productId: 'app.backbearing.pro.yearly',
+    productId: PRODUCT_IDS.year,
     expiresAt: toIsoString(nowMs + 200 * MS_PER_DAY),
     lastVerifiedAt: toIsoString(nowMs),
+    willRenew: true,
     ...overrides,
   };
   seedRecords(services, { [ENTITLEMENT_RECORD.key]: entitlement });
+}
+
+export function seedExpiredEntitlement(
+  services: FakeServices,
+  daysSinceExpiry: number,
+): void {
+  const expiryMs = services.clock.getNowMs() - daysSinceExpiry * MS_PER_DAY;
+  seedProEntitlement(services, {
+    expiresAt: toIsoString(expiryMs),
+    lastVerifiedAt: toIsoString(expiryMs - MS_PER_DAY),
+  });
 }

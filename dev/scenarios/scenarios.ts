@@ -14,6 +14,7 @@ import { CHECK_IN_SCENARIOS } from './checkInScenarios';
 import { MEDICAL_ID_SCENARIOS } from './medicalIdScenarios';
 import { MAP_SCENARIOS } from './mapScenarios';
 import { ODOMETER_SCENARIOS } from './odometerScenarios';
+import { PAYWALL_SCENARIOS } from './paywallScenarios';
 import { POSITION_SCENARIOS } from './positionScenarios';
 import { REGION_SCENARIOS } from './regionScenarios';
 import { ROUTE_SCENARIOS } from './routeScenarios';
@@ -38,6 +39,7 @@ export const SCENARIOS: readonly Scenario[] = [
   ...CHECK_IN_SCENARIOS,
   ...MEDICAL_ID_SCENARIOS,
   ...KNOT_SCENARIOS,
+  ...PAYWALL_SCENARIOS,
   ...POSITION_SCENARIOS,
   ...WAYPOINT_SCENARIOS,
   ...ROUTE_SCENARIOS,

@@ -15,6 +15,7 @@ import { MapScreen } from '../screens/Map/MapScreen';
 import { KnotGuideScreen } from '../screens/KnotGuide/KnotGuideScreen';
 import { KnotsScreen } from '../screens/Knots/KnotsScreen';
 import { OdometerScreen } from '../screens/Odometer/OdometerScreen';
+import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
 import { PositionScreen } from '../screens/Position/PositionScreen';
 import { PrivacyScreen } from '../screens/Privacy/PrivacyScreen';
 import { RadioReadoutScreen } from '../screens/RadioReadout/RadioReadoutScreen';
@@ -43,6 +44,7 @@ type ScreenRegistry = {
 export const SCREENS: ScreenRegistry = {
   Home: () => HomeScreen,
   Search: () => SearchScreen,
+  Paywall: () => PaywallScreen,
   Privacy: () => PrivacyScreen,
   GetHelp: () => GetHelpScreen,
   Sos: () => SosScreen,

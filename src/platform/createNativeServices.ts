@@ -3,6 +3,7 @@ import Config from 'react-native-config';
 import type { Services } from '../services/Services';
 import { PhoneCameraView } from './camera/PhoneCameraView';
 import { createAudioPlayer } from './createAudioPlayer';
+import { createBilling } from './createBilling';
 import { createForecastSource } from './createForecastSource';
 import { createLinks } from './createLinks';
 import { createLocationSource } from './createLocationSource';
@@ -34,6 +35,7 @@ import { systemClock } from './systemClock';
 export function createNativeServices(): Services {
   return {
     audio: createAudioPlayer(),
+    billing: createBilling(systemClock),
     clock: systemClock,
     device: phoneDevice,
     documentPicker: phoneDocumentPicker,

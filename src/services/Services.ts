@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
 import type { AppLifecycle } from './AppLifecycle';
 import type { AudioPlayer } from './AudioPlayer';
+import type { Billing } from './Billing';
 import type { CameraViewProps } from './CameraViewProps';
 import type { Clock } from './Clock';
 import type { DateTimePickerProps } from './DateTimePickerProps';
@@ -32,6 +33,7 @@ import type { Widgets } from './Widgets';
 /** Everything that reaches the hardware or the OS. The entry point builds it. */
 export interface Services {
   audio: AudioPlayer;
+  billing: Billing;
   clock: Clock;
   device: Device;
   documentPicker: DocumentPicker;

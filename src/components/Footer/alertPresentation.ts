@@ -19,6 +19,7 @@ export const ALERT_PRESENTATION: Record<
   recording: { icon: 'record-circle-outline', route: 'Odometer' },
   download: { icon: 'download-outline', route: 'Regions' },
   checkInActive: { icon: 'timer-check-outline', route: 'CheckIn' },
+  proGrace: { icon: 'lock-clock', route: 'Settings' },
   unreadableRecord: { icon: 'database-alert-outline', route: 'Settings' },
   daylight: { icon: 'weather-sunset', route: 'SunMoon' },
 };

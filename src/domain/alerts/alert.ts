@@ -12,6 +12,7 @@ const ALERT_KINDS = [
   'recording',
   'download',
   'checkInActive',
+  'proGrace',
   'unreadableRecord',
   'daylight',
 ] as const;

@@ -1,27 +1,78 @@
-import { IconBadge } from '../../components/IconBadge';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { Screen } from '../../components/layout/Screen';
-import { ListCard } from '../../components/ListCard';
-import { ListRow } from '../../components/ListRow';
+import { OUTCOME_NOTICES } from '../../components/subscription/outcomeNotices';
 import type { Tool } from '../../data/tools';
-import { PRO_TOOLS } from '../../navigation/proRoutes';
+import { getBillingPeriod } from '../../domain/entitlement/products';
+import { useStores } from '../../hooks/useStores';
+import { FreeHelpCard } from './components/FreeHelpCard';
+import { LapseBanner } from './components/LapseBanner';
+import { PaywallHero } from './components/PaywallHero';
+import { PlanPicker } from './components/PlanPicker';
+import { ProToolList } from './components/ProToolList';
+import { RenewalTerms } from './components/RenewalTerms';
+import { HELP_TOPICS } from './helpTopics';
+import { useProducts } from './useProducts';
+import { useTransaction } from './useTransaction';
 
-export function Paywall({ featuredTool }: { featuredTool: Tool }) {
-  const tools = [
-    featuredTool,
-    ...PRO_TOOLS.filter((tool) => tool !== featuredTool),
-  ];
-  return (
-    <Screen title="Backbearing Pro">
-      <ListCard>
-        {tools.map((tool) => (
-          <ListRow
-            key={tool.route}
-            title={tool.name}
-            detail={tool.summary}
-            leading={<IconBadge icon={tool.icon} />}
+export const PAYWALL_TITLE = 'Backbearing Pro';
+
+export const Paywall = observer(function Paywall({
+  featuredTool,
+}: {
+  featuredTool: Tool | null;
+}) {
+  const { entitlement } = useStores();
+  const { result, reloadProducts } = useProducts();
+  const { isRunning, outcome, runTransaction } = useTransaction();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const products = result && 'products' in result ? result.products : [];
+  const product =
+    products.find(({ productId }) => productId === selectedId) ?? products[0];
+
+  const actions = (product || outcome) && (
+    <>
+      {outcome && <Banner {...OUTCOME_NOTICES[outcome]} />}
+      {product && (
+        <>
+          <Button
+            label={isRunning ? 'Waiting for the store…' : 'Subscribe'}
+            onPress={() =>
+              runTransaction(() =>
+                entitlement.purchaseProduct(product.productId),
+              )
+            }
           />
-        ))}
-      </ListCard>
+          <AppText variant="caption" color="textMuted" align="center">
+            {`Renews at ${product.displayPrice} a ${getBillingPeriod(product.productId)}. Cancel any time.`}
+          </AppText>
+        </>
+      )}
+    </>
+  );
+
+  return (
+    <Screen title={PAYWALL_TITLE} helpTopics={HELP_TOPICS} actions={actions}>
+      {featuredTool?.route === 'Sos' && <FreeHelpCard />}
+      {outcome === null && <LapseBanner />}
+      <PaywallHero tool={featuredTool} />
+      <PlanPicker
+        result={result}
+        selectedProduct={product}
+        onSelect={setSelectedId}
+        onRetry={reloadProducts}
+      />
+      <ProToolList featuredTool={featuredTool} />
+      <Button
+        label="Restore purchase"
+        icon="restore"
+        variant="secondary"
+        onPress={() => runTransaction(() => entitlement.restorePurchases())}
+      />
+      <RenewalTerms />
     </Screen>
   );
-}
+});

@@ -10,5 +10,6 @@ export const ENTITLEMENT_RECORD: RecordDefinition<Entitlement> = {
     productId: z.string().nullable(),
     expiresAt: timestampSchema.nullable(),
     lastVerifiedAt: timestampSchema,
+    willRenew: z.boolean().optional(),
   }),
 };

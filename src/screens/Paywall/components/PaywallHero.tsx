@@ -1,0 +1,67 @@
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { ContourBackground } from '../../../components/ContourBackground';
+import { Gradient } from '../../../components/Gradient';
+import { Icon } from '../../../components/Icon';
+import { ProBadge } from '../../../components/ProBadge';
+import type { Tool } from '../../../data/tools';
+import { PRO_TOOLS } from '../../../navigation/proRoutes';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { RADIUS, SPACING } from '../../../theme/metrics';
+
+const DISC_SIZE = 72;
+
+export function PaywallHero({ tool }: { tool: Tool | null }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.hero}>
+      <Gradient
+        topColor="tileTop"
+        bottomColor="tileBottom"
+        borderRadius={RADIUS.card}
+      />
+      <ContourBackground />
+      <View style={styles.text}>
+        <ProBadge />
+        <AppText role="heading" variant="title">
+          {tool ? `Unlock ${tool.name}` : 'Go further off the grid'}
+        </AppText>
+        <AppText>
+          {tool?.summary ??
+            `${PRO_TOOLS.length} more tools for where the signal ends`}
+        </AppText>
+      </View>
+      <View style={styles.disc}>
+        <Icon
+          name={tool?.icon ?? 'image-filter-hdr-outline'}
+          size={DISC_SIZE * 0.55}
+          color="accentText"
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
+  hero: {
+    minHeight: 136,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    borderRadius: RADIUS.card,
+    boxShadow: `0 1px 3px ${colors.shadow}`,
+  },
+  text: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs },
+  disc: {
+    display: isLargeText ? 'none' : 'flex',
+    width: DISC_SIZE,
+    height: DISC_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginRight: SPACING.md,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.surface,
+    boxShadow: `0 4px 12px ${colors.shadow}`,
+  },
+}));
