@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {
   expectArrival,
   findOffTrailPosition,
@@ -11,7 +12,6 @@ import {
 import { recordTrack } from '../../../test/support/track/recordTrack';
 import { TUNING_ROUTES } from '../../../test/support/track/simulatedRoutes';
 import { simulateFixes } from '../../../test/support/track/simulateFixes';
-import fc from 'fast-check';
 import { normalizeSignedAngle } from '../geodesy/angles';
 import { buildTrail } from './buildTrail';
 import { TrailFollower } from './TrailFollower';

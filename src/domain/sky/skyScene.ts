@@ -34,7 +34,7 @@ export interface SkyScene {
   fieldStars: SceneStar[];
   constellationLines: SceneLine[];
   pointerLines: SceneLine[];
-  /** Of the constellations whose centre is above the horizon. */
+  /** At the highest star of each constellation that has risen. */
   labels: { name: string; vector: Vector3 }[];
 }
 
@@ -83,7 +83,9 @@ export function buildSkyScene(position: LatLon, timeMs: number): SkyScene {
     labels: CONSTELLATIONS.filter(({ isLabelHidden }) => !isLabelHidden)
       .map(({ name, lines }) => ({
         name,
-        vector: computeMeanDirection(toVectors(lines.flat())),
+        vector: toVectors(lines.flat()).reduce((highest, star) =>
+          star.z > highest.z ? star : highest,
+        ),
       }))
       .filter(({ vector }) => vector.z > 0),
   };

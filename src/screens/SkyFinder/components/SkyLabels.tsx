@@ -7,7 +7,7 @@ import { ProjectedView, type ProjectionProps } from './ProjectedView';
 const TICK_HEIGHT_PX = 16;
 
 /** Above the stars, where it cannot meet a horizon label. */
-const CONSTELLATION_OFFSET_Y_PX = -52;
+const CONSTELLATION_OFFSET_Y_PX = -28;
 
 interface LabelProps extends ProjectionProps {
   name: string;
