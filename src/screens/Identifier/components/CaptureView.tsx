@@ -84,20 +84,15 @@ export const CaptureView = observer(function CaptureView() {
         />
       )}
       <MissingModelNotice />
+      <SubjectPicker />
       {notice ? (
-        <>
-          <SubjectPicker />
-          <EmptyState {...notice} action={undefined} />
-        </>
+        <EmptyState {...notice} action={undefined} />
       ) : (
-        <>
-          <Viewfinder
-            ref={cameraRef}
-            tip={SUBJECT_DETAILS[identifier.subject].tip}
-            onError={handleCameraError}
-          />
-          <SubjectPicker />
-        </>
+        <Viewfinder
+          ref={cameraRef}
+          tip={SUBJECT_DETAILS[identifier.subject].tip}
+          onError={handleCameraError}
+        />
       )}
     </IdentifierFrame>
   );

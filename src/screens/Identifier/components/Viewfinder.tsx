@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
+import { AppText } from '../../../components/AppText';
 import { CameraPreview } from '../../../components/CameraPreview';
 import { Chip } from '../../../components/Chip';
 import { PhotoFrame } from '../../../components/identifier/PhotoFrame';
@@ -16,19 +17,25 @@ interface ViewfinderProps extends ComponentProps<typeof CameraPreview> {
 }
 
 export function Viewfinder({ tip, ...cameraProps }: ViewfinderProps) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   return (
-    <PhotoFrame image={<CameraPreview {...cameraProps} />} style={styles.frame}>
-      <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg width="100%" height="100%" viewBox="0 -10 100 120">
-          <G fill="none" strokeLinecap="round">
-            <Path d={GUIDE_PATH} stroke={colors.backdrop} strokeWidth={2} />
-            <Path d={GUIDE_PATH} stroke={colors.onDanger} strokeWidth={1.2} />
-          </G>
-        </Svg>
-      </View>
-      <Chip label={tip} />
-    </PhotoFrame>
+    <>
+      {isLargeText && <AppText variant="captionStrong">{tip}</AppText>}
+      <PhotoFrame
+        image={<CameraPreview {...cameraProps} />}
+        style={styles.frame}
+      >
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          <Svg width="100%" height="100%" viewBox="0 -10 100 120">
+            <G fill="none" strokeLinecap="round">
+              <Path d={GUIDE_PATH} stroke={colors.backdrop} strokeWidth={2} />
+              <Path d={GUIDE_PATH} stroke={colors.onDanger} strokeWidth={1.2} />
+            </G>
+          </Svg>
+        </View>
+        {!isLargeText && <Chip label={tip} />}
+      </PhotoFrame>
+    </>
   );
 }
 
