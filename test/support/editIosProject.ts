@@ -1,0 +1,26 @@
+import {
+  getText,
+  readProjectFiles,
+} from '../../scripts/native/ios/projectFiles';
+
+/** Returns the project's files, in memory, with one replacement made. */
+export function replaceProjectText(
+  path: string,
+  pattern: string | RegExp,
+  replacement: string,
+) {
+  const files = readProjectFiles();
+  const text = getText(files, path);
+  const editedText = text.replace(pattern, replacement);
+  if (editedText === text) {
+    throw new Error(`pattern ${pattern} does not match in ${path}`);
+  }
+  return files.set(path, editedText);
+}
+
+/** Returns the project's files, in memory, without those that match `pattern`. */
+export function removeProjectFiles(pattern: RegExp) {
+  return new Map(
+    [...readProjectFiles()].filter(([path]) => !pattern.test(path)),
+  );
+}
