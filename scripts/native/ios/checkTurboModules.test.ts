@@ -22,3 +22,10 @@ it('reports a spec with no source file', () => {
 
   expect(checkTurboModules(files)).toEqual([`${SPEC_PATH}: ${MODULE_PATH} does not exist`]);
 });
+
+it('ignores an Android-only spec', () => {
+  const files = replaceProjectText(SPEC_PATH, 'getEnforcing', 'get');
+  files.delete(MODULE_PATH);
+
+  expect(checkTurboModules(files)).toEqual([]);
+});

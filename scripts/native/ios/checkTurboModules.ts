@@ -10,8 +10,6 @@ import {
   type ProjectFiles,
 } from './projectFiles';
 
-const ANDROID_ONLY_MODULES = ['NativeWakeLock'];
-
 const packageSchema = z.object({
   codegenConfig: z.object({
     ios: z.object({ modulesProvider: z.record(z.string(), z.string()) }),
@@ -60,8 +58,9 @@ export function checkTurboModules(files: ProjectFiles): string[] {
   const { modulesProvider } = packageSchema.parse(
     JSON.parse(getText(files, 'package.json')),
   ).codegenConfig.ios;
+  // The spec of an Android-only module calls `TurboModuleRegistry.get` instead.
   const specPaths = findPaths(files, /\/specs\/Native\w+\.ts$/).filter(
-    (path) => !ANDROID_ONLY_MODULES.includes(basename(path, '.ts')),
+    (path) => getText(files, path).includes('.getEnforcing<'),
   );
   const registrationProblems = specPaths
     .map((path) => basename(path, '.ts'))
