@@ -9,7 +9,7 @@ export const KNOTS: readonly Knot[] = [
     summary: 'A fixed loop that unties easily',
     uses: 'Puts a loop that will not shrink around a tree, through a tarp eyelet or onto a pack for hauling. It unties even after a heavy load.',
     limits:
-      'It can shake loose when slack, and can fail if the loop is pulled apart sideways. Leave a long tail. Do not climb on it.',
+      'Do not climb on it. It can shake loose when slack, and can fail if the loop is pulled apart sideways. Leave a long tail.',
     keywords: [
       'fixed loop',
       'rescue loop',
@@ -27,7 +27,7 @@ export const KNOTS: readonly Knot[] = [
     summary: 'A strong loop that is easy to check',
     uses: 'Makes a secure loop at the end of a rope, to clip to a carabiner or drop over a post.',
     limits:
-      'It is hard to untie after a heavy load. Leave a tail at least ten times as long as the rope is thick. Get instruction before you trust a life to it.',
+      'Get instruction before you trust a life to it. It is hard to untie after a heavy load. Leave a tail at least ten times as long as the rope is thick.',
     keywords: [
       'figure 8 on a bight',
       'figure of eight loop',
@@ -61,7 +61,7 @@ export const KNOTS: readonly Knot[] = [
     summary: 'A quick hold on a pole',
     uses: 'Holds a rope on a pole or stake for a moment, and starts or ends a lashing. It is easy to adjust.',
     limits:
-      'It can slip on a smooth pole, and works loose if the pole turns or the pull changes. Never use it alone for a load that matters.',
+      'Never use it alone for a load that matters. It can slip on a smooth pole, and works loose if the pole turns or the pull changes.',
     keywords: [
       'tie to pole',
       'tie to post',
@@ -95,7 +95,7 @@ export const KNOTS: readonly Knot[] = [
     summary: 'Grips a log for dragging',
     uses: 'Drags a log or a bundle of firewood, and starts a diagonal lashing. It never jams.',
     limits:
-      'It holds only under a steady pull and falls apart when slack. Make five or more tucks in slippery rope. Never lift a load overhead with it.',
+      'Never lift a load overhead with it. It holds only under a steady pull and falls apart when slack. Make five or more tucks in slippery rope.',
     keywords: [
       'drag log',
       'pull log',
@@ -111,7 +111,7 @@ export const KNOTS: readonly Knot[] = [
     summary: 'An adjustable line for a tarp or tent',
     uses: 'Tightens a tarp or tent guy line. The hitch slides by hand and grips under load.',
     limits:
-      'It can creep in stiff or slippery cord, so check it in wind and rain. Never use it to hold a person.',
+      'Never use it to hold a person. It can creep in stiff or slippery cord, so check it in wind and rain.',
     keywords: [
       'tie tarp',
       'tent',
@@ -131,7 +131,7 @@ export const KNOTS: readonly Knot[] = [
     summary: 'Pulls a line very tight',
     uses: 'Works like a pulley to tighten a tarp ridgeline or tie down a load.',
     limits:
-      'It can crush a load or tear out an eyelet, and the rope wears where it rubs on the loop. Never use it to hold a person.',
+      'Never use it to hold a person. It can crush a load or tear out an eyelet, and the rope wears where it rubs on the loop.',
     keywords: [
       'tie tarp',
       'ridgeline',
@@ -151,7 +151,7 @@ export const KNOTS: readonly Knot[] = [
     summary: 'A loop that slides, then grips',
     uses: 'Attaches a loop of cord to a thicker rope, to tension a tarp along a ridgeline or hang gear. It slides when slack and grips in both directions.',
     limits:
-      'The cord must be thinner than the rope. It can slip on wet or icy rope, and lets go if you grab the coils. Get instruction before you trust a life to it.',
+      'Get instruction before you trust a life to it. The cord must be thinner than the rope. It can slip on wet or icy rope, and lets go if you grab the coils.',
     keywords: [
       'friction hitch',
       'slide and grip',
@@ -179,7 +179,7 @@ export const KNOTS: readonly Knot[] = [
     summary: 'Joins ropes of different thickness',
     uses: 'Joins two ropes, even a thick one and a thin one, or ties a cord to the folded corner of a tarp.',
     limits:
-      'It can shake loose when slack. Both short ends must finish on the same side. Never use it to hold a person.',
+      'Never use it to hold a person. It can shake loose when slack. Both short ends must finish on the same side.',
     keywords: [
       'join two ropes',
       'tie ropes together',

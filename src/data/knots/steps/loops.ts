@@ -127,7 +127,7 @@ export const ALPINE_BUTTERFLY_STEPS = buildSteps(
       ropes: [
         createRope(BUTTERFLY_WIDTH, {
           before: BUTTERFLY_ENTRY,
-          active: '37,20 37,9 50,5 63,9 63,20',
+          active: '40,19 41,9 50,4.5 59,9 60,19',
           after: BUTTERFLY_EXIT,
         }),
       ],

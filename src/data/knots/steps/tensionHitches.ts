@@ -46,8 +46,11 @@ const TRUCKERS_TURN =
   '68,-12 68,2,-2 66,13,-4 58,22,2 48,27,3 41,36 48,45,-3 60,47,-3 73,42 79,29 75,18,3 66,13,3';
 const TRUCKERS_BIGHT =
   '58,11 55,16,-3 57,23,-4 60,35 61,47,3 66,60 57,72 48,61 50,46,3 51,36 47,27,-3';
-const TRUCKERS_SLACK = '39,21,-2 30,28 29,50 33,84';
-const TRUCKERS_LOOP = `${TRUCKERS_TURN} ${TRUCKERS_BIGHT} ${TRUCKERS_SLACK}`;
+const TRUCKERS_FREE_PART = '39,21,-2 30,28 29,50 33,84 35,98';
+const TRUCKERS_SNUG_EYE = `54,8 54.6,25.1,-0.3 54.8,29.1,-0.4 54.9,33.1,-0.5 55.1,37.1,-0.4 54.9,39.9,2.1
+  52.3,42.5,3.5 49.5,45.3,3.7 47.9,48.5,2.1 48.4,50.1,-1.4 51.4,49,-3.6 54.6,46.6,-4
+  57.5,43.9,-3.8 58.9,41,-1.4 59.3,38.3,1.4 56.9,36.2,3.5 53,36.2,3.3 50.8,38.5,1.1
+  52,41.6,-0.8 58,48,1 66,60 57,72 48,61 52,48,1 45.6,46.8,-2 37,84`;
 const TRUCKERS_ANCHOR = '38,120 41,137 49,144 57,137 57,120 57,108 57,97 57,86';
 const TRUCKERS_PURCHASE = '57,72,-5 58,63 66,59,5 75,66,1 77,82,-3';
 const TRUCKERS_HITCHES = `74,92,-4 67,97 57,98,5 48,92 57,86,-5 65,88,1 71,95,5 74,105,1
@@ -58,7 +61,7 @@ export const TRUCKERS_HITCH_STEPS = buildSteps(
   {
     ropeWidth: TRUCKERS_WIDTH,
     poles: [createPole('49,136,-60 49,136,30', 5.5)],
-    viewport: createViewport(57, 92, 116),
+    viewport: createViewport(57, 86, 128),
   },
   [
     {
@@ -79,7 +82,7 @@ export const TRUCKERS_HITCH_STEPS = buildSteps(
         createRope(TRUCKERS_WIDTH, {
           before: TRUCKERS_TURN,
           active: TRUCKERS_BIGHT,
-          after: `${TRUCKERS_SLACK} 35,98`,
+          after: TRUCKERS_FREE_PART,
         }),
       ],
       viewport: TRUCKERS_LOOP_VIEWPORT,
@@ -90,7 +93,7 @@ export const TRUCKERS_HITCH_STEPS = buildSteps(
       text: 'Take the end around a tree, stake or hook, and back towards the eye.',
       ropes: [
         createRope(TRUCKERS_WIDTH, {
-          before: TRUCKERS_LOOP,
+          before: TRUCKERS_SNUG_EYE,
           active: TRUCKERS_ANCHOR,
         }),
       ],
@@ -100,7 +103,7 @@ export const TRUCKERS_HITCH_STEPS = buildSteps(
       text: 'Pass the end through the eye. Haul it towards the anchor until the line is tight.',
       ropes: [
         createRope(TRUCKERS_WIDTH, {
-          before: `${TRUCKERS_LOOP} ${TRUCKERS_ANCHOR}`,
+          before: `${TRUCKERS_SNUG_EYE} ${TRUCKERS_ANCHOR}`,
           active: `${TRUCKERS_PURCHASE} 77,104`,
         }),
       ],
@@ -109,9 +112,10 @@ export const TRUCKERS_HITCH_STEPS = buildSteps(
     {
       title: 'Two half hitches',
       text: 'Pinch the rope at the eye. Pass the end over the tight strand, behind it and out through the gap. Do it twice.',
+      viewport: createViewport(60, 91, 84),
       ropes: [
         createRope(TRUCKERS_WIDTH, {
-          before: `${TRUCKERS_LOOP} ${TRUCKERS_ANCHOR} ${TRUCKERS_PURCHASE}`,
+          before: `${TRUCKERS_SNUG_EYE} ${TRUCKERS_ANCHOR} ${TRUCKERS_PURCHASE}`,
           active: TRUCKERS_HITCHES,
         }),
       ],

@@ -8,8 +8,9 @@ import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../../theme/metrics';
 import { useStepAnimation } from './useStepAnimation';
 
-/** Leaves room for the step's text on a short screen. */
-const MAX_HEIGHT_FRACTION = 0.425;
+/** The header, the step's text, the buttons and the footer. */
+const RESERVED_HEIGHT = 390;
+const MIN_SIZE = 190;
 const BORDER_WIDTH = 1;
 
 interface StepPictureProps {
@@ -23,7 +24,7 @@ export function StepPicture({ step, isCurrent, isMirrored }: StepPictureProps) {
   const { width, height } = useWindowDimensions();
   const size = Math.min(
     width - 2 * (SPACING.lg + BORDER_WIDTH),
-    Math.round(height * MAX_HEIGHT_FRACTION),
+    Math.max(height - RESERVED_HEIGHT, MIN_SIZE),
   );
   const drawing = useMemo(() => createKnotDrawing(step.diagram), [step]);
   const animation = useStepAnimation(drawing.travelRatio, isCurrent);
