@@ -82,7 +82,7 @@ export const ResultView = observer(function ResultView({
         <>
           <SectionLabel>Check it as something else</SectionLabel>
           <SubjectPicker />
-          {locationNotice && <Banner tone="neutral" {...locationNotice} />}
+          {locationNotice && <Banner {...locationNotice} />}
         </>
       )}
     </IdentifierFrame>
