@@ -6,6 +6,7 @@ import { logError } from '../utils/logError';
 import { AlertStore } from './AlertStore';
 import { AnchorStore } from './AnchorStore';
 import { AudioStore } from './audio/AudioStore';
+import { RestoreStore } from './backup/RestoreStore';
 import { CheckInStore } from './checkIn/CheckInStore';
 import { DaylightStore } from './DaylightStore';
 import { DeviceStore } from './DeviceStore';
@@ -87,6 +88,7 @@ export class AppStores {
   readonly treatmentTimes: TreatmentTimeStore;
   readonly sightings: SightingStore;
   readonly identifier: IdentifierStore;
+  readonly restore: RestoreStore;
   private readonly registeredStores: StoreLifecycle[] = [];
 
   constructor(readonly services: Services) {
@@ -126,6 +128,7 @@ export class AppStores {
     this.treatmentTimes = this.register(new TreatmentTimeStore(this));
     this.sightings = this.register(new SightingStore(this));
     this.identifier = this.register(new IdentifierStore(this));
+    this.restore = this.register(new RestoreStore(this));
     makeObservable(this, { isReady: observable });
   }
 

@@ -1,0 +1,101 @@
+import dayjs from 'dayjs';
+import {
+  backupSettingsSchema,
+  countItems,
+  getItemKey,
+  type BackupEntry,
+  type ItemEntry,
+} from '../../storage/backup/backupFormat';
+import { readItemEntries } from '../../storage/backup/readItemEntries';
+import { serializeBackup } from '../../storage/backup/serializeBackup';
+import { medicalDetailsSchema } from '../../storage/records/medicalId';
+import {
+  getChunkKey,
+  pointChunkSchema,
+} from '../../storage/records/pointChunk';
+import type { AppStores } from '../AppStores';
+import { assertNotAborted, type TaskOptions } from './TaskOptions';
+
+type Dependencies = Pick<
+  AppStores,
+  'services' | 'database' | 'medicalId' | 'preferences' | 'sightings'
+>;
+
+interface ExportOptions extends TaskOptions {
+  includesMedicalId: boolean;
+}
+
+/** Yields the points of a trip or route, or the photo of a sighting. */
+async function* readAttachments(
+  item: ItemEntry,
+  { database, sightings }: Dependencies,
+): AsyncGenerator<BackupEntry> {
+  if (item.type === 'trip' || item.type === 'route') {
+    const parentKey = getItemKey(item);
+    const { chunkCount } = item.record;
+    for (let chunkIndex = 0; chunkIndex < chunkCount; chunkIndex++) {
+      const key = getChunkKey(parentKey, chunkIndex);
+      const chunk = await database.readRecord(key, pointChunkSchema);
+      if (chunk !== null) {
+        yield { type: 'points', parentKey, chunkIndex, chunk };
+      }
+    }
+  } else if (item.type === 'sighting') {
+    const base64 = await sightings.exportPhoto(item.record);
+    if (base64 !== null) {
+      yield { type: 'photo', sightingId: item.record.id, base64 };
+    }
+  }
+}
+
+/** Every record passes the schema that a restore applies, so every export can be restored. */
+async function* readEntries(
+  stores: Dependencies,
+  includesMedicalId: boolean,
+): AsyncGenerator<BackupEntry> {
+  const { database, medicalId, preferences } = stores;
+  yield {
+    type: 'settings',
+    record: backupSettingsSchema.parse(preferences.settings),
+  };
+  if (includesMedicalId && medicalId.record !== null) {
+    yield {
+      type: 'medicalId',
+      record: medicalDetailsSchema.parse(medicalId.record),
+    };
+  }
+  for await (const item of readItemEntries(database)) {
+    yield item;
+    yield* readAttachments(item, stores);
+  }
+}
+
+async function* readEntriesWithProgress(
+  stores: Dependencies,
+  { includesMedicalId, signal, onProgress }: ExportOptions,
+): AsyncGenerator<BackupEntry> {
+  const keys = await stores.database.listKeys('');
+  const estimatedEntryCount = keys.length + countItems(keys).sighting;
+  let entryCount = 0;
+  for await (const entry of readEntries(stores, includesMedicalId)) {
+    yield entry;
+    assertNotAborted(signal);
+    entryCount += 1;
+    onProgress?.(Math.min(1, entryCount / estimatedEntryCount));
+  }
+}
+
+/** Writes the user's records to one file and opens the share sheet. Unreadable records are left out. */
+export function exportBackup(
+  stores: Dependencies,
+  options: ExportOptions,
+): Promise<void> {
+  const { clock, sharing } = stores.services;
+  const nowMs = clock.getNowMs();
+  return sharing.shareFile({
+    baseName: `Backbearing backup ${dayjs(nowMs).format('YYYY-MM-DD')}`,
+    extension: 'jsonl',
+    mimeType: 'application/octet-stream',
+    chunks: serializeBackup(readEntriesWithProgress(stores, options), nowMs),
+  });
+}
