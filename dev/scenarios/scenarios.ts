@@ -4,6 +4,7 @@ import { GPX_IMPORT_SCENARIOS } from './gpxImportScenarios';
 import { ANCHOR_SCENARIOS } from './anchorScenarios';
 import { GUIDANCE_SCENARIOS } from './guidanceScenarios';
 import { ALERT_SCENARIOS } from './alertScenarios';
+import { BACKUP_SCENARIOS } from './backupScenarios';
 import { BAROMETER_SCENARIOS } from './barometerScenarios';
 import { HOME_SCENARIOS } from './homeScenarios';
 import { IDENTIFIER_SCENARIOS } from './identifierScenarios';
@@ -20,6 +21,7 @@ import { REGION_SCENARIOS } from './regionScenarios';
 import { ROUTE_SCENARIOS } from './routeScenarios';
 import type { Scenario } from './Scenario';
 import { SEARCH_SCENARIOS } from './searchScenarios';
+import { SETTINGS_SCENARIOS } from './settingsScenarios';
 import { SKY_SCENARIOS } from './skyScenarios';
 import { SOS_SCENARIOS } from './sosScenarios';
 import { TRIP_SCENARIOS } from './tripScenarios';
@@ -56,4 +58,6 @@ export const SCENARIOS: readonly Scenario[] = [
   ...SUN_MOON_SCENARIOS,
   ...ALERT_SCENARIOS,
   ...IDENTIFIER_SCENARIOS,
+  ...SETTINGS_SCENARIOS,
+  ...BACKUP_SCENARIOS,
 ];

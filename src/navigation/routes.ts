@@ -15,6 +15,11 @@ export type RouteParams = {
   Readiness: undefined;
   Paywall: undefined;
   Privacy: undefined;
+  Licenses: undefined;
+  Sensors: undefined;
+  StorageUse: undefined;
+  BackupExport: undefined;
+  BackupRestore: undefined;
 
   GetHelp: undefined;
   Sos: undefined;

@@ -17,7 +17,13 @@ import { KnotsScreen } from '../screens/Knots/KnotsScreen';
 import { OdometerScreen } from '../screens/Odometer/OdometerScreen';
 import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
 import { PositionScreen } from '../screens/Position/PositionScreen';
+import { BackupExportScreen } from '../screens/BackupExport/BackupExportScreen';
+import { BackupRestoreScreen } from '../screens/BackupRestore/BackupRestoreScreen';
+import { LicensesScreen } from '../screens/Licenses/LicensesScreen';
 import { PrivacyScreen } from '../screens/Privacy/PrivacyScreen';
+import { SensorsScreen } from '../screens/Sensors/SensorsScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { StorageUseScreen } from '../screens/StorageUse/StorageUseScreen';
 import { RadioReadoutScreen } from '../screens/RadioReadout/RadioReadoutScreen';
 import { RetraceScreen } from '../screens/Retrace/RetraceScreen';
 import { RegionDownloadScreen } from '../screens/RegionDownload/RegionDownloadScreen';
@@ -46,6 +52,12 @@ export const SCREENS: ScreenRegistry = {
   Search: () => SearchScreen,
   Paywall: () => PaywallScreen,
   Privacy: () => PrivacyScreen,
+  Settings: () => SettingsScreen,
+  Licenses: () => LicensesScreen,
+  Sensors: () => SensorsScreen,
+  StorageUse: () => StorageUseScreen,
+  BackupExport: () => BackupExportScreen,
+  BackupRestore: () => BackupRestoreScreen,
   GetHelp: () => GetHelpScreen,
   Sos: () => SosScreen,
   FirstAid: () => FirstAidScreen,

@@ -1,16 +1,15 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
-import { Banner, type Notice } from '../../components/Banner';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { usePressureNotice } from '../../components/conditions/usePressureNotice';
 import { EmptyState } from '../../components/EmptyState';
 import type { HelpTopic } from '../../components/layout/HelpButton';
 import { Screen } from '../../components/layout/Screen';
-import { usePermissionNotice } from '../../components/permissions/usePermissionNotice';
 import { describeStorm, STORM_TITLE } from '../../domain/alerts/stormAlert';
 import { useLocationWatch } from '../../hooks/useLocationWatch';
 import { useSharedResource } from '../../hooks/useSharedResource';
 import { useStores } from '../../hooks/useStores';
-import type { PressureError } from '../../services/PressureSensor';
 import { AltimeterCalibrationSheet } from './components/AltimeterCalibrationSheet';
 import { AltitudeCard } from './components/AltitudeCard';
 import { PressureCard } from './components/PressureCard';
@@ -39,31 +38,12 @@ const HELP_TOPICS: HelpTopic[] = [
   },
 ];
 
-const SENSOR_NOTICES: Record<PressureError, Notice> = {
-  absent: {
-    icon: 'gauge-empty',
-    title: 'Not available on this device',
-    message:
-      'This phone has no pressure sensor to warn of storms. Altitude comes from GPS.',
-  },
-  timeout: {
-    icon: 'gauge-empty',
-    title: 'The pressure sensor is not responding',
-    message: 'Storm warnings are off until it does. Try restarting the phone.',
-  },
-};
-
 export const BarometerScreen = observer(function BarometerScreen() {
   const { preferences, pressure } = useStores();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   useSharedResource(pressure.watch.resource);
   useLocationWatch('instrument');
-  const motionNotice = usePermissionNotice(
-    'motion',
-    'Your phone counts its pressure sensor as a motion sensor. Storm warnings need it.',
-  );
-  const { error } = pressure.watch;
-  const notice = motionNotice ?? (error && SENSOR_NOTICES[error]);
+  const notice = usePressureNotice();
   const { storm } = pressure.assessment;
 
   return (

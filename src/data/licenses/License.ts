@@ -1,0 +1,6 @@
+export interface License {
+  name: string;
+  /** One line that names the licence. */
+  summary: string;
+  text: string;
+}
