@@ -20,8 +20,6 @@ const ANDROID_IMAGES = [
   ['mipmap', 'ic_launcher_background', 'background', 108, 108],
   ['mipmap', 'ic_launcher_foreground', 'logo', 56, 108],
   ['mipmap', 'ic_launcher_monochrome', 'silhouette', 48, 108],
-  // Android 7 has no adaptive icons.
-  ['mipmap', 'ic_launcher', 'logo', 44, 48],
   ['drawable', 'ic_notification', 'silhouette', 22, 24],
   ['drawable', 'bootsplash_logo', 'logo', SPLASH_LOGO_SIZE_DP, 288],
 ] as const;

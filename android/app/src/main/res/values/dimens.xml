@@ -1,0 +1,3 @@
+<resources>
+    <dimen name="widget_radius">14dp</dimen>
+</resources>

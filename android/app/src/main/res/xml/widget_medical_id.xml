@@ -1,0 +1,12 @@
+<appwidget-provider xmlns:android="http://schemas.android.com/apk/res/android"
+    android:description="@string/medical_id_description"
+    android:initialLayout="@layout/widget_empty"
+    android:minWidth="250dp"
+    android:minHeight="110dp"
+    android:previewImage="@drawable/preview_medical_id"
+    android:previewLayout="@layout/widget_medical_id"
+    android:resizeMode="horizontal|vertical"
+    android:targetCellWidth="4"
+    android:targetCellHeight="2"
+    android:updatePeriodMillis="0"
+    android:widgetCategory="home_screen|keyguard" />

@@ -1,0 +1,12 @@
+<appwidget-provider xmlns:android="http://schemas.android.com/apk/res/android"
+    android:description="@string/position_description"
+    android:initialLayout="@layout/widget_empty"
+    android:minWidth="250dp"
+    android:minHeight="110dp"
+    android:previewImage="@drawable/preview_position"
+    android:previewLayout="@layout/widget_position"
+    android:resizeMode="horizontal|vertical"
+    android:targetCellWidth="4"
+    android:targetCellHeight="2"
+    android:updatePeriodMillis="0"
+    android:widgetCategory="home_screen|keyguard" />

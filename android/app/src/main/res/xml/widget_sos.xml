@@ -1,0 +1,12 @@
+<appwidget-provider xmlns:android="http://schemas.android.com/apk/res/android"
+    android:description="@string/sos_description"
+    android:initialLayout="@layout/widget_sos"
+    android:minWidth="110dp"
+    android:minHeight="40dp"
+    android:previewImage="@drawable/preview_sos"
+    android:previewLayout="@layout/widget_sos"
+    android:resizeMode="horizontal|vertical"
+    android:targetCellWidth="2"
+    android:targetCellHeight="1"
+    android:updatePeriodMillis="0"
+    android:widgetCategory="home_screen|keyguard" />
