@@ -1,0 +1,5 @@
+import type { LandscapeColors } from '../../../theme/landscapeColors';
+
+export interface SceneProps {
+  colors: LandscapeColors;
+}
