@@ -1,3 +1,4 @@
+import { BatterySaverOffer } from '../../components/battery/BatterySaverOffer';
 import type { HelpTopic } from '../../components/layout/HelpButton';
 import { Screen } from '../../components/layout/Screen';
 import { PositionCard } from '../../components/position/PositionCard';
@@ -35,6 +36,7 @@ export function GetHelpScreen() {
       <PositionCard coordOrder={['latLon']} />
       <SectionLabel>Someone is hurt</SectionLabel>
       <UrgentGuides />
+      <BatterySaverOffer />
       <SectionLabel>No phone signal</SectionLabel>
       <SignalOptions />
       <SectionLabel>If you are lost</SectionLabel>

@@ -27,9 +27,12 @@ export const StatusStrip = observer(function StatusStrip() {
   const gpsLabel = liveFix
     ? `GPS ${preferences.formatter.formatAccuracy(liveFix.accuracyM)}`
     : LOCATION_LABELS[location.status];
-  const batteryLabel = device.battery
+  const batteryLevel = device.battery
     ? formatPercentage(device.battery.level)
     : 'Unknown';
+  const batteryLabel = preferences.settings.batterySaverOn
+    ? `${batteryLevel} · Saver`
+    : batteryLevel;
   const networkLabel = device.isOnline ? 'Online' : 'Offline';
 
   return (

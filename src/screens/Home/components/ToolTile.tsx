@@ -1,9 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { View } from 'react-native';
-import { AppText } from '../../../components/AppText';
 import { ContourBackground } from '../../../components/ContourBackground';
 import { Gradient } from '../../../components/Gradient';
-import { Icon } from '../../../components/Icon';
+import { useObservedWhileActive } from '../../../components/map/useObservedWhileActive';
 import { ProBadge } from '../../../components/ProBadge';
 import { Touchable } from '../../../components/Touchable';
 import type { Tool } from '../../../data/tools';
@@ -12,17 +11,23 @@ import { useStores } from '../../../hooks/useStores';
 import { openRoute } from '../../../navigation/openRoute';
 import { PRO_TOOLS } from '../../../navigation/proRoutes';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { ICON_SIZE, RADIUS, SPACING } from '../../../theme/metrics';
+import { RADIUS, SPACING } from '../../../theme/metrics';
+import { getAccessibilityText, getTileValue } from '../tileValues';
+import { TileContent } from './TileContent';
 
 export const ToolTile = observer(function ToolTile({ tool }: { tool: Tool }) {
   const styles = useStyles();
-  const { entitlement } = useStores();
+  const stores = useStores();
   const navigation = useAppNavigation();
-  const isLocked = PRO_TOOLS.includes(tool) && !entitlement.hasPro;
+  const isLocked = PRO_TOOLS.includes(tool) && !stores.entitlement.hasPro;
+  const value = useObservedWhileActive(() =>
+    isLocked ? null : getTileValue(tool.route, stores),
+  );
 
   return (
     <Touchable
       aria-label={isLocked ? `${tool.name}, needs Pro` : tool.name}
+      aria-valuetext={value ? getAccessibilityText(value) : undefined}
       onPress={() => openRoute(navigation, tool.route)}
       style={styles.tile}
     >
@@ -31,12 +36,17 @@ export const ToolTile = observer(function ToolTile({ tool }: { tool: Tool }) {
         bottomColor="tileBottom"
         borderRadius={RADIUS.card}
       />
-      {tool.route === 'Map' && <ContourBackground />}
-      <View style={styles.topRow}>
-        <Icon name={tool.icon} size={ICON_SIZE.large} />
-        {isLocked && <ProBadge />}
-      </View>
-      <AppText variant="tile">{tool.name}</AppText>
+      {tool.route === 'Map' && (
+        <View style={[styles.contours, value && styles.fadedContours]}>
+          <ContourBackground />
+        </View>
+      )}
+      <TileContent tool={tool} value={value} />
+      {isLocked && (
+        <View style={styles.badge}>
+          <ProBadge />
+        </View>
+      )}
     </Touchable>
   );
 });
@@ -45,14 +55,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   tile: {
     flexGrow: 1,
     minHeight: 76,
-    justifyContent: 'space-between',
     padding: SPACING.sm,
     borderRadius: RADIUS.card,
     boxShadow: `0 1px 3px ${colors.shadow}`,
   },
-  topRow: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-  },
+  contours: { position: 'absolute', inset: 0 },
+  fadedContours: { opacity: 0.45 },
+  badge: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
 }));

@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import type { Tool } from '../../../data/tools';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
+import { ICON_SIZE, SPACING } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/theme';
+import type { TileValue } from '../tileValues';
+import { TileReadout } from './TileReadout';
+
+interface TileContentProps {
+  tool: Tool;
+  value: TileValue | null;
+}
+
+/** Sets the value beside the name, beside the icon or under the name, as the width allows. */
+export function TileContent({ tool, value }: TileContentProps) {
+  const { fontScale, isLargeText } = useTheme();
+  const fitsBesideIcon = !useIsNarrowWindow() && fontScale <= 1;
+  const icon = (
+    <Icon name={value?.toolIcon ?? tool.icon} size={ICON_SIZE.large} />
+  );
+  const name = <AppText variant="tile">{tool.name}</AppText>;
+
+  if (tool.isWide || isLargeText) {
+    return (
+      <View style={styles.wideRow}>
+        <View style={styles.wideLabel}>
+          {icon}
+          {name}
+        </View>
+        {value && (
+          <TileReadout
+            value={value}
+            variant={isLargeText ? 'captionStrong' : 'figure'}
+            align="right"
+          />
+        )}
+      </View>
+    );
+  }
+  return (
+    <View style={styles.column}>
+      <View style={styles.iconRow}>
+        {icon}
+        {value && fitsBesideIcon && (
+          <TileReadout value={value} variant="captionStrong" align="right" />
+        )}
+      </View>
+      <View>
+        {name}
+        {value && !fitsBesideIcon && (
+          <TileReadout value={value} variant="captionStrong" />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flexGrow: 1, justifyContent: 'space-between' },
+  iconRow: { flexDirection: 'row', alignItems: 'flex-start' },
+  wideRow: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingRight: SPACING.xs,
+  },
+  wideLabel: {
+    maxWidth: '60%',
+    alignSelf: 'stretch',
+    justifyContent: 'space-between',
+  },
+});
