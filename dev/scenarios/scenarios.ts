@@ -17,6 +17,7 @@ import { MAP_SCENARIOS } from './mapScenarios';
 import { ODOMETER_SCENARIOS } from './odometerScenarios';
 import { PAYWALL_SCENARIOS } from './paywallScenarios';
 import { POSITION_SCENARIOS } from './positionScenarios';
+import { READINESS_SCENARIOS } from './readinessScenarios';
 import { REGION_SCENARIOS } from './regionScenarios';
 import { ROUTE_SCENARIOS } from './routeScenarios';
 import type { Scenario } from './Scenario';
@@ -32,6 +33,7 @@ import { WEATHER_SCENARIOS } from './weatherScenarios';
 export const SCENARIOS: readonly Scenario[] = [
   // One line per area.
   ...HOME_SCENARIOS,
+  ...READINESS_SCENARIOS,
   ...LIGHT_SCENARIOS,
   ...SEARCH_SCENARIOS,
   ...SOS_SCENARIOS,

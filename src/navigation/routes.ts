@@ -13,6 +13,7 @@ export type RouteParams = {
   Search: undefined;
   Settings: undefined;
   Readiness: undefined;
+  BatterySaver: undefined;
   Paywall: undefined;
   Privacy: undefined;
   Licenses: undefined;

@@ -7,6 +7,7 @@ import { GpxImportScreen } from '../screens/GpxImport/GpxImportScreen';
 import { CprMetronomeScreen } from '../screens/CprMetronome/CprMetronomeScreen';
 import { GetHelpScreen } from '../screens/GetHelp/GetHelpScreen';
 import { BarometerScreen } from '../screens/Barometer/BarometerScreen';
+import { BatterySaverScreen } from '../screens/BatterySaver/BatterySaverScreen';
 import { CheckInScreen } from '../screens/CheckIn/CheckInScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { MedicalIdScreen } from '../screens/MedicalId/MedicalIdScreen';
@@ -25,6 +26,7 @@ import { SensorsScreen } from '../screens/Sensors/SensorsScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { StorageUseScreen } from '../screens/StorageUse/StorageUseScreen';
 import { RadioReadoutScreen } from '../screens/RadioReadout/RadioReadoutScreen';
+import { ReadinessScreen } from '../screens/Readiness/ReadinessScreen';
 import { RetraceScreen } from '../screens/Retrace/RetraceScreen';
 import { RegionDownloadScreen } from '../screens/RegionDownload/RegionDownloadScreen';
 import { RegionsScreen } from '../screens/Regions/RegionsScreen';
@@ -50,6 +52,8 @@ type ScreenRegistry = {
 export const SCREENS: ScreenRegistry = {
   Home: () => HomeScreen,
   Search: () => SearchScreen,
+  Readiness: () => ReadinessScreen,
+  BatterySaver: () => BatterySaverScreen,
   Paywall: () => PaywallScreen,
   Privacy: () => PrivacyScreen,
   Settings: () => SettingsScreen,

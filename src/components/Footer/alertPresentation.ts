@@ -14,7 +14,7 @@ export const ALERT_PRESENTATION: Record<
   storm: { icon: 'weather-lightning-rainy', route: 'Barometer' },
   turnAround: { icon: 'arrow-u-left-top', route: 'Odometer' },
   saveFailed: { icon: 'content-save-alert-outline', route: 'Settings' },
-  lowBattery: { icon: 'battery-alert-variant-outline', route: 'Settings' },
+  lowBattery: { icon: 'battery-alert-variant-outline', route: 'BatterySaver' },
   treatmentTime: { icon: 'clock-check-outline', route: 'FirstAid' },
   recording: { icon: 'record-circle-outline', route: 'Odometer' },
   download: { icon: 'download-outline', route: 'Regions' },
