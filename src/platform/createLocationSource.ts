@@ -1,14 +1,22 @@
 import Geolocation, {
   type GeolocationError,
+  type GeolocationOptions,
   type GeolocationResponse,
 } from '@react-native-community/geolocation';
 import { Platform } from 'react-native';
 import { getGeoidHeightM } from '../domain/geodesy/geoid';
 import { isValidFix, type LocationFix } from '../domain/geodesy/LocationFix';
-import type { LocationError, LocationSource } from '../services/LocationSource';
+import type {
+  LocationAccuracy,
+  LocationError,
+  LocationSource,
+} from '../services/LocationSource';
 
 const PERMISSION_DENIED = 1;
 const POSITION_UNAVAILABLE = 2;
+const CONTINUOUS_INTERVAL_MS = 1000;
+/** An event that precedes the end of the idle interval is ignored. */
+const WAKE_MARGIN_MS = 2000;
 
 /** Relies on the geolocation patch in `patches/`. */
 export function createLocationSource(): LocationSource {
@@ -19,7 +27,7 @@ export function createLocationSource(): LocationSource {
     locationProvider: 'android',
   });
   return {
-    watchPosition(accuracy, onFix, onError) {
+    watchPosition(accuracy, onFix, onError, idleIntervalMs) {
       let watchId: number | null = Geolocation.watchPosition(
         (position) => onFix(convertPosition(position)),
         (error) => {
@@ -28,7 +36,7 @@ export function createLocationSource(): LocationSource {
             onError(locationError);
           }
         },
-        { enableHighAccuracy: accuracy === 'high', distanceFilter: 0 },
+        buildWatchOptions(accuracy, idleIntervalMs),
       );
       return () => {
         // The library reuses ids, so a second call would clear the next watch.
@@ -39,6 +47,22 @@ export function createLocationSource(): LocationSource {
       };
     },
   };
+}
+
+function buildWatchOptions(
+  accuracy: LocationAccuracy,
+  idleIntervalMs: number,
+): GeolocationOptions {
+  const isHighAccuracy = accuracy === 'high';
+  if (Platform.OS === 'ios') {
+    return { enableHighAccuracy: isHighAccuracy, distanceFilter: 0 };
+  }
+  // Android's low-accuracy provider sends nothing offline, and timers stop while
+  // the CPU sleeps. A slow GPS request idles the receiver and still wakes the app.
+  const interval = isHighAccuracy
+    ? CONTINUOUS_INTERVAL_MS
+    : idleIntervalMs + WAKE_MARGIN_MS;
+  return { enableHighAccuracy: true, distanceFilter: 0, interval };
 }
 
 function convertPosition({

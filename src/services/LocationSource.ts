@@ -7,10 +7,14 @@ export type LocationAccuracy = 'high' | 'low';
 export type LocationError = 'permissionDenied' | 'servicesOff';
 
 export interface LocationSource {
-  /** `LocationStore` is the only caller and keeps at most one watch. */
+  /**
+   * `LocationStore` is the only caller and keeps at most one watch. At low
+   * accuracy it needs an event after `idleIntervalMs`, to wake the process.
+   */
   watchPosition(
     accuracy: LocationAccuracy,
     onFix: (fix: LocationFix) => void,
     onError: (error: LocationError) => void,
+    idleIntervalMs: number,
   ): Unsubscribe;
 }

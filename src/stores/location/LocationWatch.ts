@@ -57,6 +57,7 @@ export class LocationWatch {
       accuracy,
       (fix) => this.handleFix(fix),
       (error) => this.handleError(error),
+      this.intervalMs,
     );
   }
 
