@@ -1,10 +1,15 @@
 import type { SensorData } from 'react-native-sensors';
 import { computeAttitudeFromVectors } from '../../domain/compass/attitude';
 import type { OrientationSample } from '../../domain/compass/OrientationSample';
-import type { Quaternion } from '../../domain/compass/quaternion';
-import { computeMagnitude } from '../../domain/compass/vector';
+import {
+  createRotation,
+  multiplyQuaternions,
+  type Quaternion,
+} from '../../domain/compass/quaternion';
+import { computeMagnitude, Z_AXIS } from '../../domain/compass/vector';
 import type { OrientationSensor } from '../../services/OrientationSensor';
 import type { Unsubscribe } from '../../utils/EventEmitter';
+import NativeDisplay from '../specs/NativeDisplay';
 import {
   ORIENTATION_INTERVAL_MS,
   parseAccuracy,
@@ -33,7 +38,7 @@ export class AndroidOrientationSensor implements OrientationSensor {
         timeMs - field.timestamp <= MAX_FIELD_AGE_MS
       ) {
         onSample({
-          attitude,
+          attitude: alignWithScreen(attitude),
           accuracy: parseAccuracy(field.accuracy),
           fieldStrengthUt: computeMagnitude(field),
         });
@@ -84,4 +89,10 @@ export class AndroidOrientationSensor implements OrientationSensor {
     ];
     return stopWatch;
   }
+}
+
+/** Sensor axes follow the natural orientation, which is landscape on some tablets and foldables. */
+function alignWithScreen(attitude: Quaternion): Quaternion {
+  const rotationDeg = NativeDisplay?.getRotationDeg() ?? 0;
+  return multiplyQuaternions(attitude, createRotation(Z_AXIS, -rotationDeg));
 }

@@ -24,6 +24,10 @@ jest.mock('react-native-sensors/src/rnsensors', () => {
   };
 });
 
+jest.mock('../specs/NativeDisplay', () => ({
+  getRotationDeg: jest.fn(() => 0),
+}));
+
 const IDENTITY = { qw: 1, qx: 0, qy: 0, qz: 0, timestamp: 0 };
 const FACE_UP_ACCELERATION = { x: 0, y: 0, z: 9.81, timestamp: 0 };
 /** North is to the left, so the top edge points east. */
@@ -188,6 +192,21 @@ describe('AndroidOrientationSensor', () => {
           fieldStrengthUt: 50,
         },
       ]);
+    },
+  );
+
+  // At 90°, the top of the content is at the device's right edge.
+  it.each([90, 180, 270])(
+    'reports the heading of a screen that is rotated by %d°',
+    async (rotationDeg) => {
+      const display = jest.requireMock('../specs/NativeDisplay');
+      display.getRotationDeg.mockReturnValue(rotationDeg);
+      const { values } = await startWatch('android');
+
+      emitEvent('Magnetometer', FIELD);
+      emitEvent('Orientation', IDENTITY);
+
+      expect(computeHeadingDeg(values[0].attitude)).toBeCloseTo(rotationDeg);
     },
   );
 
