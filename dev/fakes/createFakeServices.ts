@@ -1,6 +1,7 @@
 import { TextInput } from 'react-native';
 import type { Services } from '../../src/services/Services';
 import { FakeForecastSource } from '../../test/fakes/FakeForecastSource';
+import { FakeAlarmAudibility } from './FakeAlarmAudibility';
 import { FakeAudioPlayer } from './FakeAudioPlayer';
 import { FakeBilling } from './FakeBilling';
 import { createFakeCameraView } from './FakeCameraView';
@@ -33,6 +34,7 @@ import { FakeWidgets } from './FakeWidgets';
 /** A simulated phone: offline, with every permission granted and no records. */
 export function createFakeServices(clock = new FakeClock()) {
   return {
+    alarmAudibility: new FakeAlarmAudibility(),
     audio: new FakeAudioPlayer(clock),
     billing: new FakeBilling(clock),
     clock,

@@ -60,6 +60,28 @@ export const CHECK_IN_SCENARIOS: Scenario[] = [
   },
   { name: 'checkIn/help', ...FORM, steps: [{ press: 'About Check-in' }] },
   { name: 'checkIn/active', ...ACTIVE },
+  {
+    name: 'checkIn/alarmVolumeLow',
+    ...FORM,
+    setUp: ({ alarmAudibility }) => {
+      alarmAudibility.settings.volume = 1 / 7;
+    },
+  },
+  {
+    name: 'checkIn/alarmChannelSilent',
+    ...FORM,
+    setUp: ({ alarmAudibility }) => {
+      alarmAudibility.settings.isChannelSilent = true;
+    },
+  },
+  {
+    name: 'checkIn/alarmDoNotDisturb',
+    ...FORM,
+    setUp: (services) => {
+      services.alarmAudibility.settings.isBlockedByDoNotDisturb = true;
+      return seedCheckIn(services, 168 * MS_PER_MINUTE);
+    },
+  },
   { name: 'checkIn/addTime', ...ACTIVE, steps: [{ press: 'Add time' }] },
   {
     name: 'checkIn/resolved',

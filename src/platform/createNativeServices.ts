@@ -16,6 +16,7 @@ import { phonePhotoFiles } from './images/phonePhotoFiles';
 import { phonePhotoPicker } from './images/phonePhotoPicker';
 import { MapboxMapView } from './map/MapboxMapView';
 import { MapboxTileStore } from './map/MapboxTileStore';
+import { createAlarmAudibility } from './notifications/createAlarmAudibility';
 import { createForegroundService } from './notifications/createForegroundService';
 import { phoneNotifications } from './notifications/phoneNotifications';
 import { createPermissions } from './permissions/createPermissions';
@@ -34,6 +35,7 @@ import { systemClock } from './systemClock';
 /** Also registers Notifee's background handlers, so call it as the bundle loads. */
 export function createNativeServices(): Services {
   return {
+    alarmAudibility: createAlarmAudibility(),
     audio: createAudioPlayer(),
     billing: createBilling(systemClock),
     clock: systemClock,

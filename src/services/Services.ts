@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
+import type { AlarmAudibility } from './AlarmAudibility';
 import type { AppLifecycle } from './AppLifecycle';
 import type { AudioPlayer } from './AudioPlayer';
 import type { Billing } from './Billing';
@@ -32,6 +33,7 @@ import type { Widgets } from './Widgets';
 
 /** Everything that reaches the hardware or the OS. The entry point builds it. */
 export interface Services {
+  alarmAudibility: AlarmAudibility | null;
   audio: AudioPlayer;
   billing: Billing;
   clock: Clock;

@@ -7,6 +7,7 @@ import { AlertStore } from './AlertStore';
 import { AnchorStore } from './AnchorStore';
 import { AudioStore } from './audio/AudioStore';
 import { RestoreStore } from './backup/RestoreStore';
+import { AlarmAudibilityStore } from './checkIn/AlarmAudibilityStore';
 import { CheckInStore } from './checkIn/CheckInStore';
 import { DaylightStore } from './DaylightStore';
 import { DeviceStore } from './DeviceStore';
@@ -68,6 +69,7 @@ export class AppStores {
   readonly sos: SosStore;
   readonly metronome: MetronomeStore;
   readonly location: LocationStore;
+  readonly alarmAudibility: AlarmAudibilityStore;
   readonly checkIn: CheckInStore;
   readonly medicalId: MedicalIdStore;
   readonly widgets: WidgetStore;
@@ -107,6 +109,7 @@ export class AppStores {
     this.sos = this.register(new SosStore(this));
     this.metronome = this.register(new MetronomeStore(this));
     this.location = this.register(new LocationStore(this));
+    this.alarmAudibility = this.register(new AlarmAudibilityStore(this));
     this.checkIn = this.register(new CheckInStore(this));
     this.medicalId = this.register(new MedicalIdStore(this));
     this.widgets = this.register(new WidgetStore(this));

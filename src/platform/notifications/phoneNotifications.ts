@@ -48,10 +48,8 @@ async function prepareNotification(
   } else {
     await notifee.createChannel(channel);
   }
-  // Android 7 has no channels and reads these from the notification.
-  const { id: channelId, importance, sound } = channel;
   return buildNotification(notification.id, notification, {
-    android: { ...android, channelId, importance, ...(sound && { sound }) },
+    android: { ...android, channelId: channel.id },
     ios,
   });
 }

@@ -9,6 +9,7 @@ import { useSharedResource } from '../../../hooks/useSharedResource';
 import { useStores } from '../../../hooks/useStores';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../../theme/metrics';
+import { AlarmAudibilityBanner } from './AlarmAudibilityBanner';
 import { SchedulingFailureBanner } from './SchedulingFailureBanner';
 
 const ALARM_PERMISSION_REASONS = {
@@ -39,6 +40,7 @@ export const AlarmWarnings = observer(function AlarmWarnings() {
   return (
     <>
       <SchedulingFailureBanner />
+      <AlarmAudibilityBanner />
       {notices.length > 0 && (
         <View style={styles.list}>
           {notices.map(({ icon, title, message, action }) => (
