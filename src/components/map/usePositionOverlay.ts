@@ -5,7 +5,7 @@ import { useStores } from '../../hooks/useStores';
 import type { MapController } from './MapController';
 import { getReliableHeadingDeg, getVisibleFix } from './mapPosition';
 import { useMapPalette } from './useMapPalette';
-import { useObservedWhileActive } from './useObservedWhileActive';
+import { useObservedWhileActive } from '../../hooks/useObservedWhileActive';
 
 /** Call it from an observer. */
 export function usePositionOverlay(controller: MapController): MapOverlay {

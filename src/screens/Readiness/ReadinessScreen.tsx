@@ -4,7 +4,7 @@ import type { HelpTopic } from '../../components/layout/HelpButton';
 import { Screen } from '../../components/layout/Screen';
 import { ListCard } from '../../components/ListCard';
 import { useAreRegionsLoaded } from '../../components/map/useAreRegionsLoaded';
-import { useObservedWhileActive } from '../../components/map/useObservedWhileActive';
+import { useObservedWhileActive } from '../../hooks/useObservedWhileActive';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useLocationWatch } from '../../hooks/useLocationWatch';
 import { useStores } from '../../hooks/useStores';

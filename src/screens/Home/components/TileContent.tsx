@@ -1,12 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import type { Tool } from '../../../data/tools';
-import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { ICON_SIZE, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/theme';
 import type { TileValue } from '../tileValues';
 import { TileReadout } from './TileReadout';
+
+const MIN_INLINE_VALUE_WINDOW_WIDTH = 375;
 
 interface TileContentProps {
   tool: Tool;
@@ -16,7 +17,9 @@ interface TileContentProps {
 /** Sets the value beside the name, beside the icon or under the name, as the width allows. */
 export function TileContent({ tool, value }: TileContentProps) {
   const { fontScale, isLargeText } = useTheme();
-  const fitsBesideIcon = !useIsNarrowWindow() && fontScale <= 1;
+  const { width } = useWindowDimensions();
+  const fitsBesideIcon =
+    width >= MIN_INLINE_VALUE_WINDOW_WIDTH && fontScale <= 1;
   const icon = (
     <Icon name={value?.toolIcon ?? tool.icon} size={ICON_SIZE.large} />
   );

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { View } from 'react-native';
 import { ContourBackground } from '../../../components/ContourBackground';
 import { Gradient } from '../../../components/Gradient';
-import { useObservedWhileActive } from '../../../components/map/useObservedWhileActive';
+import { useObservedWhileActive } from '../../../hooks/useObservedWhileActive';
 import { ProBadge } from '../../../components/ProBadge';
 import { Touchable } from '../../../components/Touchable';
 import type { Tool } from '../../../data/tools';
@@ -54,7 +54,7 @@ export const ToolTile = observer(function ToolTile({ tool }: { tool: Tool }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: {
     flexGrow: 1,
-    minHeight: 76,
+    minHeight: 74,
     padding: SPACING.sm,
     borderRadius: RADIUS.card,
     boxShadow: `0 1px 3px ${colors.shadow}`,

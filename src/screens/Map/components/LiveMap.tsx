@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useMemo, type ComponentProps } from 'react';
 import { TopoMap } from '../../../components/map/TopoMap';
 import { useMapPalette } from '../../../components/map/useMapPalette';
-import { useObservedWhileActive } from '../../../components/map/useObservedWhileActive';
+import { useObservedWhileActive } from '../../../hooks/useObservedWhileActive';
 import { usePositionOverlay } from '../../../components/map/usePositionOverlay';
 import { useSavedOverlays } from '../../../components/map/useSavedOverlays';
 import { buildTrackOverlay } from '../../../domain/map/overlays/lineOverlays';

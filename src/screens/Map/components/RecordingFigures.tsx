@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Figure } from '../../../components/Figure';
 import { Icon } from '../../../components/Icon';
-import { useObservedWhileActive } from '../../../components/map/useObservedWhileActive';
+import { useObservedWhileActive } from '../../../hooks/useObservedWhileActive';
 import { Touchable } from '../../../components/Touchable';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStores } from '../../../hooks/useStores';

@@ -1,5 +1,5 @@
 import { untracked } from 'mobx';
-import { useIsScreenActive } from '../../hooks/useIsScreenActive';
+import { useIsScreenActive } from './useIsScreenActive';
 
 /** Reads observable state without rendering for its changes while the screen is covered or locked. */
 export function useObservedWhileActive<Value>(getValue: () => Value): Value {
