@@ -8,12 +8,16 @@ import { MapNotice } from '../../../components/map/MapNotice';
 import { useLocationNotice } from '../../../components/permissions/useLocationNotice';
 import { useStores } from '../../../hooks/useStores';
 
+/** States the reason, because Record and Follow prompt without opening the notice. */
+const LOCATION_REQUEST_TITLE = 'Allow location to show you and your trail';
+
 export const MapNotices = observer(function MapNotices({
   controller,
 }: {
   controller: MapController;
 }) {
-  const { calibration, isCompassAbsent } = useStores().heading;
+  const { heading, location } = useStores();
+  const { calibration, isCompassAbsent } = heading;
   const [isCalibrationVisible, setIsCalibrationVisible] = useState(false);
   const headingNotice = useHeadingNotice();
   const locationNotice = useLocationNotice(
@@ -29,7 +33,16 @@ export const MapNotices = observer(function MapNotices({
   return (
     <>
       <CoverageNotice controller={controller} />
-      {locationNotice && <MapNotice {...locationNotice} />}
+      {locationNotice && (
+        <MapNotice
+          {...locationNotice}
+          title={
+            location.status === 'notAsked'
+              ? LOCATION_REQUEST_TITLE
+              : locationNotice.title
+          }
+        />
+      )}
       {!locationNotice && isHeadingExpected && headingNotice && (
         <MapNotice {...headingNotice} action={calibrateAction} />
       )}

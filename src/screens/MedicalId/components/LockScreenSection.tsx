@@ -56,7 +56,7 @@ export const LockScreenSection = observer(function LockScreenSection({
         <ToggleRow
           icon="cellphone-lock"
           title="Lock screen"
-          detail="Lets anyone holding this phone read the summary without unlocking it."
+          detail="Shows the summary in a notification that anyone can read without unlocking."
           isOn={record.showOnLock}
           onChange={(isOn) => void handleToggle(isOn)}
         />

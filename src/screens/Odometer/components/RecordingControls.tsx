@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { Button } from '../../../components/Button';
 import { Columns } from '../../../components/Columns';
+import { Hint } from '../../../components/Hint';
 import { RetraceButton } from '../../../components/trips/RetraceButton';
 import { useStores } from '../../../hooks/useStores';
 
@@ -25,12 +26,20 @@ export const RecordingControls = observer(function RecordingControls({
 
   if (recording.trip === null) {
     return (
-      <Button
-        label="Start"
-        icon="play"
-        isDisabled={permission !== 'granted' && permission !== 'notAsked'}
-        onPress={handleStart}
-      />
+      <>
+        {permissions.getStatus('motion') === 'notAsked' && (
+          <Hint icon="motion-sensor">
+            Starting asks for motion access, so that the barometer can measure
+            your climb.
+          </Hint>
+        )}
+        <Button
+          label="Start"
+          icon="play"
+          isDisabled={permission !== 'granted' && permission !== 'notAsked'}
+          onPress={handleStart}
+        />
+      </>
     );
   }
   // Pause is not in the row where Start was, so that a double tap on Start cannot pause the trip.
