@@ -49,6 +49,7 @@ export const HOME_SCENARIOS: Scenario[] = [
     steps: [{ press: 'Next' }, { press: 'Next' }],
   },
   { name: 'firstLaunch/skipped', records: 'none', steps: [{ press: 'Skip' }] },
+  { name: 'firstLaunch/odometer', records: 'none', route: 'Odometer' },
   DEFAULT_SCENARIO,
   {
     name: 'home/onTrail',

@@ -59,3 +59,20 @@ test('a page load without a scenario keeps the stored records', async ({
 
   await expect(panel.getControl('Has Pro')).not.toBeChecked();
 });
+
+test('the grid fits above the footer with every live value', async ({
+  panel,
+  phone,
+}) => {
+  await panel.openPreview('home/onTrail');
+  await expect(phone.getByText('Ready offline')).toBeVisible();
+
+  const lastTile = await phone
+    .getByRole('button', { name: 'Knots' })
+    .boundingBox();
+  const footerButton = await phone
+    .getByRole('button', { name: 'Get help' })
+    .boundingBox();
+
+  expect(lastTile.y + lastTile.height).toBeLessThan(footerButton.y);
+});

@@ -28,7 +28,10 @@ export async function pressButton(name) {
   await runInAct(() => fireEvent.press(button));
 }
 
-/** Launches the whole app. A second call with the same `services` is a kill and relaunch. */
+/**
+ * Launches the whole app. A second call with the same `services` is a kill and
+ * relaunch. A null `route` keeps the screen that the launch opens.
+ */
 export async function renderApp({
   services = createTestServices(),
   route = 'Home',
@@ -44,6 +47,6 @@ export async function renderApp({
       safeAreaMetrics={SAFE_AREA_METRICS}
     />,
   );
-  await runInAct(() => navigation.navigate(route, params));
+  await runInAct(() => route && navigation.navigate(route, params));
   return { services, stores, navigation };
 }

@@ -53,11 +53,18 @@ export const SECONDARY_TOOLS: readonly Tool[] = [
     keywords: 'checklist, prepare, permissions',
   },
   {
+    route: 'BatterySaver',
+    name: 'Battery saver',
+    icon: 'battery-heart-variant',
+    summary: 'Make the charge last longer',
+    keywords: 'low battery, low power',
+  },
+  {
     route: 'Settings',
     name: 'Settings',
     icon: 'cog-outline',
     summary: 'Units, theme, storage and subscription',
     keywords:
-      'miles, metric, dark mode, night vision, battery saver, backup, restore, calibrate, privacy, pro',
+      'miles, metric, dark mode, night vision, backup, restore, calibrate, privacy, pro',
   },
 ];

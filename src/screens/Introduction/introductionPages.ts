@@ -21,7 +21,7 @@ export const INTRODUCTION_PAGES: readonly IntroductionPage[] = [
   },
   {
     title: 'Help is on every screen',
-    text: 'Tap the red SOS button below for the emergency number, your position and first aid. It never contacts anyone by itself.',
+    text: 'Tap SOS below for the emergency number, your position and first aid. It never contacts anyone by itself.',
     Scene: SignalScene,
     timeOfDay: 'dusk',
   },

@@ -56,7 +56,7 @@ export function checkLocation({
   }
   const accuracy = preferences.formatter.formatAccuracy(lastFix.accuracyM);
   return lastFix.accuracyM <= MAX_ACCURACY_M
-    ? { status: 'passed', detail: `GPS has you to ${accuracy}.` }
+    ? { status: 'passed', detail: `Accurate to ${accuracy}.` }
     : {
         status: 'pending',
         detail: `Only ${accuracy} so far. Find a clear view of the sky.`,
