@@ -1,20 +1,38 @@
 import { z } from 'zod';
 import type { PathPoint } from '../../domain/track/PathPoint';
 import { getElement } from '../../utils/arrays';
-import { latitudeSchema, longitudeSchema } from './fields';
 
 export const CHUNK_KEY_PREFIX = 'points:';
 export const CHUNK_POINT_COUNT = 250;
 
+/** One zod check per column, because one per value makes reading a track several times slower. */
+function createColumnSchema<Value>(isValid: (value: unknown) => boolean) {
+  return z.custom<Value[]>(
+    (column) => Array.isArray(column) && column.every(isValid),
+    'A column must be an array of numbers in its range',
+  );
+}
+
+function createAngleColumnSchema(limitDeg: number) {
+  return createColumnSchema<number>(
+    (value) =>
+      typeof value === 'number' && value >= -limitDeg && value <= limitDeg,
+  );
+}
+
+const nullableColumnSchema = createColumnSchema<number | null>(
+  (value) => value === null || Number.isFinite(value),
+);
+
 /** Consecutive points, one column per field. `t` is epoch milliseconds, and the key holds `tripId`. */
 export const pointChunkSchema = z
   .object({
-    t: z.array(z.number().nullable()),
-    lat: z.array(latitudeSchema),
-    lon: z.array(longitudeSchema),
-    altM: z.array(z.number().nullable()),
-    accuracyM: z.array(z.number().nullable()),
-    segmentIndex: z.array(z.number()),
+    t: nullableColumnSchema,
+    lat: createAngleColumnSchema(90),
+    lon: createAngleColumnSchema(180),
+    altM: nullableColumnSchema,
+    accuracyM: nullableColumnSchema,
+    segmentIndex: createColumnSchema<number>(Number.isFinite),
   })
   .refine(
     (chunk) =>
