@@ -51,7 +51,7 @@ function readPackageLicense(directory: string): License {
   );
   if (fileName !== undefined) {
     const text = readParagraphs(join(directory, fileName));
-    return { name, summary: license ?? 'See its licence text', text };
+    return { name, summary: license ?? 'Open source', text };
   }
   if (license === undefined) {
     throw new Error(`${directory} must have a license file or field`);

@@ -11,6 +11,10 @@ export class FakeDocumentPicker implements DocumentPicker {
     return this.nextDocument;
   }
 
+  async deleteCopies(): Promise<void> {
+    this.nextDocument = null;
+  }
+
   setNextDocument(name: string, text: string, sizeBytes = text.length): void {
     this.nextDocument = {
       name,

@@ -48,6 +48,7 @@ export class FakeTileStore implements TileStore {
   failureReason: TileFailureReason | null = null;
   /** While true, a download makes no progress. */
   isStalled = false;
+  hasCachedTiles = false;
   readonly packs = new Map<string, FakePack>();
   /** Emits when a pack is completed or deleted. */
   readonly coverageChanges = new EventEmitter<void>();
@@ -89,6 +90,10 @@ export class FakeTileStore implements TileStore {
   async deletePack(id: string): Promise<void> {
     this.packs.delete(id);
     this.coverageChanges.emit();
+  }
+
+  async clearCache(): Promise<void> {
+    this.hasCachedTiles = false;
   }
 
   /** Whether a complete pack contains the tile of `zoom` that covers `tileBounds`. */

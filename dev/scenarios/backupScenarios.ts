@@ -72,7 +72,7 @@ export const BACKUP_SCENARIOS: Scenario[] = [
     name: 'backup/saved',
     async run(context) {
       await chooseBackup(context);
-      context.stores.restore.setIncludesSettings(false);
+      context.stores.restore.updateSelection({ includesSettings: false });
       await context.stores.restore.savePreview();
     },
   },

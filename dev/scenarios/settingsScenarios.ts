@@ -18,7 +18,7 @@ export const SETTINGS_SCENARIOS: Scenario[] = [
   {
     name: 'settings/coordinates',
     route: 'Settings',
-    steps: [{ scrollToText: 'Where only one format fits' }],
+    steps: [{ scrollToText: 'Coordinate format order' }],
   },
   { name: 'settings/end', route: 'Settings', steps: [{ scrollToEnd: true }] },
   { name: 'settings/free', route: 'Settings', isPro: false },

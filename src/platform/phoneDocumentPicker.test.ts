@@ -1,9 +1,17 @@
-import { read, stat, unlink } from '@dr.pogodin/react-native-fs';
+import {
+  exists,
+  read,
+  readDir,
+  stat,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import { phoneDocumentPicker, READ_CHUNK_BYTES } from './phoneDocumentPicker';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
+  exists: jest.fn(),
   read: jest.fn(),
+  readDir: jest.fn(),
   stat: jest.fn(),
   unlink: jest.fn(async () => undefined),
 }));
@@ -103,5 +111,17 @@ describe('phoneDocumentPicker', () => {
     document.release();
 
     expect(unlink).toHaveBeenCalledWith('/app cache/1/import');
+  });
+
+  it('deletes only its own copies from the cache directory', async () => {
+    readDir.mockResolvedValue([
+      { path: '/cache/1' },
+      { path: '/cache/sounds' },
+    ]);
+    exists.mockImplementation(async (path) => path === '/cache/1/import');
+
+    await phoneDocumentPicker.deleteCopies();
+
+    expect(unlink.mock.calls).toEqual([['/cache/1/import']]);
   });
 });

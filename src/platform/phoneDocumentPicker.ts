@@ -1,4 +1,11 @@
-import { read, stat, unlink } from '@dr.pogodin/react-native-fs';
+import {
+  CachesDirectoryPath,
+  exists,
+  read,
+  readDir,
+  stat,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
@@ -15,6 +22,7 @@ import { logError } from '../utils/logError';
 /** react-native-fs decodes in JavaScript, so one large read would block the JS thread. */
 export const READ_CHUNK_BYTES = 32_768;
 const MAX_CONTINUATION_BYTES = 3;
+const COPY_FILE_NAME = 'import';
 
 export const phoneDocumentPicker: DocumentPicker = {
   async pickDocument() {
@@ -30,6 +38,16 @@ export const phoneDocumentPicker: DocumentPicker = {
         return null;
       }
       throw error;
+    }
+  },
+
+  async deleteCopies() {
+    // keepLocalCopy puts each copy in a new directory with a random name.
+    for (const { path } of await readDir(CachesDirectoryPath)) {
+      const copyPath = `${path}/${COPY_FILE_NAME}`;
+      if (await exists(copyPath)) {
+        await unlink(copyPath);
+      }
     }
   },
 };
@@ -62,7 +80,7 @@ async function createDocument({
 
 async function copyToCache(uri: string): Promise<string> {
   const [copy] = await keepLocalCopy({
-    files: [{ uri, fileName: 'import' }],
+    files: [{ uri, fileName: COPY_FILE_NAME }],
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') {

@@ -10,4 +10,6 @@ export interface PickedDocument {
 export interface DocumentPicker {
   /** Resolves with null when the user cancels. */
   pickDocument(): Promise<PickedDocument | null>;
+  /** Deletes every temporary copy, including those that a kill left unreleased. */
+  deleteCopies(): Promise<void>;
 }

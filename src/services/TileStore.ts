@@ -48,4 +48,6 @@ export interface TileStore {
   ): Promise<TilePack>;
   /** Removes the pack, if it exists, and frees its storage. */
   deletePack(id: string): Promise<void>;
+  /** Removes the tiles that were cached while the map was viewed online. */
+  clearCache(): Promise<void>;
 }

@@ -1,8 +1,8 @@
-import { formatNonzeroCounts } from './itemPresentation';
 import { countItems } from '../../storage/backup/backupFormat';
 import { CHUNK_KEY_PREFIX } from '../../storage/records/pointChunk';
 import { formatList } from '../../utils/formatList';
 import { formatCount } from '../../utils/numbers';
+import { formatNonzeroCounts } from './itemPresentation';
 
 /** `1 trip, 2 track sections and 1 app record`. */
 export function describeStorageKeys(keys: readonly string[]): string {

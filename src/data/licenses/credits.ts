@@ -37,9 +37,4 @@ export const DATA_CREDITS: readonly Credit[] = [
       'Extended Hipparcos Compilation (Anderson and Francis, 2012), from d3-celestial by Olaf Frohn',
     url: 'https://github.com/ofrohn/d3-celestial',
   },
-  {
-    title: 'Look',
-    detail: 'After TOAST, an open-source survival app',
-    url: 'https://github.com/jason-shprintz/TOAST',
-  },
 ];

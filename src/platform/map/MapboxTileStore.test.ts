@@ -283,3 +283,11 @@ describe('deletePack', () => {
     expect(tileCache.quotaBytes).toBe(0);
   });
 });
+
+describe('clearCache', () => {
+  it("clears the SDK's temporary map data", async () => {
+    await tileStore.clearCache();
+
+    expect(NativeModules.RNMBXModule.clearData).toHaveBeenCalled();
+  });
+});

@@ -1,4 +1,4 @@
-import { offlineManager } from '@rnmapbox/maps';
+import { clearData, offlineManager } from '@rnmapbox/maps';
 import type { Clock } from '../../services/Clock';
 import {
   TileDownloadError,
@@ -81,6 +81,13 @@ export class MapboxTileStore implements TileStore {
     await offlineManager.deletePack(id);
     this.hasDeletedPack = true;
     await this.evictDeletedTiles();
+  }
+
+  /** Touches only the disk, so it skips `initializeMapbox`, which creates a map view on Android. */
+  async clearCache(): Promise<void> {
+    if (this.isConfigured) {
+      await clearData();
+    }
   }
 
   private async runAttempts(

@@ -41,7 +41,7 @@ export function LicensesScreen() {
 
   return (
     <Screen title="Licences and credits">
-      <SectionLabel>Data and design</SectionLabel>
+      <SectionLabel>Maps and data</SectionLabel>
       <ListCard>
         {DATA_CREDITS.map((credit) => (
           <LinkRow key={credit.title} {...credit} />

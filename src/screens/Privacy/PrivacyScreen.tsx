@@ -12,7 +12,7 @@ const LOCAL_TOPICS: HelpTopic[] = [
   {
     icon: 'map-marker-path',
     title: 'Positions, trips and waypoints',
-    text: 'Kept on this phone and left out of its cloud backup. They leave only when you share or export them.',
+    text: 'Kept on this phone and left out of its cloud backup. You choose what to share or export.',
   },
   {
     icon: 'camera-outline',

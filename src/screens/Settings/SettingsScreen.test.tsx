@@ -53,7 +53,7 @@ it('explains that Battery saver overrides the light theme', async () => {
 
   await renderSettings(services);
 
-  expect(screen.getByText(/stays dark while Battery saver/)).toBeVisible();
+  expect(screen.getByText(/keeps the screen dark/)).toBeVisible();
 });
 
 it.each([

@@ -3,6 +3,7 @@ import type { HelpTopic } from '../../components/layout/HelpButton';
 import { Screen } from '../../components/layout/Screen';
 import { ListCard } from '../../components/ListCard';
 import { SectionLabel } from '../../components/SectionLabel';
+import { SubscriptionCard } from '../../components/subscription/SubscriptionCard';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useStores } from '../../hooks/useStores';
 import { AppVersion } from './components/AppVersion';
@@ -16,7 +17,7 @@ import { UnreadableRecordsBanner } from './components/UnreadableRecordsBanner';
 
 const HELP_TOPICS: HelpTopic[] = [
   {
-    icon: 'battery-heart-variant',
+    icon: 'battery-heart-outline',
     title: 'Battery saver',
     text: 'A recording takes a position every 30 seconds, so its track is coarser. It never stops a recording or a check-in.',
   },
@@ -43,11 +44,12 @@ export const SettingsScreen = observer(function SettingsScreen() {
     <Screen title="Settings" helpTopics={HELP_TOPICS}>
       <SaveFailureBanner />
       <UnreadableRecordsBanner />
+      <SubscriptionCard />
       <ListCard>
         <ToggleRow
-          icon="battery-heart-variant"
+          icon="battery-heart-outline"
           title="Battery saver"
-          detail="A dark screen and fewer GPS fixes. Recording and check-in keep running."
+          detail="Dark screen and fewer GPS fixes. Trips and check-ins keep running."
           isOn={preferences.settings.batterySaverOn}
           onChange={(batterySaverOn) =>
             void preferences.updateSettings({ batterySaverOn })

@@ -97,6 +97,15 @@ describe('on an empty phone', () => {
     });
   });
 
+  it('omits a declined Medical ID', async () => {
+    const { services, stores } = await launchStores();
+    stores.restore.updateSelection({ includesMedicalId: false });
+
+    await restoreText(stores, backupText);
+
+    expect(services.keychain.items.size).toBe(0);
+  });
+
   it.each([
     [true, 'imperial'],
     [false, 'metric'],
@@ -104,7 +113,7 @@ describe('on an empty phone', () => {
     'with includesSettings %s has %s units',
     async (includesSettings, expectedUnits) => {
       const { stores } = await launchStores();
-      stores.restore.setIncludesSettings(includesSettings);
+      stores.restore.updateSelection({ includesSettings });
 
       await restoreText(stores, backupText);
 
@@ -287,7 +296,7 @@ describe('chooseFile', () => {
   });
 
   it.each(['savePreview', 'resetRestore'])(
-    'keeps the temporary copy until %s',
+    'deletes the temporary copy in %s',
     async (methodName) => {
       const { services, stores } = await launchStores();
       await previewText(stores, backupText);

@@ -4,7 +4,11 @@ import { BackupError } from '../../storage/backup/BackupError';
 import { logError } from '../../utils/logError';
 import type { AppStores } from '../AppStores';
 import { planRestore, type RestorePlan } from './planRestore';
-import { restoreBackup, type RestoreDependencies } from './restoreBackup';
+import {
+  restoreBackup,
+  type RestoreDependencies,
+  type RestoreSelection,
+} from './restoreBackup';
 import { assertNotAborted } from './TaskOptions';
 
 /** A restore holds a temporary copy of the file as well as its records. */
@@ -30,16 +34,18 @@ export class RestoreStore {
   state: RestoreState = { phase: 'idle' };
   /** A whole number, for the `checking` and `saving` phases. */
   progressPct = 0;
-  /** Whether `savePreview` also applies the backup's settings. */
-  includesSettings = true;
+  selection: RestoreSelection = {
+    includesSettings: true,
+    includesMedicalId: true,
+  };
   private abortController: AbortController | null = null;
 
   constructor(private readonly stores: Dependencies) {
     makeObservable<this, 'setState' | 'setProgress'>(this, {
       state: observableRef,
       progressPct: observable,
-      includesSettings: observable,
-      setIncludesSettings: action,
+      selection: observableRef,
+      updateSelection: action,
       setState: action,
       setProgress: action,
     });
@@ -68,8 +74,8 @@ export class RestoreStore {
     }
   }
 
-  setIncludesSettings(includesSettings: boolean): void {
-    this.includesSettings = includesSettings;
+  updateSelection(changes: Partial<RestoreSelection>): void {
+    this.selection = { ...this.selection, ...changes };
   }
 
   /** Saves all of the preview or none of it. Resolves with false on failure. */
@@ -81,7 +87,7 @@ export class RestoreStore {
     this.setState({ phase: 'saving', fileName: preview.file.name });
     try {
       const plan = await restoreBackup(preview.file, this.stores, {
-        includesSettings: this.includesSettings,
+        ...this.selection,
         onProgress: (progress) => this.setProgress(progress),
       });
       preview.file.release();

@@ -14,8 +14,10 @@ export type RestoreDependencies = Pick<
   'database' | 'medicalId' | 'pointChunks' | 'preferences' | 'sightings'
 >;
 
-interface RestoreOptions extends TaskOptions {
+/** The parts of a backup that the user can decline. */
+export interface RestoreSelection {
   includesSettings: boolean;
+  includesMedicalId: boolean;
 }
 
 /**
@@ -26,9 +28,17 @@ interface RestoreOptions extends TaskOptions {
 export async function restoreBackup(
   file: PickedDocument,
   stores: RestoreDependencies,
-  { includesSettings, ...options }: RestoreOptions,
+  {
+    includesSettings,
+    includesMedicalId,
+    ...options
+  }: RestoreSelection & TaskOptions,
 ): Promise<RestorePlan> {
   const { database, medicalId, pointChunks, preferences, sightings } = stores;
+  // A removal that is being retried would delete the record again after the restore.
+  if (database.hasFailedWrites) {
+    throw new Error('hasFailedWrites must be false before a restore');
+  }
   const stagedSightingIds: string[] = [];
   let pendingChunks: RecordsByKey = {};
 
@@ -51,7 +61,7 @@ export async function restoreBackup(
       ...plan.repairedChunks,
       ...plan.newItems,
     };
-    if (includesSettings && plan.settings !== null) {
+    if (plan.settings !== null) {
       records[SETTINGS_RECORD.key] = {
         ...preferences.settings,
         ...plan.settings,
@@ -70,8 +80,13 @@ export async function restoreBackup(
         stageChunk,
         stagePhoto,
       });
-      await commitPlan(plan);
-      return plan;
+      const selectedPlan = {
+        ...plan,
+        settings: includesSettings ? plan.settings : null,
+        medicalDetails: includesMedicalId ? plan.medicalDetails : null,
+      };
+      await commitPlan(selectedPlan);
+      return selectedPlan;
     } catch (error) {
       for (const sightingId of stagedSightingIds) {
         await sightings.deletePhoto(sightingId);

@@ -102,3 +102,15 @@ it('changes nothing when the keychain rejects the Medical ID', async () => {
 
   expect(readPersistedState(services)).toEqual(stateBefore);
 });
+
+it('does not start while a removal is being retried', async () => {
+  const { services, stores } = await launchWithPreview();
+  jest
+    .spyOn(services.storage, 'removeMany')
+    .mockRejectedValueOnce(new Error('database is locked'));
+  await stores.database.removeRecords(['trip:long']);
+
+  const didRestore = await stores.restore.savePreview();
+
+  expect(didRestore).toBe(false);
+});

@@ -20,7 +20,7 @@ function listKeys({ storage }) {
   return [...storage.entries.keys()].sort();
 }
 
-/** A populated phone with a recording, a check-in, a download, an export and a delivered notification. */
+/** A populated phone with a recording, a check-in, a download, an export, a restore preview and a delivered notification. */
 async function launchBusyPhone() {
   const services = await createPopulatedServices();
   services.pressure.isPresent = false;
@@ -31,7 +31,7 @@ async function launchBusyPhone() {
   await seedMedicalId(services, { showOnLock: true });
   const { stores } = await launchStores(services);
   await simulateWalk(services, 10);
-  await exportText(stores);
+  await previewText(stores, await exportText(stores));
   await services.notifications.display({
     id: 'storm',
     kind: 'reminder',
@@ -46,6 +46,10 @@ it.each([
   ['keychain items', ({ keychain }) => keychain.items.size],
   ['photos', ({ photoFiles }) => photoFiles.urisByFileName.size],
   ['tile packs', ({ tiles }) => tiles.packs.size],
+  [
+    'picked files',
+    ({ documentPicker }) => Number(documentPicker.nextDocument !== null),
+  ],
   ['shared files', ({ sharing }) => sharing.sharedFiles.length],
   [
     'scheduled notifications',
@@ -90,6 +94,15 @@ it.each([
   await eraseAllData(stores);
 
   expect(getValue(stores)).toBeNull();
+});
+
+it('clears the cache of viewed tiles', async () => {
+  const { services, stores } = await launchStores();
+  services.tiles.hasCachedTiles = true;
+
+  await eraseAllData(stores);
+
+  expect(services.tiles.hasCachedTiles).toBe(false);
 });
 
 it('keeps Pro', async () => {

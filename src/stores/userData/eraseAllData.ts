@@ -47,8 +47,9 @@ function erasePhotos({ identifier, sightings }: AppStores): Promise<void> {
   return sightings.eraseAllPhotos();
 }
 
-function eraseSharedFiles({ services }: AppStores): Promise<void> {
-  return services.sharing.deleteSharedFiles();
+async function eraseTemporaryFiles({ services }: AppStores): Promise<void> {
+  await services.sharing.deleteSharedFiles();
+  await services.documentPicker.deleteCopies();
 }
 
 async function eraseNotifications({ services }: AppStores): Promise<void> {
@@ -59,12 +60,14 @@ async function eraseNotifications({ services }: AppStores): Promise<void> {
   ]);
 }
 
-async function eraseMaps({ database, regions }: AppStores): Promise<void> {
+async function eraseMaps(stores: AppStores): Promise<void> {
+  const { database, regions, services } = stores;
   const { keyPrefix } = MAP_REGION_COLLECTION;
   await regions.deleteAllRegions();
   for (const unreadableKey of await database.listKeys(keyPrefix)) {
     await regions.deleteRegion(unreadableKey.slice(keyPrefix.length));
   }
+  await services.tiles.clearCache();
 }
 
 /** The widgets observe the stores, so they need no step. */
@@ -73,7 +76,7 @@ const ERASE_STEPS = [
   eraseMedicalId,
   eraseRecords,
   erasePhotos,
-  eraseSharedFiles,
+  eraseTemporaryFiles,
   eraseNotifications,
   eraseMaps,
 ];

@@ -40,7 +40,7 @@ export const RestorePreview = observer(function RestorePreview({
         tone="success"
         title={
           hasNewRecords(plan)
-            ? 'This backup is complete'
+            ? 'Checked and ready to restore'
             : 'You already have all of its records'
         }
         message={`Made ${createdAt}`}
@@ -53,15 +53,22 @@ export const RestorePreview = observer(function RestorePreview({
       )}
       {(plan.hasMedicalId || plan.settings !== null) && (
         <ListCard>
-          {plan.hasMedicalId && (
+          {plan.medicalDetails !== null && (
+            <ToggleRow
+              icon="card-account-details-outline"
+              title="Add its Medical ID"
+              detail={plan.medicalDetails.name}
+              isOn={restore.selection.includesMedicalId}
+              onChange={(includesMedicalId) =>
+                restore.updateSelection({ includesMedicalId })
+              }
+            />
+          )}
+          {plan.hasMedicalId && plan.medicalDetails === null && (
             <ListRow
               leading={<Icon name="card-account-details-outline" />}
               title="Medical ID"
-              detail={
-                plan.medicalDetails
-                  ? `${plan.medicalDetails.name || 'No name'} · will be added, with Lock screen off`
-                  : 'The one on this phone is kept'
-              }
+              detail="The one on this phone is kept"
             />
           )}
           {plan.settings !== null && (
@@ -69,8 +76,10 @@ export const RestorePreview = observer(function RestorePreview({
               icon="cog-outline"
               title="Use its settings"
               detail="Units, theme, coordinate order and SOS switches"
-              isOn={restore.includesSettings}
-              onChange={(isOn) => restore.setIncludesSettings(isOn)}
+              isOn={restore.selection.includesSettings}
+              onChange={(includesSettings) =>
+                restore.updateSelection({ includesSettings })
+              }
             />
           )}
         </ListCard>

@@ -23,7 +23,7 @@ export function RestoreResult({ plan }: { plan: RestorePlan }) {
       {counts.mapRegion > 0 && (
         <Banner
           icon="download-outline"
-          title={`Download ${formatCount(counts.mapRegion, 'map area')} again before you go`}
+          title={`Download ${formatCount(counts.mapRegion, 'map area')} again`}
           action={{
             label: 'Open offline maps',
             onPress: () => navigation.navigate('Regions'),
@@ -33,7 +33,7 @@ export function RestoreResult({ plan }: { plan: RestorePlan }) {
       {plan.medicalDetails !== null && (
         <Banner
           icon="card-account-details-outline"
-          title="Check your Medical ID and turn on Lock screen"
+          title="Medical ID is not on your lock screen"
           action={{
             label: 'Open Medical ID',
             onPress: () => navigation.navigate('MedicalId'),

@@ -86,8 +86,8 @@ export const ThemePicker = observer(function ThemePicker() {
         })}
       </View>
       {batterySaverOn && (theme === 'system' || theme === 'light') && (
-        <Hint icon="battery-heart-variant">
-          The screen stays dark while Battery saver is on.
+        <Hint icon="battery-heart-outline">
+          Battery saver keeps the screen dark.
         </Hint>
       )}
     </Card>

@@ -4,10 +4,10 @@ import { AppText } from '../../../components/AppText';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/sheets/Sheet';
+import { describeStorageKeys } from '../../../components/userData/describeStorageKeys';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStores } from '../../../hooks/useStores';
 import { deleteUnreadableRecords } from '../../../stores/userData/deleteUnreadableRecords';
-import { describeStorageKeys } from '../../../components/userData/describeStorageKeys';
 
 export const UnreadableRecordsBanner = observer(
   function UnreadableRecordsBanner() {
