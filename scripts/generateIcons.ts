@@ -1,4 +1,4 @@
-// Writes the icons and splash images of both platforms from assets/icon.
+// Writes the icons, splash images and widget previews from assets/icon.
 // Usage: npx tsx scripts/generateIcons.ts
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
@@ -14,6 +14,9 @@ const IOS_SCALES = [1, 2, 3];
 const IOS_ICON_SIZE_PX = 1024;
 const ICON_LOGO_RATIO = 0.75;
 const SPLASH_LOGO_SIZE_DP = 128;
+const WIDGET_NAMES = ['check_in', 'medical_id', 'position', 'sos'];
+/** Three pixels per SVG unit. */
+const PREVIEW_DENSITY_DPI = 216;
 
 /** Launchers keep the middle 66 dp of a 108 dp layer, and the splash screen 192 dp of 288. */
 const ANDROID_IMAGES = [
@@ -69,6 +72,19 @@ async function writeAndroidImages(): Promise<void> {
   }
 }
 
+/** The widget picker shows these before Android 12, and the layouts from then on. */
+async function writeWidgetPreviews(): Promise<void> {
+  for (const name of WIDGET_NAMES) {
+    const preview = sharp(`assets/icon/preview_${name}.svg`, {
+      density: PREVIEW_DENSITY_DPI,
+    });
+    await writeOutput(
+      `${ANDROID_RESOURCES}/drawable-nodpi/preview_${name}.png`,
+      await preview.png({ compressionLevel: 9 }).toBuffer(),
+    );
+  }
+}
+
 async function writeIosIcon(): Promise<void> {
   const filename = 'AppIcon.png';
   const logo = await renderSource('logo', IOS_ICON_SIZE_PX * ICON_LOGO_RATIO);
@@ -120,6 +136,7 @@ function buildColorEntry(hexColor: string): object {
 
 void Promise.all([
   writeAndroidImages(),
+  writeWidgetPreviews(),
   writeIosIcon(),
   writeIosSplashAssets(),
 ]);
