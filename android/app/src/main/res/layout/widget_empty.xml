@@ -10,7 +10,6 @@
         android:id="@+id/widget_value"
         style="@style/WidgetValue"
         android:autoSizeMaxTextSize="20sp"
-        android:maxLines="2"
         android:text="@string/app_name" />
 
     <TextView
