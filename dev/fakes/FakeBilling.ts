@@ -38,7 +38,8 @@ function createError(failure: BillingFailure): BillingError {
 }
 
 export class FakeBilling implements Billing {
-  readonly managementUrl = 'https://apps.apple.com/account/subscriptions';
+  readonly managementUrl =
+    'https://play.google.com/store/account/subscriptions';
   products = SAMPLE_PRODUCTS;
   /** With `none`, requests never settle. */
   response: (typeof STORE_RESPONSES)[number] = 'normal';

@@ -4,7 +4,10 @@ import {
   BillingError,
   type BillingFailure,
 } from '../domain/entitlement/BillingError';
-import type { ReportedEntitlement } from '../domain/entitlement/deriveEntitlement';
+import {
+  isSubscriptionOpen,
+  type ReportedEntitlement,
+} from '../domain/entitlement/deriveEntitlement';
 import {
   getAccessEndMs,
   getAccessState,
@@ -99,15 +102,13 @@ export class EntitlementStore {
     const { alerts, device } = this.stores;
     alerts.addSource(() => this.getGraceAlert());
     this.billing.subscribe(() => void this.verifyEntitlement());
-    reaction(
-      () => [device.isForeground, device.isOnline],
-      ([isForeground]) => {
-        if (isForeground) {
-          void this.verifyEntitlement();
-        }
-      },
-      { fireImmediately: true },
-    );
+    const verifyIf = (condition: boolean) => {
+      if (condition) {
+        void this.verifyEntitlement();
+      }
+    };
+    reaction(() => device.isOnline, verifyIf);
+    reaction(() => device.isForeground, verifyIf, { fireImmediately: true });
   }
 
   async fetchProducts(): Promise<ProductsResult> {
@@ -123,7 +124,10 @@ export class EntitlementStore {
   }
 
   purchaseProduct(productId: string): Promise<TransactionOutcome> {
-    return this.runTransaction(() => this.billing.purchase(productId));
+    return this.runTransaction(
+      async () =>
+        (await this.findOpenSubscription()) ?? this.billing.purchase(productId),
+    );
   }
 
   restorePurchases(): Promise<TransactionOutcome> {
@@ -148,22 +152,37 @@ export class EntitlementStore {
   /** A failure or a timeout leaves the stored entitlement unchanged. */
   private async verifyEntitlement(): Promise<void> {
     const verificationId = ++this.latestVerificationId;
-    try {
-      // Reachability matters only when the answer could replace stored access.
-      const isStoreReachable =
-        this.entitlement?.isPro === true && (await this.isStoreReachable());
-      const reported = await this.awaitQuery(this.billing.currentEntitlement());
-      if (verificationId === this.latestVerificationId) {
-        this.applyReport(reported, isStoreReachable);
-      }
-    } catch (error) {
-      logError('Billing.currentEntitlement', error);
+    // Reachability matters only when the answer could replace stored access.
+    const isStoreReachable =
+      this.entitlement?.isPro === true && (await this.isStoreReachable());
+    const reported = await this.queryEntitlement();
+    if (reported && verificationId === this.latestVerificationId) {
+      this.applyReport(reported, isStoreReachable);
     }
   }
 
   /** `device.isOnline` is also true behind a captive portal or on an unusable signal. */
   private async isStoreReachable(): Promise<boolean> {
     return 'products' in (await this.fetchProducts());
+  }
+
+  /** Play sells the plans as separate products, and would charge for both. */
+  private async findOpenSubscription(): Promise<ReportedEntitlement | null> {
+    const reported = await this.queryEntitlement();
+    return reported && isSubscriptionOpen(reported) ? reported : null;
+  }
+
+  /** Resolves with null on a failure or a timeout. */
+  private async queryEntitlement(): Promise<ReportedEntitlement | null> {
+    try {
+      return await this.awaitQuery(this.billing.currentEntitlement());
+    } catch (error) {
+      // A phone without a store account reports `unavailable` on every query.
+      if (toBillingFailure(error) !== 'unavailable') {
+        logError('Billing.currentEntitlement', error);
+      }
+      return null;
+    }
   }
 
   private awaitQuery<Result>(query: Promise<Result>): Promise<Result> {

@@ -57,7 +57,9 @@ export function describeSubscription(
         icon: 'lock-outline',
         tone: 'neutral',
         title: 'Pro has ended',
-        detail: 'Your maps, trips and waypoints are still on this phone.',
+        detail: entitlement.isPro
+          ? 'Nothing was deleted. If it has renewed, going online opens it again.'
+          : 'Your maps, trips and waypoints are still on this phone.',
       };
   }
 }

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { toIsoString } from '../../utils/timeFormat';
-import type { Entitlement } from './entitlement';
+import { getAccessState, type Entitlement } from './entitlement';
 import { getBillingPeriod } from './products';
 
 export interface Purchase {
@@ -64,4 +64,13 @@ export function deriveEntitlement(
     purchaseState: purchase?.state ?? 'none',
     isExpiryEstimated: isPro && purchase.expiryTimeMs === undefined,
   };
+}
+
+/** Returns true for a subscription that is paid up or may still be charged. */
+export function isSubscriptionOpen(reported: ReportedEntitlement): boolean {
+  return (
+    reported.purchaseState === 'pending' ||
+    reported.purchaseState === 'suspended' ||
+    getAccessState(reported, Date.parse(reported.lastVerifiedAt)) === 'active'
+  );
 }

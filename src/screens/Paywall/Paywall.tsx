@@ -8,6 +8,7 @@ import { OUTCOME_NOTICES } from '../../components/subscription/outcomeNotices';
 import type { Tool } from '../../data/tools';
 import { getBillingPeriod } from '../../domain/entitlement/products';
 import { useStores } from '../../hooks/useStores';
+import { useTheme } from '../../theme/theme';
 import { FreeHelpCard } from './components/FreeHelpCard';
 import { LapseBanner } from './components/LapseBanner';
 import { PaywallHero } from './components/PaywallHero';
@@ -26,6 +27,7 @@ export const Paywall = observer(function Paywall({
   featuredTool: Tool | null;
 }) {
   const { entitlement } = useStores();
+  const { isLargeText } = useTheme();
   const { result, reloadProducts } = useProducts();
   const { isRunning, outcome, runTransaction } = useTransaction();
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -33,6 +35,7 @@ export const Paywall = observer(function Paywall({
   const product =
     products.find(({ productId }) => productId === selectedId) ?? products[0];
 
+  const toolList = <ProToolList featuredTool={featuredTool} />;
   const actions = (product || outcome) && (
     <>
       {outcome && <Banner {...OUTCOME_NOTICES[outcome]} />}
@@ -55,7 +58,11 @@ export const Paywall = observer(function Paywall({
   );
 
   return (
-    <Screen title={PAYWALL_TITLE} helpTopics={HELP_TOPICS} actions={actions}>
+    <Screen
+      title={PAYWALL_TITLE}
+      helpTopics={HELP_TOPICS}
+      actions={!isLargeText && actions}
+    >
       {featuredTool?.route === 'Sos' && <FreeHelpCard />}
       {outcome === null && <LapseBanner />}
       <PaywallHero tool={featuredTool} />
@@ -65,13 +72,15 @@ export const Paywall = observer(function Paywall({
         onSelect={setSelectedId}
         onRetry={reloadProducts}
       />
-      <ProToolList featuredTool={featuredTool} />
+      {/* Actions are not pinned at large text sizes, so they follow the plans. */}
+      {isLargeText ? actions : toolList}
       <Button
         label="Restore purchase"
         icon="restore"
         variant="secondary"
         onPress={() => runTransaction(() => entitlement.restorePurchases())}
       />
+      {isLargeText && toolList}
       <RenewalTerms />
     </Screen>
   );

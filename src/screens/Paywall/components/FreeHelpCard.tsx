@@ -28,8 +28,8 @@ export function FreeHelpCard() {
         }
       />
       <AppText variant="caption">
-        Turn on the light below and uncover it with your hand: three short
-        flashes, three long, three short.
+        To flash SOS by hand, tap Light below, then cover and uncover it: three
+        short, three long, three short.
       </AppText>
     </Card>
   );

@@ -20,7 +20,9 @@ export function PaywallHero({ tool }: { tool: Tool | null }) {
         bottomColor="tileBottom"
         borderRadius={RADIUS.card}
       />
-      <ContourBackground />
+      <View style={styles.contours}>
+        <ContourBackground />
+      </View>
       <View style={styles.text}>
         <ProBadge />
         <AppText role="heading" variant="title">
@@ -52,6 +54,14 @@ const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
     borderRadius: RADIUS.card,
     boxShadow: `0 1px 3px ${colors.shadow}`,
   },
+  contours: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: '80%',
+    opacity: 0.5,
+  },
   text: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs },
   disc: {
     display: isLargeText ? 'none' : 'flex',
@@ -59,7 +69,7 @@ const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
     height: DISC_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    marginRight: SPACING.md,
+    marginRight: SPACING.lg,
     borderRadius: RADIUS.round,
     backgroundColor: colors.surface,
     boxShadow: `0 4px 12px ${colors.shadow}`,

@@ -70,6 +70,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: 26,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.xs,
