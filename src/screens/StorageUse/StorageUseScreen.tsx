@@ -40,8 +40,8 @@ const ITEM_COLORS: Record<ItemType, ColorName> = {
   mapRegion: 'successText',
   trip: 'accent',
   route: 'warningText',
-  sighting: 'danger',
-  waypoint: 'tileBottom',
+  sighting: 'dangerText',
+  waypoint: 'textMuted',
   anchor: 'text',
 };
 
