@@ -50,6 +50,7 @@ export const HOME_SCENARIOS: Scenario[] = [
   },
   { name: 'firstLaunch/skipped', records: 'none', steps: [{ press: 'Skip' }] },
   { name: 'firstLaunch/odometer', records: 'none', route: 'Odometer' },
+  { name: 'firstLaunch/map', records: 'none', isPro: true, route: 'Map' },
   DEFAULT_SCENARIO,
   {
     name: 'home/onTrail',
@@ -57,7 +58,12 @@ export const HOME_SCENARIOS: Scenario[] = [
     run: advanceToMaintenance,
   },
   { name: 'home/longValues', setUp: seedLongValues, run: advanceToMaintenance },
-  { name: 'home/scrolled', steps: [{ scrollToEnd: true }] },
+  {
+    name: 'home/scrolled',
+    setUp: seedHikeInProgress,
+    run: advanceToMaintenance,
+    steps: [{ scrollToEnd: true }],
+  },
   { name: 'home/free', records: 'empty', isPro: false },
   { name: 'home/noFix', records: 'empty', fix: null },
   {

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import type { MapOverlay } from '../../domain/map/overlays/MapOverlay';
 import { buildPositionOverlay } from '../../domain/map/overlays/positionOverlay';
+import { useObservedWhileActive } from '../../hooks/useObservedWhileActive';
 import { useStores } from '../../hooks/useStores';
 import type { MapController } from './MapController';
 import { getReliableHeadingDeg, getVisibleFix } from './mapPosition';
 import { useMapPalette } from './useMapPalette';
-import { useObservedWhileActive } from '../../hooks/useObservedWhileActive';
 
 /** Call it from an observer. */
 export function usePositionOverlay(controller: MapController): MapOverlay {

@@ -174,3 +174,28 @@ it('passes a check once its permission is granted', async () => {
 
   expect(screen.getByText('You are ready')).toBeVisible();
 });
+
+it.each([
+  { volume: 0 },
+  { isChannelSilent: true },
+  { isBlockedByDoNotDisturb: true },
+])('fails for the alarm settings %j', async (settings) => {
+  await renderChecklist({
+    setUp: ({ alarmAudibility }) =>
+      Object.assign(alarmAudibility.settings, settings),
+  });
+
+  expect(screen.getByText('1 thing to do')).toBeVisible();
+});
+
+it('raises a low alarm volume', async () => {
+  const { services } = await renderChecklist({
+    setUp: ({ alarmAudibility }) => {
+      alarmAudibility.settings.volume = 0;
+    },
+  });
+
+  await pressButton(/^Alarms, The alarm volume is low/);
+
+  expect(services.alarmAudibility.settings.volume).toBe(1);
+});

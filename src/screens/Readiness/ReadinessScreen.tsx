@@ -4,9 +4,10 @@ import type { HelpTopic } from '../../components/layout/HelpButton';
 import { Screen } from '../../components/layout/Screen';
 import { ListCard } from '../../components/ListCard';
 import { useAreRegionsLoaded } from '../../components/map/useAreRegionsLoaded';
-import { useObservedWhileActive } from '../../hooks/useObservedWhileActive';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useLocationWatch } from '../../hooks/useLocationWatch';
+import { useObservedWhileActive } from '../../hooks/useObservedWhileActive';
+import { useSharedResource } from '../../hooks/useSharedResource';
 import { useStores } from '../../hooks/useStores';
 import type { CheckStatus } from '../../stores/readiness/ReadinessCheck';
 import { runReadinessChecks } from '../../stores/readiness/runReadinessChecks';
@@ -41,6 +42,7 @@ const SECTIONS: { status: CheckStatus; title: string }[] = [
 export const ReadinessScreen = observer(function ReadinessScreen() {
   const stores = useStores();
   useLocationWatch('status');
+  useSharedResource(stores.alarmAudibility.monitor);
   useAreRegionsLoaded();
   const checks = useObservedWhileActive(() => runReadinessChecks(stores));
 

@@ -14,6 +14,7 @@ export type Remedy = { label: string } & (
   | { type: 'openRoute'; route: ParameterlessRouteName }
   | { type: 'requestPermission'; permission: PermissionKind }
   | { type: 'enableLocationServices' }
+  | { type: 'fixAlarmAudibility' }
 );
 
 export interface CheckResult {

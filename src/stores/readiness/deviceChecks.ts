@@ -1,3 +1,4 @@
+import type { AudibilityProblem } from '../../domain/checkIn/alarmAudibility';
 import { MAX_ACCURACY_M } from '../../domain/geodesy/LocationFix';
 import type {
   PermissionKind,
@@ -8,6 +9,24 @@ import type { AppStores } from '../AppStores';
 import { createRouteRemedy, type CheckResult } from './ReadinessCheck';
 
 const MIN_DEPARTURE_BATTERY_LEVEL = 0.5;
+
+const AUDIBILITY_TEXTS: Record<
+  AudibilityProblem,
+  { detail: string; label: string }
+> = {
+  silentChannel: {
+    detail: 'The check-in alarm has its sound switched off.',
+    label: 'Settings',
+  },
+  doNotDisturb: {
+    detail: 'Do Not Disturb blocks the check-in alarm.',
+    label: 'Settings',
+  },
+  lowVolume: {
+    detail: 'The alarm volume is low, so you might not hear it.',
+    label: 'Turn up',
+  },
+};
 
 function createPermissionFailure(
   permission: PermissionKind,
@@ -74,7 +93,11 @@ export function checkNotifications({ permissions }: AppStores): CheckResult {
       );
 }
 
-export function checkAlarm({ permissions, services }: AppStores): CheckResult {
+export function checkAlarm({
+  alarmAudibility,
+  permissions,
+  services,
+}: AppStores): CheckResult {
   const status = permissions.getStatus('alarm');
   if (status === 'unavailable') {
     return {
@@ -91,6 +114,14 @@ export function checkAlarm({ permissions, services }: AppStores): CheckResult {
         ? 'Without them, Silent mode mutes the check-in alarm.'
         : 'Without them, the check-in alarm can be late.',
     );
+  }
+  if (alarmAudibility.problem !== null) {
+    const { detail, label } = AUDIBILITY_TEXTS[alarmAudibility.problem];
+    return {
+      status: 'failed',
+      detail,
+      remedy: { type: 'fixAlarmAudibility', label },
+    };
   }
   return { status: 'passed', detail: 'Allowed.' };
 }

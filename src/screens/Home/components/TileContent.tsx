@@ -7,7 +7,7 @@ import { useTheme } from '../../../theme/theme';
 import type { TileValue } from '../tileValues';
 import { TileReadout } from './TileReadout';
 
-const MIN_INLINE_VALUE_WINDOW_WIDTH = 375;
+const MIN_REGULAR_WINDOW_WIDTH = 375;
 
 interface TileContentProps {
   tool: Tool;
@@ -18,8 +18,7 @@ interface TileContentProps {
 export function TileContent({ tool, value }: TileContentProps) {
   const { fontScale, isLargeText } = useTheme();
   const { width } = useWindowDimensions();
-  const fitsBesideIcon =
-    width >= MIN_INLINE_VALUE_WINDOW_WIDTH && fontScale <= 1;
+  const hasRegularWidth = width >= MIN_REGULAR_WINDOW_WIDTH && fontScale <= 1;
   const icon = (
     <Icon name={value?.toolIcon ?? tool.icon} size={ICON_SIZE.large} />
   );
@@ -35,7 +34,7 @@ export function TileContent({ tool, value }: TileContentProps) {
         {value && (
           <TileReadout
             value={value}
-            variant={isLargeText ? 'captionStrong' : 'figure'}
+            variant={hasRegularWidth ? 'figure' : 'captionStrong'}
             align="right"
           />
         )}
@@ -46,13 +45,13 @@ export function TileContent({ tool, value }: TileContentProps) {
     <View style={styles.column}>
       <View style={styles.iconRow}>
         {icon}
-        {value && fitsBesideIcon && (
+        {value && hasRegularWidth && (
           <TileReadout value={value} variant="captionStrong" align="right" />
         )}
       </View>
       <View>
         {name}
-        {value && !fitsBesideIcon && (
+        {value && !hasRegularWidth && (
           <TileReadout value={value} variant="captionStrong" />
         )}
       </View>

@@ -2,7 +2,6 @@ import { observer } from 'mobx-react-lite';
 import { useMemo, type ComponentProps } from 'react';
 import { TopoMap } from '../../../components/map/TopoMap';
 import { useMapPalette } from '../../../components/map/useMapPalette';
-import { useObservedWhileActive } from '../../../hooks/useObservedWhileActive';
 import { usePositionOverlay } from '../../../components/map/usePositionOverlay';
 import { useSavedOverlays } from '../../../components/map/useSavedOverlays';
 import { buildTrackOverlay } from '../../../domain/map/overlays/lineOverlays';
@@ -11,6 +10,7 @@ import {
   buildLabelOverlay,
   buildMarkerOverlay,
 } from '../../../domain/map/overlays/pointOverlays';
+import { useObservedWhileActive } from '../../../hooks/useObservedWhileActive';
 import { useStores } from '../../../hooks/useStores';
 import type { NamedPosition } from '../../../navigation/routes';
 

@@ -4,6 +4,7 @@ import type { IconName } from '../../../components/Icon';
 import { IconBadge } from '../../../components/IconBadge';
 import { ListRow } from '../../../components/ListRow';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useAsyncPress } from '../../../hooks/useAsyncPress';
 import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useStores } from '../../../hooks/useStores';
 import { openRoute } from '../../../navigation/openRoute';
@@ -40,22 +41,25 @@ const STATUS_TONES: Record<CheckStatus, Tone> = {
 export function CheckRow({ id, status, detail, remedy }: ReadinessCheck) {
   const styles = useStyles();
   const { isLargeText } = useTheme();
-  const { permissions } = useStores();
+  const { alarmAudibility, permissions } = useStores();
   const navigation = useAppNavigation();
   const hasRoomForLabel = !useIsNarrowWindow() && !isLargeText;
   const { title, icon } = CHECK_LABELS[id];
+  const { handlePress } = useAsyncPress(
+    title,
+    () => remedy && applyRemedy(remedy),
+  );
 
-  function applyRemedy(action: Remedy): void {
+  function applyRemedy(action: Remedy): Promise<void> | void {
     switch (action.type) {
       case 'openRoute':
-        openRoute(navigation, action.route);
-        break;
+        return openRoute(navigation, action.route);
       case 'requestPermission':
-        void permissions.requestPermission(action.permission);
-        break;
+        return permissions.requestPermission(action.permission);
       case 'enableLocationServices':
-        void permissions.openSettings('locationServices');
-        break;
+        return permissions.openSettings('locationServices');
+      case 'fixAlarmAudibility':
+        return alarmAudibility.fixProblem();
     }
   }
 
@@ -73,7 +77,7 @@ export function CheckRow({ id, status, detail, remedy }: ReadinessCheck) {
           </View>
         ) : undefined
       }
-      onPress={remedy && (() => applyRemedy(remedy))}
+      onPress={remedy && (() => void handlePress())}
     />
   );
 }
