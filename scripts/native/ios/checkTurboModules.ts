@@ -42,7 +42,7 @@ function checkImplementation(files: ProjectFiles, specPath: string): string[] {
   const code = removeWhitespace(source.replace(/\/\/[^\n]*|\/\*.*?\*\//gs, ''));
   const methods = generateMethodDeclarations(specPath, getText(files, specPath));
   const expectedFragments = [
-    `<${moduleName}Spec>`,
+    `<${moduleName}Spec`,
     `@implementation RCT${moduleName}`,
     `moduleName { return @"${moduleName}"; }`,
     `std::make_shared<facebook::react::${moduleName}SpecJSI>`,
