@@ -1,11 +1,9 @@
-import { observer } from 'mobx-react-lite';
+import { BatterySaverSwitch } from '../../components/battery/BatterySaverSwitch';
 import type { HelpTopic } from '../../components/layout/HelpButton';
 import { Screen } from '../../components/layout/Screen';
 import { ListCard } from '../../components/ListCard';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SubscriptionCard } from '../../components/subscription/SubscriptionCard';
-import { ToggleRow } from '../../components/ToggleRow';
-import { useStores } from '../../hooks/useStores';
 import { AppVersion } from './components/AppVersion';
 import { CoordinateOrderList } from './components/CoordinateOrderList';
 import { EraseDataRow } from './components/EraseDataRow';
@@ -17,7 +15,7 @@ import { UnreadableRecordsBanner } from './components/UnreadableRecordsBanner';
 
 const HELP_TOPICS: HelpTopic[] = [
   {
-    icon: 'battery-heart-outline',
+    icon: 'battery-heart-variant',
     title: 'Battery saver',
     text: 'A recording takes a position every 30 seconds, so its track is coarser. It never stops a recording or a check-in.',
   },
@@ -38,24 +36,13 @@ const HELP_TOPICS: HelpTopic[] = [
   },
 ];
 
-export const SettingsScreen = observer(function SettingsScreen() {
-  const { preferences } = useStores();
+export function SettingsScreen() {
   return (
     <Screen title="Settings" helpTopics={HELP_TOPICS}>
       <SaveFailureBanner />
       <UnreadableRecordsBanner />
       <SubscriptionCard />
-      <ListCard>
-        <ToggleRow
-          icon="battery-heart-outline"
-          title="Battery saver"
-          detail="Dark screen and fewer GPS fixes. Trips and check-ins keep running."
-          isOn={preferences.settings.batterySaverOn}
-          onChange={(batterySaverOn) =>
-            void preferences.updateSettings({ batterySaverOn })
-          }
-        />
-      </ListCard>
+      <BatterySaverSwitch />
 
       <SectionLabel>Theme</SectionLabel>
       <ThemePicker />
@@ -113,4 +100,4 @@ export const SettingsScreen = observer(function SettingsScreen() {
       <AppVersion />
     </Screen>
   );
-});
+}
