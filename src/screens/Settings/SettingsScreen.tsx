@@ -42,7 +42,9 @@ export function SettingsScreen() {
       <SaveFailureBanner />
       <UnreadableRecordsBanner />
       <SubscriptionCard />
-      <BatterySaverSwitch />
+      <ListCard>
+        <BatterySaverSwitch />
+      </ListCard>
 
       <SectionLabel>Theme</SectionLabel>
       <ThemePicker />
