@@ -1,7 +1,5 @@
-import {
-  getText,
-  readProjectFiles,
-} from '../../scripts/native/ios/projectFiles';
+import { readIosFiles } from '../../scripts/native/ios/iosFiles';
+import { getText } from '../../scripts/native/projectFiles';
 
 /** Returns the project's files, in memory, with one replacement made. */
 export function replaceProjectText(
@@ -9,7 +7,7 @@ export function replaceProjectText(
   pattern: string | RegExp,
   replacement: string,
 ) {
-  const files = readProjectFiles();
+  const files = readIosFiles();
   const text = getText(files, path);
   const editedText = text.replace(pattern, replacement);
   if (editedText === text) {
@@ -20,7 +18,5 @@ export function replaceProjectText(
 
 /** Returns the project's files, in memory, without those that match `pattern`. */
 export function removeProjectFiles(pattern: RegExp) {
-  return new Map(
-    [...readProjectFiles()].filter(([path]) => !pattern.test(path)),
-  );
+  return new Map([...readIosFiles()].filter(([path]) => !pattern.test(path)));
 }

@@ -1,20 +1,29 @@
 import { resolveDeepLink } from '../../../src/navigation/deepLinks';
-import { findCaptures, getText, type ProjectFiles } from '../ios/projectFiles';
-import { listKotlinSources, MANIFEST_PATH, SOURCE_DIRECTORY } from './androidFiles';
+import { findCaptures, getText, type ProjectFiles } from '../projectFiles';
+import {
+  listKotlinSources,
+  MANIFEST_PATH,
+  SOURCE_DIRECTORY,
+} from './androidFiles';
 
 const SNAPSHOT_PATH = 'src/domain/widgets/WidgetSnapshot.ts';
-const RECEIVER_CLASS = /^class \w+ : (AppWidgetProvider|BroadcastReceiver|SnapshotWidget)\(/m;
+const RECEIVER_CLASS =
+  /^class \w+ : (AppWidgetProvider|BroadcastReceiver|SnapshotWidget)\(/m;
 
 function checkDeclarations(files: ProjectFiles): string[] {
-  const declaredPaths = findCaptures(getText(files, MANIFEST_PATH), /android:name="(\.[\w.]+)"/g).map(
-    (name) => `${SOURCE_DIRECTORY}${name.replaceAll('.', '/')}.kt`,
-  );
+  const declaredPaths = findCaptures(
+    getText(files, MANIFEST_PATH),
+    /android:name="(\.[\w.]+)"/g,
+  ).map((name) => `${SOURCE_DIRECTORY}${name.replaceAll('.', '/')}.kt`);
   return [
     ...declaredPaths
       .filter((path) => !files.has(path))
       .map((path) => `${MANIFEST_PATH}: ${path} does not exist`),
     ...listKotlinSources(files)
-      .filter(([path, code]) => RECEIVER_CLASS.test(code) && !declaredPaths.includes(path))
+      .filter(
+        ([path, code]) =>
+          RECEIVER_CLASS.test(code) && !declaredPaths.includes(path),
+      )
       .map(([path]) => `${path}: the receiver is not in the manifest`),
   ];
 }

@@ -17,5 +17,7 @@ it.each([
   ['jcenter()', { buildScript: `${LIBRARY.buildScript} jcenter()` }],
   ['READ_SMS', { manifest: LIBRARY.manifest.replace('INTERNET', 'READ_SMS') }],
 ])('reports "%s"', (expectedText, fault) => {
-  expect(checkLibraries([{ ...LIBRARY, ...fault }])).toEqual([expect.stringContaining(expectedText)]);
+  expect(checkLibraries([{ ...LIBRARY, ...fault }])).toEqual([
+    expect.stringContaining(expectedText),
+  ]);
 });

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { dependencies } from '../../../package.json';
-import { findCaptures } from '../ios/projectFiles';
+import { findCaptures } from '../projectFiles';
 import { MANIFEST_PATH } from './androidFiles';
 
 interface AndroidLibrary {
@@ -21,9 +21,13 @@ function readOptionalFile(path: string): string {
 
 /** Runs the command that settings.gradle uses for autolinking. */
 function readLibraries(): AndroidLibrary[] {
-  const output = execFileSync(process.execPath, ['node_modules/react-native/cli.js', 'config'], {
-    encoding: 'utf8',
-  });
+  const output = execFileSync(
+    process.execPath,
+    ['node_modules/react-native/cli.js', 'config'],
+    {
+      encoding: 'utf8',
+    },
+  );
   const config = JSON.parse(output) as CliConfig;
   return Object.keys(dependencies)
     .map((name) => {
@@ -49,7 +53,10 @@ export function checkLibraries(libraries = readLibraries()): string[] {
   return libraries.flatMap(({ name, isAutolinked, buildScript, manifest }) => {
     const problems = listPermissions(manifest)
       .filter((permission) => !appPermissions.includes(permission))
-      .map((permission) => `the app's manifest must declare or remove ${permission}`);
+      .map(
+        (permission) =>
+          `the app's manifest must declare or remove ${permission}`,
+      );
     if (!isAutolinked) {
       problems.push('the library is not autolinked');
     }

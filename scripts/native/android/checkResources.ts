@@ -1,12 +1,20 @@
 import { THEME_COLORS, type ColorName } from '../../../src/theme/colors';
-import { parseXml } from '../ios/parseXml';
-import { findCaptures, findPaths, getText, type ProjectFiles } from '../ios/projectFiles';
+import { parseXml } from '../parseXml';
+import {
+  findCaptures,
+  findPaths,
+  getText,
+  type ProjectFiles,
+} from '../projectFiles';
 import { listKotlinSources, RESOURCE_DIRECTORY } from './androidFiles';
 
 /** AppCompat defines the resources with this prefix. */
 const LIBRARY_RESOURCE = /\/abc_/;
 const RESOURCES_NAMED_IN_TYPESCRIPT = ['drawable/ic_notification'];
-const COLOR_DIRECTORIES = { values: THEME_COLORS.light, 'values-night': THEME_COLORS.dark };
+const COLOR_DIRECTORIES = {
+  values: THEME_COLORS.light,
+  'values-night': THEME_COLORS.dark,
+};
 
 /** Returns `type/name` for each match of a pattern that captures those two parts. */
 function findResources(text: string, pattern: RegExp): string[] {
@@ -52,7 +60,9 @@ export function checkResources(files: ProjectFiles): string[] {
   const definedResources = new Set(listDefinedResources(files));
   const checkReferences = (path: string, references: string[]) =>
     [...new Set(references)]
-      .filter((name) => !definedResources.has(name) && !LIBRARY_RESOURCE.test(name))
+      .filter(
+        (name) => !definedResources.has(name) && !LIBRARY_RESOURCE.test(name),
+      )
       .map((name) => `${path}: resource ${name} is not defined`);
 
   return [

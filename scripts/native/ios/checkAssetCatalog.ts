@@ -1,12 +1,8 @@
 import { posix } from 'node:path';
 import { z } from 'zod';
-import { parseXml } from './parseXml';
-import {
-  APP_DIRECTORY,
-  findPaths,
-  getText,
-  type ProjectFiles,
-} from './projectFiles';
+import { parseXml } from '../parseXml';
+import { findPaths, getText, type ProjectFiles } from '../projectFiles';
+import { APP_DIRECTORY } from './iosFiles';
 
 const CATALOG_DIRECTORY = `${APP_DIRECTORY}/Images.xcassets`;
 const STORYBOARD_PATH = `${APP_DIRECTORY}/BootSplash.storyboard`;

@@ -4,7 +4,7 @@ import { checkPropertyLists } from './checkPropertyLists';
 import { checkTargets } from './checkTargets';
 import { checkTurboModules } from './checkTurboModules';
 import { checkWidgets } from './checkWidgets';
-import { readProjectFiles } from './projectFiles';
+import { readIosFiles } from './iosFiles';
 
 const CHECKS = [
   checkAssetCatalog,
@@ -17,6 +17,6 @@ const CHECKS = [
 
 /** Returns the problems found. `checkSwiftSyntax` is separate because it needs a parser. */
 export function checkIosProject(): string[] {
-  const files = readProjectFiles();
+  const files = readIosFiles();
   return CHECKS.flatMap((check) => check(files));
 }

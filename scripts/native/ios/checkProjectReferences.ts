@@ -1,15 +1,15 @@
 import {
+  findCaptures,
+  findPaths,
+  getText,
+  type ProjectFiles,
+} from '../projectFiles';
+import {
   parseXcodeProject,
   PROJECT_PATH,
   resolvePath,
   type XcodeObjects,
 } from './parseXcodeProject';
-import {
-  findCaptures,
-  findPaths,
-  getText,
-  type ProjectFiles,
-} from './projectFiles';
 
 const OBJECT_ID = /\b([0-9A-F]{24})\b/g;
 const PATH_SETTINGS = ['CODE_SIGN_ENTITLEMENTS', 'INFOPLIST_FILE'];

@@ -1,14 +1,9 @@
 import { basename } from 'node:path';
 import { z } from 'zod';
 import { DEEP_LINKS } from '../../../src/navigation/deepLinks';
+import { findPaths, getText, type ProjectFiles } from '../projectFiles';
+import { APP_DIRECTORY, WIDGET_DIRECTORY } from './iosFiles';
 import { parsePropertyList } from './parsePropertyList';
-import {
-  APP_DIRECTORY,
-  findPaths,
-  getText,
-  WIDGET_DIRECTORY,
-  type ProjectFiles,
-} from './projectFiles';
 
 const APP_GROUP = '$(APP_GROUP_IDENTIFIER)';
 const URL_SCHEME = new URL(DEEP_LINKS.Sos).protocol.replace(':', '');
@@ -92,7 +87,8 @@ function createSchemas(fontNames: string[]): Record<string, z.ZodType> {
 
 function validatePropertyList(text: string, schema: z.ZodType): string[] {
   try {
-    const issues = schema.safeParse(parsePropertyList(text)).error?.issues ?? [];
+    const issues =
+      schema.safeParse(parsePropertyList(text)).error?.issues ?? [];
     return issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
   } catch (error) {
     return [`invalid syntax: ${String(error)}`];

@@ -15,6 +15,8 @@ describeWithParser('with the Swift parser', () => {
   ])('reports the line of %s', (_fault, source) => {
     const files = new Map([['Invalid.swift', source]]);
 
-    expect(checkSwiftSyntax(parserDirectory, files)).toEqual(['Invalid.swift:2: Swift syntax error']);
+    expect(checkSwiftSyntax(parserDirectory, files)).toEqual([
+      'Invalid.swift:2: Swift syntax error',
+    ]);
   });
 });

@@ -1,11 +1,7 @@
 import { createRequire } from 'node:module';
 import { resolve } from 'node:path';
-import {
-  findPaths,
-  getText,
-  readProjectFiles,
-  type ProjectFiles,
-} from './projectFiles';
+import { findPaths, getText, type ProjectFiles } from '../projectFiles';
+import { readIosFiles } from './iosFiles';
 
 interface SyntaxNode {
   hasError: boolean;
@@ -37,7 +33,7 @@ function findFirstError(node: SyntaxNode): SyntaxNode {
  */
 export function checkSwiftSyntax(
   parserDirectory: string,
-  files: ProjectFiles = readProjectFiles(),
+  files: ProjectFiles = readIosFiles(),
 ): string[] {
   const parser = createParser(parserDirectory);
   return findPaths(files, /\.swift$/).flatMap((path) => {

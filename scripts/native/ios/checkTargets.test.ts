@@ -1,7 +1,7 @@
 import { replaceProjectText } from '../../../test/support/editIosProject';
 import { checkTargets } from './checkTargets';
+import { readIosFiles } from './iosFiles';
 import { PROJECT_PATH } from './parseXcodeProject';
-import { readProjectFiles } from './projectFiles';
 
 it.each([
   ['ios/Backbearing/Modules/Extra.mm', ['Backbearing']],
@@ -9,10 +9,12 @@ it.each([
   ['ios/Shared/Extra.swift', ['Backbearing', 'BackbearingWidgets']],
   ['assets/sounds/extra.wav', ['Backbearing']],
 ])('reports that %s is missing from %j', (path, targetNames) => {
-  const files = readProjectFiles().set(path, '');
+  const files = readIosFiles().set(path, '');
 
   expect(checkTargets(files)).toEqual(
-    targetNames.map((name) => expect.stringContaining(`of ${name} lacks ${path}`)),
+    targetNames.map((name) =>
+      expect.stringContaining(`of ${name} lacks ${path}`),
+    ),
   );
 });
 
@@ -23,12 +25,34 @@ it.each([
     'path = ../Backbearing/AppDelegate.swift;',
     'BackbearingWidgets must not contain ios/Backbearing/AppDelegate.swift',
   ],
-  ['a duplicate resource', /\w+ \/\* sos\.wav in Resources \*\/,/, '$& $&', 'contains assets/sounds/sos.wav twice'],
-  ['an extension that is not embedded', /\w+ \/\* BackbearingWidgets\.appex in [\w ]+\*\/,/, '', 'must depend on and embed BackbearingWidgets'],
-  ['an extension that is not a dependency', /\w+ \/\* PBXTargetDependency \*\/,/, '', 'must depend on and embed BackbearingWidgets'],
-  ['a missing build script', 'bundle-models.sh', 'other.sh', 'no build phase that runs bundle-models.sh'],
+  [
+    'a duplicate resource',
+    /\w+ \/\* sos\.wav in Resources \*\/,/,
+    '$& $&',
+    'contains assets/sounds/sos.wav twice',
+  ],
+  [
+    'an extension that is not embedded',
+    /\w+ \/\* BackbearingWidgets\.appex in [\w ]+\*\/,/,
+    '',
+    'must depend on and embed BackbearingWidgets',
+  ],
+  [
+    'an extension that is not a dependency',
+    /\w+ \/\* PBXTargetDependency \*\/,/,
+    '',
+    'must depend on and embed BackbearingWidgets',
+  ],
+  [
+    'a missing build script',
+    'bundle-models.sh',
+    'other.sh',
+    'no build phase that runs bundle-models.sh',
+  ],
 ])('reports %s', (_fault, pattern, replacement, expectedText) => {
   const files = replaceProjectText(PROJECT_PATH, pattern, replacement);
 
-  expect(checkTargets(files)).toContainEqual(expect.stringContaining(expectedText));
+  expect(checkTargets(files)).toContainEqual(
+    expect.stringContaining(expectedText),
+  );
 });

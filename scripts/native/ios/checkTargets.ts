@@ -1,3 +1,4 @@
+import { findPaths, getText, type ProjectFiles } from '../projectFiles';
 import {
   getObjects,
   parseXcodeProject,
@@ -6,7 +7,6 @@ import {
   type XcodeObject,
   type XcodeObjects,
 } from './parseXcodeProject';
-import { findPaths, getText, type ProjectFiles } from './projectFiles';
 
 const APP_TARGET = 'Backbearing';
 const WIDGET_TARGET = 'BackbearingWidgets';
@@ -22,7 +22,8 @@ const PHASE_RULES = [
   {
     targetName: APP_TARGET,
     isa: 'PBXResourcesBuildPhase',
-    pattern: /^ios\/Backbearing\/.*\.(storyboard|xcprivacy|xcassets\/.*)$|\.(ttf|wav)$/,
+    pattern:
+      /^ios\/Backbearing\/.*\.(storyboard|xcprivacy|xcassets\/.*)$|\.(ttf|wav)$/,
   },
   {
     targetName: WIDGET_TARGET,
@@ -62,7 +63,10 @@ function getMemberPath(filePath: string): string {
   return filePath.replace(/\.xcassets\/.*/, '.xcassets');
 }
 
-function comparePaths(expectedPaths: Set<string>, actualPaths: string[]): string[] {
+function comparePaths(
+  expectedPaths: Set<string>,
+  actualPaths: string[],
+): string[] {
   return [
     ...[...expectedPaths]
       .filter((path) => !actualPaths.includes(path))
@@ -90,14 +94,21 @@ function checkExtensionEmbedding(objects: XcodeObjects): string[] {
   const isDependency = getObjects(objects, dependencies).some(
     ({ target = '' }) => objects[target]?.name === WIDGET_TARGET,
   );
-  const copiedPaths = listPhasePaths(objects, APP_TARGET, 'PBXCopyFilesBuildPhase');
+  const copiedPaths = listPhasePaths(
+    objects,
+    APP_TARGET,
+    'PBXCopyFilesBuildPhase',
+  );
   return isDependency && copiedPaths.includes(`${WIDGET_TARGET}.appex`)
     ? []
     : [`${APP_TARGET} must depend on and embed ${WIDGET_TARGET}`];
 }
 
 function checkBuildScripts(objects: XcodeObjects): string[] {
-  const phases = getObjects(objects, getTarget(objects, APP_TARGET).buildPhases);
+  const phases = getObjects(
+    objects,
+    getTarget(objects, APP_TARGET).buildPhases,
+  );
   return APP_BUILD_SCRIPTS.filter(
     (script) => !phases.some((phase) => phase.shellScript?.includes(script)),
   ).map((script) => `${APP_TARGET} has no build phase that runs ${script}`);

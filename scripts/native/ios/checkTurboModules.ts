@@ -3,12 +3,12 @@ import { allGenerators } from '@react-native/codegen/lib/generators/RNCodegen';
 import { TypeScriptParser } from '@react-native/codegen/lib/parsers/typescript/parser';
 import { z } from 'zod';
 import {
-  APP_DIRECTORY,
   findCaptures,
   findPaths,
   getText,
   type ProjectFiles,
-} from './projectFiles';
+} from '../projectFiles';
+import { APP_DIRECTORY } from './iosFiles';
 
 const packageSchema = z.object({
   codegenConfig: z.object({
@@ -17,7 +17,10 @@ const packageSchema = z.object({
 });
 
 /** Returns the Objective-C declarations of the protocol that codegen generates from a spec. */
-function generateMethodDeclarations(specPath: string, specText: string): string[] {
+function generateMethodDeclarations(
+  specPath: string,
+  specText: string,
+): string[] {
   const schema = new TypeScriptParser().parseString(specText, specPath);
   const header = allGenerators
     .generateModuleObjCpp('Specs', schema, undefined, true)
@@ -40,7 +43,10 @@ function checkImplementation(files: ProjectFiles, specPath: string): string[] {
     return [`${specPath}: ${path} does not exist`];
   }
   const code = removeWhitespace(source.replace(/\/\/[^\n]*|\/\*.*?\*\//gs, ''));
-  const methods = generateMethodDeclarations(specPath, getText(files, specPath));
+  const methods = generateMethodDeclarations(
+    specPath,
+    getText(files, specPath),
+  );
   const expectedFragments = [
     `<${moduleName}Spec`,
     `@implementation RCT${moduleName}`,
@@ -59,13 +65,16 @@ export function checkTurboModules(files: ProjectFiles): string[] {
     JSON.parse(getText(files, 'package.json')),
   ).codegenConfig.ios;
   // The spec of an Android-only module calls `TurboModuleRegistry.get` instead.
-  const specPaths = findPaths(files, /\/specs\/Native\w+\.ts$/).filter(
-    (path) => getText(files, path).includes('.getEnforcing<'),
+  const specPaths = findPaths(files, /\/specs\/Native\w+\.ts$/).filter((path) =>
+    getText(files, path).includes('.getEnforcing<'),
   );
   const registrationProblems = specPaths
     .map((path) => basename(path, '.ts'))
     .filter((name) => modulesProvider[name] !== `RCT${name}`)
-    .map((name) => `package.json: codegenConfig.ios.modulesProvider.${name} must be RCT${name}`);
+    .map(
+      (name) =>
+        `package.json: codegenConfig.ios.modulesProvider.${name} must be RCT${name}`,
+    );
   return [
     ...registrationProblems,
     ...specPaths.flatMap((path) => checkImplementation(files, path)),

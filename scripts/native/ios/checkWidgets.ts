@@ -4,9 +4,9 @@ import {
   findCaptures,
   findPaths,
   getText,
-  WIDGET_DIRECTORY,
   type ProjectFiles,
-} from './projectFiles';
+} from '../projectFiles';
+import { WIDGET_DIRECTORY } from './iosFiles';
 
 const SNAPSHOT_PATH = 'src/domain/widgets/WidgetSnapshot.ts';
 const SWIFT_TYPES: Record<string, string> = {
@@ -20,7 +20,10 @@ function checkColors(source: string): string[] {
     ([, name, initializer]) => {
       const light = THEME_COLORS.light[name as ColorName];
       const dark = THEME_COLORS.dark[name as ColorName];
-      const expected = `Color(light: ${light}, dark: ${dark})`.replaceAll('#', '0x');
+      const expected = `Color(light: ${light}, dark: ${dark})`.replaceAll(
+        '#',
+        '0x',
+      );
       return initializer === expected ? [] : [`${name} must be ${expected}`];
     },
   );

@@ -1,5 +1,5 @@
 import type { Element } from '@xmldom/xmldom';
-import { parseXml } from './parseXml';
+import { parseXml } from '../parseXml';
 
 export type PropertyList = Record<string, unknown>;
 

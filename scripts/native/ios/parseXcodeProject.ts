@@ -30,7 +30,10 @@ export function parseXcodeProject(text: string): XcodeObjects {
 }
 
 /** Omits an id that has no object. */
-export function getObjects(objects: XcodeObjects, ids: string[]): XcodeObject[] {
+export function getObjects(
+  objects: XcodeObjects,
+  ids: string[],
+): XcodeObject[] {
   return ids.flatMap((id) => objects[id] ?? []);
 }
 

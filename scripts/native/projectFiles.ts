@@ -3,17 +3,6 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 /** File contents by repository path. A binary file has empty contents. */
 export type ProjectFiles = ReadonlyMap<string, string>;
 
-export const APP_DIRECTORY = 'ios/Backbearing';
-export const WIDGET_DIRECTORY = 'ios/BackbearingWidgets';
-
-const INPUT_PATHS = [
-  'assets/fonts',
-  'assets/sounds',
-  'ios',
-  'package.json',
-  'src/domain/widgets/WidgetSnapshot.ts',
-  'src/platform/specs',
-];
 const IGNORED_NAME = /^(\..*|Pods|build|DerivedData|xcuserdata)$/;
 const BINARY_EXTENSION = /\.(png|ttf|wav)$/;
 
@@ -26,19 +15,21 @@ function listFilePaths(path: string): string[] {
     .flatMap((name) => listFilePaths(`${path}/${name}`));
 }
 
-export function readProjectFiles(): Map<string, string> {
+export function readProjectFiles(inputPaths: string[]): Map<string, string> {
   return new Map(
-    INPUT_PATHS.flatMap(listFilePaths).map((path) => [
-      path,
-      BINARY_EXTENSION.test(path) ? '' : readFileSync(path, 'utf8'),
-    ]),
+    inputPaths
+      .flatMap(listFilePaths)
+      .map((path) => [
+        path,
+        BINARY_EXTENSION.test(path) ? '' : readFileSync(path, 'utf8'),
+      ]),
   );
 }
 
 export function getText(files: ProjectFiles, path: string): string {
   const text = files.get(path);
   if (text === undefined) {
-    throw new Error(`The iOS checks require ${path}, which does not exist`);
+    throw new Error(`The native checks require ${path}, which does not exist`);
   }
   return text;
 }
