@@ -40,6 +40,11 @@ export const HAZARD_KINDS: Record<HazardKind, HazardKindDetails> = {
     icon: 'paw-outline',
     guideId: 'severeBleeding',
   },
+  rabies: {
+    label: 'Bite and rabies risk',
+    icon: 'paw-outline',
+    guideId: 'woundCare',
+  },
   lookalike: {
     label: 'Dangerous lookalike',
     icon: 'alert-outline',

@@ -7,6 +7,8 @@ export type HazardKind =
   | 'venomous'
   | 'disease'
   | 'attack'
+  /** Separate from `attack` because its first aid is to wash the wound. */
+  | 'rabies'
   /** Listed because it is confused with the taxa in `lookalikeTaxa`. */
   | 'lookalike';
 

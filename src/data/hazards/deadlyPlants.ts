@@ -6,7 +6,7 @@ export const DEADLY_PLANTS: readonly Hazard[] = [
     taxa: ['Cicuta'],
     kind: 'deadly',
     caution:
-      'A mouthful of root can cause fatal seizures within an hour. It grows in wet ground. Do not handle it.',
+      'Every part can cause fatal seizures within an hour, above all the root. It grows in wet ground. Do not handle it.',
     lookalikeTaxa: ['Conium', 'Oenanthe'],
   },
   {
@@ -22,7 +22,7 @@ export const DEADLY_PLANTS: readonly Hazard[] = [
     taxa: ['Oenanthe'],
     kind: 'deadly',
     caution:
-      'The roots look like parsnips and cause fatal seizures. It grows beside water.',
+      'Every part can cause fatal seizures. The roots pass for parsnips and the leaves for celery. It grows beside water.',
   },
   {
     name: 'Monkshood',
@@ -50,7 +50,7 @@ export const DEADLY_PLANTS: readonly Hazard[] = [
     taxa: ['Taxus'],
     kind: 'deadly',
     caution:
-      'The needles and seeds can stop the heart with little warning. Never brew needles that you cannot name.',
+      'Eating its needles or red berries can stop the heart with little warning. Do not brew it.',
   },
   {
     name: "Jimsonweed and angel's trumpet",
@@ -124,7 +124,8 @@ export const DEADLY_PLANTS: readonly Hazard[] = [
     name: 'Larkspur',
     taxa: ['Delphinium'],
     kind: 'deadly',
-    caution: 'Seeds and young leaves can paralyse breathing.',
+    caution:
+      'Every part can paralyse breathing, above all seeds and young leaves.',
     lookalikeTaxa: ['Aconitum'],
   },
   {
@@ -138,8 +139,7 @@ export const DEADLY_PLANTS: readonly Hazard[] = [
     name: 'Tutu',
     taxa: ['Coriaria'],
     kind: 'deadly',
-    caution:
-      'The seeds in its berries, and its shoots, cause seizures that can kill.',
+    caution: 'Its berries, shoots and sap cause seizures that can kill.',
   },
   {
     name: 'Baneberry',
@@ -160,5 +160,12 @@ export const DEADLY_PLANTS: readonly Hazard[] = [
     kind: 'deadly',
     caution:
       'Its small green apples can kill, and rain off its leaves blisters skin. Do not shelter under it.',
+  },
+  {
+    name: 'Wild tobacco',
+    taxa: ['Nicotiana'],
+    kind: 'deadly',
+    caution: 'The leaves can paralyse breathing if eaten, even when cooked.',
+    lookalikeTaxa: ['Hyoscyamus'],
   },
 ];

@@ -64,7 +64,15 @@ export const INVERTEBRATES: readonly Hazard[] = [
   },
   {
     name: 'Bee',
-    taxa: ['Anthophila', 'Apis', 'Bombus', 'Xylocopa'],
+    taxa: [
+      'Anthophila',
+      'Apis',
+      'Bombus',
+      'Xylocopa',
+      'Anthidium',
+      'Megachile',
+      'Melissodes',
+    ],
     kind: 'venomous',
     caution:
       'Stings can cause anaphylaxis. Move away, and get any sting out quickly.',
@@ -80,8 +88,10 @@ export const INVERTEBRATES: readonly Hazard[] = [
     name: 'Solitary wasp and velvet ant',
     taxa: [
       'Dasymutilla',
+      'Ammophila procera',
       'Ancistrocerus',
       'Chalybion',
+      'Eremnophila',
       'Eumenes',
       'Monobia',
       'Sceliphron',
@@ -121,11 +131,12 @@ export const INVERTEBRATES: readonly Hazard[] = [
       'Automeris',
       'Euclea',
       'Hemileuca',
+      'Isa',
       'Lonomia',
     ],
     kind: 'venomous',
     caution:
-      'The caterpillar has venomous spines. Lift them off the skin with tape.',
+      'The caterpillar has venomous spines. Lift them off the skin with tape. In South America, get urgent care: some cause fatal bleeding.',
   },
   {
     name: 'Hairy caterpillar',

@@ -38,15 +38,24 @@ export const LARGE_ANIMALS: readonly Hazard[] = [
   {
     name: 'Dog',
     taxa: ['Canis familiaris'],
-    kind: 'attack',
+    kind: 'rabies',
     caution:
       'A stray or guard dog may bite, and a photo can mistake a wolf for one. Any bite needs a doctor.',
     lookalikeTaxa: ['Canis lupus'],
   },
   {
-    name: 'Fox and skunk',
-    taxa: ['Vulpes', 'Urocyon', 'Mephitidae'],
-    kind: 'attack',
+    name: 'Fox, skunk and other small predators',
+    taxa: [
+      'Vulpes',
+      'Urocyon',
+      'Mephitidae',
+      'Herpestidae',
+      'Lutrinae',
+      'Mustela',
+      'Mustelidae',
+      'Mustelinae',
+    ],
+    kind: 'rabies',
     caution:
       'It can carry rabies. Wash any bite or scratch well and get medical care urgently.',
   },
@@ -94,8 +103,18 @@ export const LARGE_ANIMALS: readonly Hazard[] = [
   },
   {
     name: 'Monkey and ape',
-    taxa: ['Macaca', 'Papio', 'Pan', 'Gorilla'],
-    kind: 'attack',
+    taxa: [
+      'Macaca',
+      'Papio',
+      'Pan',
+      'Gorilla',
+      'Cebus',
+      'Cercopithecus',
+      'Colobinae',
+      'Erythrocebus',
+      'Pongo',
+    ],
+    kind: 'rabies',
     caution:
       'Hide food and do not stare. A bite or scratch can pass on rabies and needs urgent care.',
   },

@@ -10,6 +10,7 @@ export const LOOKALIKE_PLANTS: readonly Hazard[] = [
       'Anthriscus',
       'Chaerophyllum',
       'Cryptotaenia',
+      'Erigenia',
       'Foeniculum',
       'Lomatium',
       'Osmorhiza',
@@ -102,12 +103,19 @@ export const LOOKALIKE_PLANTS: readonly Hazard[] = [
     taxa: ['Symphytum', 'Borago', 'Verbascum'],
     kind: 'lookalike',
     caution:
-      'Before it flowers, foxglove has the same soft leaves. That mistake has killed.',
+      'Before it flowers, foxglove has the same soft leaves. That mistake has killed. Comfrey itself damages the liver.',
     lookalikeTaxa: ['Digitalis'],
   },
   {
-    name: 'Blueberry and bilberry',
-    taxa: ['Vaccinium'],
+    name: 'Blueberry and similar berries',
+    taxa: [
+      'Vaccinium',
+      'Amelanchier',
+      'Aristotelia',
+      'Empetrum',
+      'Gaultheria',
+      'Ribes',
+    ],
     kind: 'lookalike',
     caution:
       'A photo cannot separate one dark berry from another, and some kill.',
@@ -118,7 +126,7 @@ export const LOOKALIKE_PLANTS: readonly Hazard[] = [
     taxa: ['Physalis', 'Quincula'],
     kind: 'lookalike',
     caution:
-      'Nightshades have similar leaves and fruit. Its own leaves and green fruit are poisonous.',
+      'Deadly nightshades have similar leaves and fruit, and it can poison you itself. Do not eat any part.',
     lookalikeTaxa: ['Atropa', 'Solanum'],
   },
   {
@@ -138,11 +146,19 @@ export const LOOKALIKE_PLANTS: readonly Hazard[] = [
     lookalikeTaxa: ['Aconitum'],
   },
   {
-    name: 'Flat-needled conifers',
-    taxa: ['Abies', 'Tsuga', 'Pseudotsuga', 'Sequoia', 'Prumnopitys'],
+    name: 'Short-needled conifers',
+    taxa: [
+      'Abies',
+      'Tsuga',
+      'Pseudotsuga',
+      'Sequoia',
+      'Prumnopitys',
+      'Picea',
+      'Podocarpus',
+      'Taxodium',
+    ],
     kind: 'lookalike',
-    caution:
-      'Yew has the same flat needles, and a tea of them can stop the heart.',
+    caution: 'Yew has similar needles, and a tea of them can stop the heart.',
     lookalikeTaxa: ['Taxus'],
   },
   {

@@ -10,11 +10,11 @@ export const POISONOUS_HERBS: readonly Hazard[] = [
     lookalikeTaxa: ['Atropa'],
   },
   {
-    name: 'Pokeweed',
-    taxa: ['Phytolacca'],
+    name: 'Pokeweed and rougeplant',
+    taxa: ['Phytolacca', 'Rivina'],
     kind: 'poisonous',
     caution:
-      'Roots, leaves and berries cause violent vomiting. Keep the juice off broken skin.',
+      'Every part causes violent vomiting, and pokeweed has killed. Keep the juice off broken skin.',
   },
   {
     name: 'Arum family',
@@ -107,6 +107,8 @@ export const POISONOUS_HERBS: readonly Hazard[] = [
       'Sesbania',
       'Glottidium',
       'Senna',
+      'Caesalpinia',
+      'Tephrosia',
     ],
     kind: 'poisonous',
     caution:
@@ -133,13 +135,6 @@ export const POISONOUS_HERBS: readonly Hazard[] = [
     caution: 'The leaves and roots damage the liver, also as a tea.',
   },
   {
-    name: 'Wild tobacco',
-    taxa: ['Nicotiana'],
-    kind: 'poisonous',
-    caution: 'The leaves can paralyse breathing if eaten, even when cooked.',
-    lookalikeTaxa: ['Hyoscyamus'],
-  },
-  {
     name: 'Lobelia',
     taxa: ['Lobelia'],
     kind: 'poisonous',
@@ -147,7 +142,14 @@ export const POISONOUS_HERBS: readonly Hazard[] = [
   },
   {
     name: 'Daffodil family',
-    taxa: ['Narcissus', 'Amaryllis', 'Galanthus', 'Lycoris'],
+    taxa: [
+      'Narcissus',
+      'Amaryllis',
+      'Galanthus',
+      'Lycoris',
+      'Cooperia',
+      'Pancratium',
+    ],
     kind: 'poisonous',
     caution: 'The bulbs and leaves pass for onions and cause severe vomiting.',
     lookalikeTaxa: ['Colchicum'],
@@ -191,12 +193,45 @@ export const POISONOUS_HERBS: readonly Hazard[] = [
     name: 'Cocklebur',
     taxa: ['Xanthium'],
     kind: 'poisonous',
-    caution: 'The seeds and seedlings can cause fatal liver failure.',
+    caution:
+      'It can cause fatal liver failure, above all the seeds and seedlings.',
   },
   {
     name: 'Bracken',
     taxa: ['Pteridium'],
     kind: 'poisonous',
     caution: 'Every part is toxic, including the curled young fronds.',
+  },
+  {
+    name: 'Wild cucumber and gourd',
+    taxa: ['Marah', 'Momordica', 'Cucurbita foetidissima'],
+    kind: 'poisonous',
+    caution:
+      'The fruit passes for a melon or cucumber. Fruit, seeds and root cause violent vomiting and diarrhoea.',
+  },
+  {
+    name: 'Birthwort and wild ginger',
+    taxa: ['Aristolochia', 'Asarum'],
+    kind: 'poisonous',
+    caution: 'Every part can damage the kidneys, also as a tea.',
+  },
+  {
+    name: 'Indian pink',
+    taxa: ['Spigelia'],
+    kind: 'poisonous',
+    caution: 'Every part can cause dizziness, spasms and seizures.',
+  },
+  {
+    name: 'Sneezeweed',
+    taxa: ['Helenium'],
+    kind: 'poisonous',
+    caution:
+      'Every part irritates the gut and can cause vomiting and weakness.',
+  },
+  {
+    name: 'Peyote',
+    taxa: ['Lophophora'],
+    kind: 'poisonous',
+    caution: 'It causes vomiting, a racing heart and hours of hallucinations.',
   },
 ];

@@ -25,14 +25,15 @@ export const POISONOUS_SHRUBS: readonly Hazard[] = [
     name: 'Elder',
     taxa: ['Sambucus'],
     kind: 'poisonous',
-    caution: 'Leaves, stems and raw berries cause severe vomiting.',
+    caution: 'Leaves, stems, roots and berries can cause severe vomiting.',
     lookalikeTaxa: ['Cicuta'],
   },
   {
     name: 'Wild cherry and cherry laurel',
     taxa: ['Prunus'],
     kind: 'poisonous',
-    caution: 'The leaves and the kernels of the stones release cyanide.',
+    caution:
+      'Its leaves, bark and fruit stones release cyanide, and deadly berries pass for its fruit. Do not eat any part.',
     lookalikeTaxa: ['Atropa'],
   },
   {
@@ -118,8 +119,8 @@ export const POISONOUS_SHRUBS: readonly Hazard[] = [
       'The yellow berries cause vomiting and seizures, and have killed children.',
   },
   {
-    name: 'Heavenly bamboo and hydrangea',
-    taxa: ['Nandina', 'Hydrangea'],
+    name: 'Heavenly bamboo, hydrangea and toyon',
+    taxa: ['Nandina', 'Hydrangea', 'Heteromeles'],
     kind: 'poisonous',
     caution: 'The leaves, buds or berries release cyanide when chewed.',
   },
@@ -134,7 +135,7 @@ export const POISONOUS_SHRUBS: readonly Hazard[] = [
     name: 'Karaka',
     taxa: ['Corynocarpus'],
     kind: 'poisonous',
-    caution: 'The kernels of its orange fruit cause convulsions and paralysis.',
+    caution: 'Eating its orange fruit can cause convulsions and paralysis.',
   },
   {
     name: 'Ngaio',

@@ -16,6 +16,10 @@ describe('findHazard', () => {
   it('does not extend a species entry to its genus', () => {
     expect(findHazard('Pieris rapae')).toBeNull();
   });
+
+  it('does not match a bird to the plant genus of the same name', () => {
+    expect(findHazard('Oenanthe oenanthe')).toBeNull();
+  });
 });
 
 describe('findHazards', () => {

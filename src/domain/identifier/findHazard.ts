@@ -7,14 +7,21 @@ const HAZARDS_BY_TAXON = new Map(
   ),
 );
 
+/** Birds whose genus has the same name as a plant genus in the table. */
+const HOMONYMOUS_SPECIES = new Set([
+  'Morus bassanus',
+  'Morus serrator',
+  'Oenanthe oenanthe',
+]);
+
 /** The entry of the species takes precedence over that of its genus. */
 export function findHazard(scientificName: string): Hazard | null {
   const [genus = '', epithet = ''] = scientificName.split(' ');
-  return (
-    HAZARDS_BY_TAXON.get(`${genus} ${epithet}`) ??
-    HAZARDS_BY_TAXON.get(genus) ??
-    null
-  );
+  const species = `${genus} ${epithet}`;
+  if (HOMONYMOUS_SPECIES.has(species)) {
+    return null;
+  }
+  return HAZARDS_BY_TAXON.get(species) ?? HAZARDS_BY_TAXON.get(genus) ?? null;
 }
 
 /** Returns each matching entry once, in the order of `scientificNames`. */
