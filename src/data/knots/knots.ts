@@ -9,7 +9,7 @@ export const KNOTS: readonly Knot[] = [
     summary: 'A fixed loop that unties easily',
     uses: 'Puts a loop that will not shrink around a tree, through a tarp eyelet or onto a pack for hauling. It unties even after a heavy load.',
     limits:
-      'Do not climb on it. It can shake loose when slack, and can fail if the loop is pulled apart sideways. Leave a long tail.',
+      'Do not climb or hang on it. It can shake loose when slack, and can fail if the loop is pulled apart sideways. Leave a long tail.',
     keywords: [
       'fixed loop',
       'rescue loop',
@@ -44,7 +44,7 @@ export const KNOTS: readonly Knot[] = [
     summary: 'A loop in the middle of a rope',
     uses: 'Makes a loop without using either end, to hang gear or to take the load off a damaged spot. It takes a pull in any direction.',
     limits:
-      'A wrongly tied one looks similar and can slip. Check that the two turns hook through each other.',
+      'Get instruction before you trust a life to it. A wrongly tied one looks similar and can slip: check that the two turns hook through each other. Never load a loop that holds a damaged spot.',
     keywords: [
       'middle of rope',
       'midline loop',
@@ -196,7 +196,7 @@ export const KNOTS: readonly Knot[] = [
     summary: 'A secure, lasting join',
     uses: 'Joins two ropes of similar thickness, or closes a cord into a loop for a prusik.',
     limits:
-      'It may be impossible to untie after a heavy load. Leave tails at least ten times as long as the rope is thick.',
+      'Get instruction before you trust a life to it. It may be impossible to untie after a heavy load. Leave tails at least ten times as long as the rope is thick.',
     keywords: [
       'join two ropes',
       'tie ropes together',

@@ -217,7 +217,7 @@ export const TRIPOD_LASHING_STEPS = buildSteps(
     },
     {
       title: 'Stand it up',
-      text: 'Raise the poles. Spread the outer two, and swing the middle one away to make the third leg.',
+      text: 'Raise the poles and cross the outer two. Swing the middle one away to make the third leg, so that its top rests in the cross.',
       ...spreadLegs(Object.values(TRIPOD_PATHS).flat(), TRIPOD_POLES, 20),
       viewport: createViewport(0, 2, 132),
       arrows: ['-41,38 -54,33', '43,44 56,39'],

@@ -64,7 +64,7 @@ export const PRUSIK_STEPS = buildSteps(
   [
     {
       title: 'Lay the loop across',
-      text: 'Use a closed loop of cord that is thinner than the rope. Lay a fold of it over the rope.',
+      text: 'Use a closed loop of cord that is thinner than the rope. Lay a fold of it over the rope, keeping the cord’s own knot out of the fold.',
       ropes: [
         createCord(LOOP_LEG, parsePoints('4,0,6.5 7,-12,4 0,-20,3')),
         MAIN_ROPE,
