@@ -23,7 +23,7 @@ const HELP_TOPICS: HelpTopic[] = [
   {
     icon: 'heart-pulse',
     title: 'Push on every click',
-    text: 'Use it when someone does not respond and is not breathing normally. Send for help first.',
+    text: 'Use it when someone does not respond and is not breathing normally. Call on speaker and start at once.',
   },
   {
     icon: 'lungs',
@@ -93,8 +93,8 @@ export const CprMetronomeScreen = observer(function CprMetronomeScreen({
         />
       </Columns>
       <Hint icon="account-switch-outline">
-        Push hard in the centre of the chest. Swap with a helper every 2
-        minutes.
+        Push the centre of the chest 5 to 6 cm (2 to 2.4 in), or a third of its
+        depth for a child or baby. Swap with a helper every 2 minutes.
       </Hint>
     </Screen>
   );

@@ -13,7 +13,7 @@ const HELP_TOPICS: HelpTopic[] = [
   {
     icon: 'phone',
     title: 'Try the call even with no bars',
-    text: 'An emergency call can use any network in range, and some phones offer a satellite link when it fails.',
+    text: 'In most countries an emergency call can use any network in range, and some phones offer a satellite link when it fails.',
   },
   {
     icon: 'earth',

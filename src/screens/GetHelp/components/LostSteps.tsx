@@ -10,7 +10,8 @@ const STEPS: { icon: IconName; title: string; detail: string }[] = [
   {
     icon: 'hand-back-right-outline',
     title: 'Stop',
-    detail: 'Sit down, drink, and put on a layer before you get cold.',
+    detail:
+      'Sit down, have some water, and put on a layer before you get cold.',
   },
   {
     icon: 'map-search-outline',
@@ -25,12 +26,14 @@ const STEPS: { icon: IconName; title: string; detail: string }[] = [
   {
     icon: 'whistle-outline',
     title: 'Be easy to find',
-    detail: 'Lay out something bright. Whistle or flash in groups of three.',
+    detail:
+      'Lay out something bright. Whistle or flash in threes, or in sixes in the UK and the Alps.',
   },
   {
     icon: 'battery-heart-variant',
     title: 'Save the battery',
-    detail: 'Keep the phone warm. Use airplane mode between tries to call.',
+    detail:
+      'Keep the phone warm. Use airplane mode between tries to call, but not once rescuers may call back.',
   },
 ];
 
