@@ -58,6 +58,10 @@ export const FIRST_AID_SCENARIOS: Scenario[] = [
     NEXT,
     NEXT,
   ),
+  createGuideScenario('age', 'choking'),
+  createGuideScenario('localeRegion', 'choking', { press: 'Adult or child' }),
+  createGuideScenario('regionPicker', 'drowning', { press: 'Change region' }),
+  createGuideScenario('longStep', 'heatIllness', { press: 'Confused' }),
   createGuideScenario('list', 'hypothermia', { press: 'Show as a list' }),
   createGuideScenario(
     'sources',

@@ -1,3 +1,4 @@
+import type { GuidelineRegion } from '../../domain/firstAid/guidelineRegion';
 import type { TreatmentKind } from '../../domain/firstAid/treatmentTime';
 import type { FirstAidGuideId } from './FirstAidGuideId';
 import type { IllustrationId } from './illustrations/illustrations';
@@ -9,6 +10,11 @@ export interface GuideStep {
   /** A control shown under the text. A treatment kind records its time. */
   control?: 'metronome' | 'getHelp' | 'radioReadout' | TreatmentKind;
   relatedGuideIds?: readonly FirstAidGuideId[];
+  /**
+   * Restricts the step to these regions, which default to the phone's. Advice
+   * that is harmful in another region needs a `ProcedureQuestion` instead.
+   */
+  regions?: readonly GuidelineRegion[];
 }
 
 export interface Procedure {
@@ -22,7 +28,7 @@ export interface ProcedureOption extends Procedure {
   detail: string;
 }
 
-/** Asked before any step, where the advice depends on region, age or cause. */
+/** Asked before any step, where the advice depends on location, age or cause. */
 export interface ProcedureQuestion {
   question: string;
   options: readonly ProcedureOption[];
@@ -47,6 +53,13 @@ export function getProcedures({
   procedure,
 }: FirstAidGuide): readonly Procedure[] {
   return 'question' in procedure ? procedure.options : [procedure];
+}
+
+export function getStepsForRegion(
+  { steps }: Procedure,
+  region: GuidelineRegion,
+): GuideStep[] {
+  return steps.filter(({ regions }) => regions?.includes(region) ?? true);
 }
 
 /** The distinct steps of all of the guide's procedures. */

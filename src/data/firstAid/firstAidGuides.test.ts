@@ -1,4 +1,5 @@
-import { getAllSteps, getProcedures } from './FirstAidGuide';
+import { GUIDELINE_REGIONS } from '../../domain/firstAid/guidelineRegion';
+import { getAllSteps, getProcedures, getStepsForRegion } from './FirstAidGuide';
 import { FIRST_AID_GUIDES, GUIDE_CATEGORIES } from './firstAidGuides';
 import { ILLUSTRATION_IDS } from './illustrations/illustrations';
 
@@ -63,8 +64,7 @@ describe('FIRST_AID_GUIDES', () => {
     ['ticksAndStings', 'pullTick', ['Tick, outside Australia']],
     ['ticksAndStings', 'bandageLimb', ['Funnel-web spider']],
     ['choking', 'abdominalThrusts', ['Adult or child']],
-    ['drowning', 'fiveBreaths', ['UK or Europe']],
-    ['childCpr', 'babyFiveBreaths', ['Baby, UK or Europe']],
+    ['ticksAndStings', 'pourVinegar', ['Box jellyfish']],
     ['heartAttackAndStroke', 'giveAspirin', ['Chest pain']],
   ])('in %s, restricts %s to %j', (guideId, illustration, expectedLabels) => {
     const labels = FIRST_AID_GUIDES[guideId].procedure.options
@@ -74,5 +74,46 @@ describe('FIRST_AID_GUIDES', () => {
       );
 
     expect(labels).toEqual(expectedLabels);
+  });
+
+  it.each([
+    ['choking', 'abdominalThrusts', ['default', 'europe']],
+    ['choking', 'chestThrusts', ['australasia']],
+    ['drowning', 'twoBreaths', ['default', 'australasia']],
+    ['drowning', 'fiveBreaths', ['europe']],
+    ['childCpr', 'babyFiveBreaths', ['europe']],
+    ['childCpr', 'childFiveBreaths', ['europe']],
+  ])(
+    'in %s, shows %s in regions %j',
+    (guideId, illustration, expectedRegions) => {
+      const regions = GUIDELINE_REGIONS.filter((region) =>
+        getProcedures(FIRST_AID_GUIDES[guideId])
+          .flatMap((procedure) => getStepsForRegion(procedure, region))
+          .some((step) => step.illustration === illustration),
+      );
+
+      expect(regions).toEqual(expectedRegions);
+    },
+  );
+
+  it.each(['snakebite', 'ticksAndStings'])(
+    "takes no %s step from the phone's region",
+    (guideId) => {
+      const regionalSteps = getAllSteps(FIRST_AID_GUIDES[guideId]).filter(
+        (step) => step.regions,
+      );
+
+      expect(regionalSteps).toEqual([]);
+    },
+  );
+
+  it('ends every snakebite procedure with a link to CPR', () => {
+    const proceduresWithoutCpr = getProcedures(
+      FIRST_AID_GUIDES.snakebite,
+    ).filter(
+      ({ steps }) => !steps.at(-1).relatedGuideIds?.includes('adultCpr'),
+    );
+
+    expect(proceduresWithoutCpr).toEqual([]);
   });
 });

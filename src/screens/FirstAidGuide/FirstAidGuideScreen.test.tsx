@@ -1,12 +1,15 @@
 import { screen } from '@testing-library/react-native';
+import { createTestServices } from '../../../test/support/launchStores';
 import {
   pressButton,
   renderApp,
   runInAct,
 } from '../../../test/support/renderApp';
 
-function renderGuide(guideId) {
-  return renderApp({ route: 'FirstAidGuide', params: { guideId } });
+function renderGuide(guideId, countryCode = 'US') {
+  const services = createTestServices();
+  services.device.locale.countryCode = countryCode;
+  return renderApp({ services, route: 'FirstAidGuide', params: { guideId } });
 }
 
 async function advanceSteps(stepCount) {
@@ -60,6 +63,44 @@ describe('FirstAidGuideScreen', () => {
 
     expect(screen.getByText('Do not wash the bite.')).toBeVisible();
     expect(screen.queryByText(/Do not put on a pressure bandage/)).toBeNull();
+  });
+
+  it('opens drowning on its first step', async () => {
+    await renderGuide('drowning');
+
+    expect(queryHeading('Reach or throw')).toBeVisible();
+  });
+
+  it.each([
+    ['US', 'Push 30 times'],
+    ['GB', 'Give 5 breaths'],
+  ])(
+    'in region %s, starts baby CPR with "%s"',
+    async (countryCode, expectedTitle) => {
+      await renderGuide('childCpr', countryCode);
+      await pressButton(/^Baby/);
+
+      await advanceSteps(2);
+
+      expect(queryHeading(expectedTitle)).toBeVisible();
+    },
+  );
+
+  it('stays on the last step when the chosen region has fewer steps', async () => {
+    await renderGuide('choking');
+    await pressButton(/^Adult or child/);
+    await advanceSteps(4);
+
+    await pressButton('Change region from US, elsewhere');
+    await pressButton('Australia, NZ');
+
+    expect(screen.getByText('Step 4 of 4')).toBeVisible();
+  });
+
+  it('offers no region where the steps are the same everywhere', async () => {
+    await renderGuide('burns');
+
+    expect(screen.queryByRole('button', { name: /^Change region/ })).toBeNull();
   });
 
   it('starts the metronome from the compression step', async () => {

@@ -27,7 +27,7 @@ function GuideView({ guide }: { guide: FirstAidGuide }) {
     <ProcedureView
       guide={guide}
       procedure={option}
-      subheader={
+      selectedOption={
         <SelectedOption label={option.label} onChange={() => setOption(null)} />
       }
     />

@@ -1,4 +1,5 @@
 import type { FirstAidGuide } from '../FirstAidGuide';
+import { IFRC_2025_SOURCE } from './sources';
 
 export const ADULT_CPR_GUIDE: FirstAidGuide = {
   title: 'Adult CPR',
@@ -27,24 +28,25 @@ export const ADULT_CPR_GUIDE: FirstAidGuide = {
     steps: [
       {
         title: 'Shout, tap and call',
-        text: 'No response? Call the emergency number on speaker. Send someone for a defibrillator (AED) if one is near.',
+        text: 'No response? Call the emergency number on speaker. Send someone for a defibrillator (AED) if one is near. No signal? Go straight on.',
         illustration: 'checkResponse',
         control: 'getHelp',
+        relatedGuideIds: ['childCpr', 'drowning'],
       },
       {
         title: 'Check breathing',
-        text: 'Tilt the head back and watch the chest for up to 10 seconds. No breathing, or only gasps: start CPR now. Breathing normally: use the recovery position.',
+        text: 'Lay them face up on firm ground. Tilt the head back and watch the chest for up to 10 seconds. No breathing, or only gasps: start CPR now. Breathing normally: use the recovery position.',
         illustration: 'checkBreathing',
-        relatedGuideIds: ['recoveryPosition', 'childCpr', 'drowning'],
+        relatedGuideIds: ['recoveryPosition'],
       },
       {
         title: 'Place your hands',
-        text: 'Lay them face up on firm ground. Put the heel of one hand on the centre of the chest, and your other hand on top.',
+        text: 'Kneel beside them. Set the heel of one hand in the middle of the chest, and your other hand on top.',
         illustration: 'handPosition',
       },
       {
         title: 'Push hard and fast',
-        text: 'With straight arms, press down 5 to 6 cm (2 to 2.4 in), 30 times. Let the chest rise fully each time.',
+        text: 'With straight arms, press down 5 to 6 cm (2 to 2.4 in), 30 times, at 100 to 120 a minute. Let the chest rise fully each time.',
         illustration: 'compressions',
         control: 'metronome',
       },
@@ -68,21 +70,24 @@ export const ADULT_CPR_GUIDE: FirstAidGuide = {
       },
       {
         title: 'Use an AED',
-        text: 'As soon as one arrives, switch it on and do as it says. Stick the pads on bare, dry skin. Nobody touches them while it checks or shocks. Then go straight back to CPR.',
+        text: 'Switch it on as soon as it arrives and do as it says. On bare, dry skin, stick one pad below their right collarbone and one below their left armpit. Nobody touches them while it checks or shocks. Then go straight back to CPR.',
         illustration: 'aedPads',
         control: 'metronome',
       },
     ],
   },
-  doNot: ['spend time feeling for a pulse.', 'mistake gasping for breathing.'],
+  doNot: [
+    'spend time feeling for a pulse.',
+    'mistake gasping for breathing.',
+    'stop because a rib cracks.',
+  ],
   evacuate: [
     'Always, by the fastest means, even if they recover.',
     'After hypothermia, drowning or lightning, keep going for longer and get medical advice before you stop.',
   ],
   sources: [
+    IFRC_2025_SOURCE,
     'Aid Training: What’s New in the 2025 UK Adult Basic Life Support Guidelines?',
-    'Richland County EMS: Basic Adult CPR',
     'ProTrainings: the 2025 guideline updates',
-    'ICAR: Termination of CPR in Mountain Rescue',
   ],
 };

@@ -1,4 +1,5 @@
 import type { FirstAidGuide } from '../FirstAidGuide';
+import { IFRC_2025_SOURCE } from './sources';
 
 export const ALTITUDE_ILLNESS_GUIDE: FirstAidGuide = {
   title: 'Altitude illness',
@@ -22,7 +23,7 @@ export const ALTITUDE_ILLNESS_GUIDE: FirstAidGuide = {
     steps: [
       {
         title: 'Stop climbing',
-        text: 'Rest, and take ibuprofen or paracetamol (acetaminophen) as the packet says. Worse, or no better in 24 hours? Go down at least 500 m (1,600 ft).',
+        text: 'Confused, staggering or breathless at rest? Go down now. Otherwise rest, and take ibuprofen or paracetamol (acetaminophen) as the packet says. Worse, or no better in 24 hours? Go down at least 500 m (1,600 ft).',
         illustration: 'stopAscent',
       },
       {
@@ -37,7 +38,7 @@ export const ALTITUDE_ILLNESS_GUIDE: FirstAidGuide = {
       },
       {
         title: 'Go down now',
-        text: 'With either danger sign, go down about 1,000 m (3,300 ft), even at night. Carry their pack, or carry them. Give oxygen if you have it.',
+        text: 'With either danger sign, call and go down about 1,000 m (3,300 ft), even at night. Carry their pack, or carry them. Give oxygen and their own altitude medicine if you have them.',
         illustration: 'descend',
         control: 'getHelp',
       },
@@ -45,6 +46,7 @@ export const ALTITUDE_ILLNESS_GUIDE: FirstAidGuide = {
   },
   doNot: [
     'go higher with symptoms.',
+    'put off going down because medicine or oxygen helps.',
     'leave them alone or send them down alone.',
   ],
   evacuate: [
@@ -52,6 +54,7 @@ export const ALTITUDE_ILLNESS_GUIDE: FirstAidGuide = {
     'Any illness that gets worse while resting.',
   ],
   sources: [
+    IFRC_2025_SOURCE,
     'South African Medical Journal: review of acute altitude illness (2017)',
     'Medex: HACE',
     'Medicine for Mountaineering: the golden rules of altitude illness',

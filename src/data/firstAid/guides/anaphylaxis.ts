@@ -1,4 +1,5 @@
 import type { FirstAidGuide } from '../FirstAidGuide';
+import { AHA_2024_SOURCE, IFRC_2025_SOURCE } from './sources';
 
 export const ANAPHYLAXIS_GUIDE: FirstAidGuide = {
   title: 'Severe allergy',
@@ -31,12 +32,12 @@ export const ANAPHYLAXIS_GUIDE: FirstAidGuide = {
     steps: [
       {
         title: 'Lay them down',
-        text: 'Lay them flat. If breathing is hard, let them sit with legs straight out. If unconscious or pregnant, lay them on their left side.',
+        text: 'Get their adrenaline (epinephrine) now. Lay them flat. If breathing is hard, let them sit with legs straight out. If unconscious or pregnant, lay them on their left side.',
         illustration: 'allergyPositions',
       },
       {
         title: 'Ready the injector',
-        text: 'Use their own adrenaline (epinephrine) and follow its label. For an EpiPen, hold it in your fist and pull off the blue cap. If unsure, give it. No injector? Call for help now.',
+        text: 'If unsure, give it. Hold an EpiPen in your fist, fingers off both ends, and pull off the blue cap. For another brand or a nose spray, follow the label. No adrenaline? Call for help now.',
         illustration: 'readyInjector',
         control: 'getHelp',
       },
@@ -54,7 +55,7 @@ export const ANAPHYLAXIS_GUIDE: FirstAidGuide = {
       },
       {
         title: 'Repeat if no better',
-        text: 'No better after 5 minutes? Give a second injector. If they stop responding and are not breathing normally, start CPR.',
+        text: 'No better after 5 minutes? Give a second dose with a new device. If they stop responding and are not breathing normally, start CPR.',
         illustration: 'secondDose',
         control: 'adrenaline',
         relatedGuideIds: ['adultCpr', 'childCpr'],
@@ -69,6 +70,8 @@ export const ANAPHYLAXIS_GUIDE: FirstAidGuide = {
     'Always. They need at least 4 hours in hospital, even if they recover.',
   ],
   sources: [
+    AHA_2024_SOURCE,
+    IFRC_2025_SOURCE,
     'ASCIA: First Aid Plan for Anaphylaxis',
     'Anaphylaxis UK: What to do in an emergency',
     'Allergy & Anaphylaxis Australia: In an emergency',

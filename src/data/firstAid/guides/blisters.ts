@@ -1,4 +1,5 @@
 import type { FirstAidGuide } from '../FirstAidGuide';
+import { IFRC_2025_SOURCE } from './sources';
 
 export const BLISTERS_GUIDE: FirstAidGuide = {
   title: 'Blisters',
@@ -47,6 +48,7 @@ export const BLISTERS_GUIDE: FirstAidGuide = {
     'They can no longer walk.',
   ],
   sources: [
+    IFRC_2025_SOURCE,
     'Step Outdoors: Blister Care',
     'Midwestern State University: Blisters',
   ],

@@ -1,4 +1,5 @@
 import type { FirstAidGuide } from '../FirstAidGuide';
+import { AHA_2024_SOURCE, IFRC_2025_SOURCE } from './sources';
 
 export const BURNS_GUIDE: FirstAidGuide = {
   title: 'Burns',
@@ -22,7 +23,7 @@ export const BURNS_GUIDE: FirstAidGuide = {
     steps: [
       {
         title: 'Cool for 20 minutes',
-        text: 'Stop the burning. Pour cool water over the burn for 20 minutes. It still helps up to 3 hours later.',
+        text: 'Put out flames and get away from the heat. Pour cool water over the burn for 20 minutes. Short of water? Catch it and pour it again. Cooling still helps up to 3 hours later.',
         illustration: 'coolBurn',
       },
       {
@@ -44,13 +45,14 @@ export const BURNS_GUIDE: FirstAidGuide = {
   },
   doNot: ['use ice, butter, oil or creams.', 'burst blisters.'],
   evacuate: [
-    'Urgently: larger than their hand, white or charred, on the face or all round a limb.',
-    'Urgently: electrical or chemical burns, or they breathed in smoke.',
-    'For a medical check: any burn on a child, on the hands or groin, or over 3 cm (1 in) across.',
+    'Urgently: larger than their palm, white or charred, on the face or all round a limb.',
+    'Urgently: electrical or chemical burns, or smoke breathed in (hoarseness, soot at the nose or mouth).',
+    'For a medical check: any burn on a child, on the hands, feet or groin, or over 3 cm (1 in) across.',
   ],
   sources: [
+    AHA_2024_SOURCE,
+    IFRC_2025_SOURCE,
     'North Bristol NHS Trust: First aid for burns',
     'NHS Greater Glasgow and Clyde: Burns and scalds',
-    'Mayo Clinic Health Information Library: Burns, first aid',
   ],
 };

@@ -1,58 +1,5 @@
 import type { FirstAidGuide, GuideStep } from '../FirstAidGuide';
-
-const BABY_RESPONSE_STEP: GuideStep = {
-  title: 'Tap the foot and call',
-  text: 'Call to the baby and tap the sole of a foot. No response? Call the emergency number on speaker.',
-  illustration: 'babyResponse',
-  control: 'getHelp',
-};
-
-const BABY_AIRWAY_STEP: GuideStep = {
-  title: 'Check breathing',
-  text: 'Lay the baby on a firm surface. Keep the head level and lift the chin. No normal breathing within 10 seconds: go on.',
-  illustration: 'babyAirway',
-};
-
-const BABY_COMPRESSIONS_STEP: GuideStep = {
-  title: 'Push 30 times',
-  text: 'Circle the chest with your hands. Press its centre with both thumbs, a third of its depth: about 4 cm (1.5 in). Or use the heel of one hand.',
-  illustration: 'babyCompressions',
-  control: 'metronome',
-};
-
-const BABY_BREATHS_STEP: GuideStep = {
-  title: 'Give 2 breaths',
-  text: 'Seal your mouth over their mouth and nose, and give 2 gentle puffs. Keep repeating 30 pushes and 2 breaths.',
-  illustration: 'babyTwoBreaths',
-  control: 'metronome',
-};
-
-const CHILD_RESPONSE_STEP: GuideStep = {
-  title: 'Shout, tap and call',
-  text: 'Tap their shoulder and shout. No response? Call the emergency number on speaker.',
-  illustration: 'childResponse',
-  control: 'getHelp',
-};
-
-const CHILD_AIRWAY_STEP: GuideStep = {
-  title: 'Check breathing',
-  text: 'Lay them face up on firm ground. Tilt the head back and lift the chin. No normal breathing within 10 seconds: go on.',
-  illustration: 'childAirway',
-};
-
-const CHILD_COMPRESSIONS_STEP: GuideStep = {
-  title: 'Push 30 times',
-  text: 'Press the centre of the chest with the heel of one hand, a third of its depth: about 5 cm (2 in). Use both hands if you need to.',
-  illustration: 'childCompressions',
-  control: 'metronome',
-};
-
-const CHILD_BREATHS_STEP: GuideStep = {
-  title: 'Give 2 breaths',
-  text: 'Pinch the nose and give 2 breaths that lift the chest. Keep repeating 30 pushes and 2 breaths.',
-  illustration: 'childTwoBreaths',
-  control: 'metronome',
-};
+import { IFRC_2025_SOURCE } from './sources';
 
 const AED_STEP: GuideStep = {
   title: 'Use an AED',
@@ -78,75 +25,96 @@ export const CHILD_CPR_GUIDE: FirstAidGuide = {
   ],
   signs: [
     'No response to your voice or a tap.',
-    'No normal breathing within 10 seconds.',
+    'No breathing, or only gasps.',
+    'If you are unsure, start CPR.',
   ],
   procedure: {
-    question: 'How old are they, and where are you?',
+    question: 'How old are they?',
     options: [
       {
-        label: 'Baby, outside Europe',
+        label: 'Baby',
         detail: 'Under 1 year',
         steps: [
-          BABY_RESPONSE_STEP,
-          BABY_AIRWAY_STEP,
-          BABY_COMPRESSIONS_STEP,
-          BABY_BREATHS_STEP,
-          AED_STEP,
-        ],
-      },
-      {
-        label: 'Child, outside Europe',
-        detail: '1 year to puberty',
-        steps: [
-          CHILD_RESPONSE_STEP,
-          CHILD_AIRWAY_STEP,
-          CHILD_COMPRESSIONS_STEP,
-          CHILD_BREATHS_STEP,
-          AED_STEP,
-        ],
-      },
-      {
-        label: 'Baby, UK or Europe',
-        detail: 'Under 1 year',
-        steps: [
-          BABY_RESPONSE_STEP,
-          BABY_AIRWAY_STEP,
+          {
+            title: 'Tap the foot and call',
+            text: 'Call to the baby and tap the sole of a foot. No response? Call the emergency number on speaker, and send someone for a defibrillator (AED).',
+            illustration: 'babyResponse',
+            control: 'getHelp',
+          },
+          {
+            title: 'Check breathing',
+            text: 'Lay the baby face up on a firm surface, head level and chin lifted. Watch for up to 10 seconds. No breathing, or only gasps: go on now. Breathing normally: hold them on their side.',
+            illustration: 'babyAirway',
+          },
           {
             title: 'Give 5 breaths',
             text: 'Seal your mouth over their mouth and nose. Give 5 gentle puffs of 1 second, just enough to lift the chest.',
             illustration: 'babyFiveBreaths',
+            regions: ['europe'],
           },
-          BABY_COMPRESSIONS_STEP,
-          BABY_BREATHS_STEP,
+          {
+            title: 'Push 30 times',
+            text: 'Circle the chest with your hands and press its centre with both thumbs, or use the heel of one hand. Go a third of its depth, about 4 cm (1.5 in), at 100 to 120 a minute.',
+            illustration: 'babyCompressions',
+            control: 'metronome',
+          },
+          {
+            title: 'Give 2 breaths',
+            text: 'With the head level, seal your mouth over their mouth and nose, and give 2 gentle puffs. Repeat 30 pushes and 2 breaths until they breathe normally or help takes over.',
+            illustration: 'babyTwoBreaths',
+            control: 'metronome',
+          },
           AED_STEP,
         ],
       },
       {
-        label: 'Child, UK or Europe',
+        label: 'Child',
         detail: '1 year to puberty',
         steps: [
-          CHILD_RESPONSE_STEP,
-          CHILD_AIRWAY_STEP,
+          {
+            title: 'Shout, tap and call',
+            text: 'Tap their shoulder and shout. No response? Call the emergency number on speaker, and send someone for a defibrillator (AED).',
+            illustration: 'childResponse',
+            control: 'getHelp',
+          },
+          {
+            title: 'Check breathing',
+            text: 'Lay them face up on firm ground. Tilt the head back, lift the chin and watch for up to 10 seconds. No breathing, or only gasps: go on now. Breathing normally: use the recovery position.',
+            illustration: 'childAirway',
+            relatedGuideIds: ['recoveryPosition'],
+          },
           {
             title: 'Give 5 breaths',
             text: 'Pinch the nose and seal your mouth over theirs. Give 5 breaths of 1 second, just enough to lift the chest.',
             illustration: 'childFiveBreaths',
+            regions: ['europe'],
           },
-          CHILD_COMPRESSIONS_STEP,
-          CHILD_BREATHS_STEP,
+          {
+            title: 'Push 30 times',
+            text: 'Press the centre of the chest with the heel of one hand, or both if you need to. Go a third of its depth, about 5 cm (2 in), at 100 to 120 a minute.',
+            illustration: 'childCompressions',
+            control: 'metronome',
+          },
+          {
+            title: 'Give 2 breaths',
+            text: 'Tilt the head back, pinch the nose and give 2 breaths that lift the chest. Repeat 30 pushes and 2 breaths until they breathe normally or help takes over.',
+            illustration: 'childTwoBreaths',
+            control: 'metronome',
+          },
           AED_STEP,
         ],
       },
     ],
   },
   doNot: [
-    'leave out the breaths if you can give them. Children need them most.',
-    'leave to fetch help before giving 1 to 2 minutes of CPR.',
+    'leave out the breaths if you can give them. If you cannot, push without a break.',
+    'leave to fetch help before giving at least 1 minute of CPR.',
   ],
   evacuate: ['Always, by the fastest means, even if they recover.'],
   sources: [
-    'St John Ambulance: How to do CPR on a child',
-    'KidsHealth New Zealand: Emergencies, CPR',
+    IFRC_2025_SOURCE,
+    'Resuscitation Council UK: Paediatric basic life support guidelines (2021)',
+    'NHS: How to resuscitate a child',
     'ProTrainings: the 2025 guideline updates',
     'UW Health: AED use for children and infants',
   ],

@@ -1,5 +1,6 @@
 import type { FirstAidGuide } from '../FirstAidGuide';
 import { MONITOR_STEP, SHADE_STEP } from './sharedSteps';
+import { IFRC_2025_SOURCE } from './sources';
 
 export const DEHYDRATION_GUIDE: FirstAidGuide = {
   title: 'Dehydration',
@@ -33,12 +34,12 @@ export const DEHYDRATION_GUIDE: FirstAidGuide = {
           SHADE_STEP,
           {
             title: 'Mix a drink',
-            text: 'Stir 6 level teaspoons of sugar and half a level teaspoon of salt into 1 litre (1 quart) of clean water. Use it within 24 hours.',
+            text: 'Stir 6 level teaspoons of sugar and half a level teaspoon of salt into 1 litre (1 quart) of clean water. Use it within 24 hours. With no sugar or salt, give plain water.',
             illustration: 'mixDrink',
           },
           {
             title: 'Give frequent sips',
-            text: 'Let them sip little and often. If they are hot and confused, treat it as heat stroke.',
+            text: 'If they are fully alert, let them sip little and often. If they are hot and confused, treat it as heat stroke.',
             illustration: 'sipDrink',
             relatedGuideIds: ['heatIllness'],
           },
@@ -72,9 +73,9 @@ export const DEHYDRATION_GUIDE: FirstAidGuide = {
     'They cannot keep fluids down, have bloody diarrhoea or pass almost no urine.',
   ],
   sources: [
+    IFRC_2025_SOURCE,
     'Pathway: summary of the Wilderness Medical Society hyponatremia guidelines (2020)',
     'Wilderness & Environmental Medicine: Exercise-Associated Hyponatremia',
     'familydoctor.org: Vomiting and Diarrhea',
-    'Sugar Salt Solution for Rehydration',
   ],
 };

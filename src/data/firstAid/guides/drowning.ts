@@ -1,33 +1,5 @@
-import type { FirstAidGuide, GuideStep } from '../FirstAidGuide';
-
-const REACH_STEP: GuideStep = {
-  title: 'Reach or throw',
-  text: 'Stay on land and keep low. Hold out a branch or pole, or throw a rope or something that floats. Have someone call.',
-  illustration: 'reachFromBank',
-  control: 'getHelp',
-};
-
-const BREATHING_STEP: GuideStep = {
-  title: 'Check breathing',
-  text: 'No response? Lay them face up, tilt the head back and watch the chest for up to 10 seconds. No normal breathing: go on.',
-  illustration: 'checkBreathing',
-  relatedGuideIds: ['recoveryPosition'],
-};
-
-const CPR_STEP: GuideStep = {
-  title: 'Give CPR',
-  text: 'Push the centre of the chest 30 times, then give 2 breaths, and keep repeating. For a child, press a third of the depth of the chest. Dry the chest before using an AED.',
-  illustration: 'compressions',
-  control: 'metronome',
-  relatedGuideIds: ['adultCpr', 'childCpr'],
-};
-
-const RECOVERY_STEP: GuideStep = {
-  title: 'Once they breathe',
-  text: 'Roll them onto their side and keep them warm. Expect vomiting. Watch their breathing all the time.',
-  illustration: 'recoveryPosition',
-  relatedGuideIds: ['hypothermia'],
-};
+import type { FirstAidGuide } from '../FirstAidGuide';
+import { IFRC_2025_SOURCE } from './sources';
 
 export const DROWNING_GUIDE: FirstAidGuide = {
   title: 'Drowning',
@@ -49,37 +21,43 @@ export const DROWNING_GUIDE: FirstAidGuide = {
     'Once out: no response and no normal breathing means CPR.',
   ],
   procedure: {
-    question: 'Where are you?',
-    options: [
+    steps: [
       {
-        label: 'Outside Europe',
-        detail: 'CPR starts with 2 breaths',
-        steps: [
-          REACH_STEP,
-          BREATHING_STEP,
-          {
-            title: 'Give 2 breaths',
-            text: 'Tilt the head back, pinch the nose and give 2 breaths that lift the chest.',
-            illustration: 'twoBreaths',
-          },
-          CPR_STEP,
-          RECOVERY_STEP,
-        ],
+        title: 'Reach or throw',
+        text: 'Stay on land and keep low. Hold out a branch or pole, or throw a rope or something that floats. Have someone call, or call on speaker. Already out? Go on.',
+        illustration: 'reachFromBank',
+        control: 'getHelp',
       },
       {
-        label: 'UK or Europe',
-        detail: 'CPR starts with 5 breaths',
-        steps: [
-          REACH_STEP,
-          BREATHING_STEP,
-          {
-            title: 'Give 5 breaths',
-            text: 'Tilt the head back, pinch the nose and give 5 breaths that lift the chest.',
-            illustration: 'fiveBreaths',
-          },
-          CPR_STEP,
-          RECOVERY_STEP,
-        ],
+        title: 'Check breathing',
+        text: 'No response? Lay them face up, tilt the head back and watch for up to 10 seconds. No breathing, or only gasps: go on now. Breathing normally: use the recovery position.',
+        illustration: 'checkBreathing',
+        relatedGuideIds: ['recoveryPosition'],
+      },
+      {
+        title: 'Give 2 breaths',
+        text: 'Tilt the head back, pinch the nose and give 2 breaths that lift the chest. For a baby, keep the head level and puff gently over mouth and nose.',
+        illustration: 'twoBreaths',
+        regions: ['default', 'australasia'],
+      },
+      {
+        title: 'Give 5 breaths',
+        text: 'Tilt the head back, pinch the nose and give 5 breaths that lift the chest. For a baby, keep the head level and puff gently over mouth and nose.',
+        illustration: 'fiveBreaths',
+        regions: ['europe'],
+      },
+      {
+        title: 'Give CPR',
+        text: 'Push the centre of the chest 30 times at 100 to 120 a minute, give 2 breaths, and repeat. Go 5 to 6 cm (2 to 2.4 in) deep, or a third of a child’s chest. If they vomit, roll them to clear it, then go on. Dry the chest for an AED.',
+        illustration: 'cprCycle',
+        control: 'metronome',
+        relatedGuideIds: ['adultCpr', 'childCpr'],
+      },
+      {
+        title: 'Once they breathe',
+        text: 'Roll them onto their side and keep them warm. Expect vomiting. Watch their breathing all the time.',
+        illustration: 'recoveryPosition',
+        relatedGuideIds: ['hypothermia'],
       },
     ],
   },
@@ -90,11 +68,11 @@ export const DROWNING_GUIDE: FirstAidGuide = {
   ],
   evacuate: [
     'Anyone who needed breaths or CPR.',
-    'A cough that goes on, breathlessness, froth or confusion.',
+    'A cough that goes on, breathlessness, froth or confusion. Watch everyone else for 8 hours.',
   ],
   sources: [
+    IFRC_2025_SOURCE,
     'epocrates: AHA and AAP guidelines for resuscitating drowning victims (2024)',
-    'Saudi Ministry of Health: Drowning First Aid Steps',
     'Wilderness Medical Society: Submersion Injuries',
   ],
 };

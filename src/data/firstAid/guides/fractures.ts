@@ -1,4 +1,5 @@
 import type { FirstAidGuide } from '../FirstAidGuide';
+import { AHA_2024_SOURCE, IFRC_2025_SOURCE } from './sources';
 
 export const FRACTURES_GUIDE: FirstAidGuide = {
   title: 'Broken bones',
@@ -24,9 +25,10 @@ export const FRACTURES_GUIDE: FirstAidGuide = {
     steps: [
       {
         title: 'Check beyond it',
-        text: 'Treat bleeding first and cover any wound. Then check the fingers or toes for warmth, colour, feeling and movement.',
+        text: 'Treat bleeding first and cover any wound. Take off rings. Then check the fingers or toes for warmth, colour, feeling and movement. Call now if they are pale or blue, or for a thigh, hip or pelvis.',
         illustration: 'checkCirculation',
-        relatedGuideIds: ['severeBleeding'],
+        control: 'getHelp',
+        relatedGuideIds: ['severeBleeding', 'shock'],
       },
       {
         title: 'Pad the limb',
@@ -40,7 +42,7 @@ export const FRACTURES_GUIDE: FirstAidGuide = {
       },
       {
         title: 'Sling an arm',
-        text: 'Rest a splinted arm across the chest in a sling, with the fingers showing. Take off any rings.',
+        text: 'Rest a splinted arm across the chest in a sling, with the fingers showing.',
         illustration: 'armSling',
       },
     ],
@@ -54,7 +56,8 @@ export const FRACTURES_GUIDE: FirstAidGuide = {
     'Urgently: bone through the skin; a broken thigh, hip or pelvis; or fingers or toes that are cold, numb or cannot move.',
   ],
   sources: [
-    'Human Kinetics: How to treat fractures in the outdoors',
+    AHA_2024_SOURCE,
+    IFRC_2025_SOURCE,
     'St John Ambulance: Broken bones and fractures',
     'US Army course text: splinting',
     'Backpacker: When to Evacuate',

@@ -1,4 +1,5 @@
 import type { FirstAidGuide } from '../FirstAidGuide';
+import { AHA_2024_SOURCE, IFRC_2025_SOURCE } from './sources';
 
 export const FROSTBITE_GUIDE: FirstAidGuide = {
   title: 'Frostbite',
@@ -32,24 +33,26 @@ export const FROSTBITE_GUIDE: FirstAidGuide = {
       },
       {
         title: 'Or use body heat',
-        text: 'With no warm water, hold the part against warm skin, such as an armpit.',
+        text: 'For frostnip, or with no warm water, hold the part against warm skin, such as an armpit.',
         illustration: 'warmInArmpit',
       },
       {
         title: 'Dress it loosely',
-        text: 'Let it dry in the air. Put on a loose, bulky dressing and raise it. Give drinks, and ibuprofen as the packet says if they can take it.',
+        text: 'Let it dry in the air. Pad between the fingers or toes, dress it loosely and raise it. Give drinks, and ibuprofen as the packet says if they can take it.',
         illustration: 'bulkyDressing',
       },
     ],
   },
   doNot: [
+    'let a thawed part freeze again.',
     'rub it or put snow on it.',
     'heat it at a fire or stove.',
-    'burst blisters, or walk on a thawed foot.',
+    'burst blisters, or walk on a thawed foot unless you have to.',
   ],
   evacuate: ['All frostbite needs prompt medical care.'],
   sources: [
+    AHA_2024_SOURCE,
+    IFRC_2025_SOURCE,
     'Outdoor Ed: summary of the Wilderness Medical Society frostbite guidelines (2019)',
-    'Medscape: prehospital treatment of frostbite',
   ],
 };

@@ -1,5 +1,6 @@
 import type { FirstAidGuide } from '../FirstAidGuide';
 import { CALL_STEP } from './sharedSteps';
+import { AHA_2024_SOURCE, IFRC_2025_SOURCE } from './sources';
 
 export const HEAD_AND_SPINE_INJURY_GUIDE: FirstAidGuide = {
   title: 'Head and spine injury',
@@ -33,9 +34,9 @@ export const HEAD_AND_SPINE_INJURY_GUIDE: FirstAidGuide = {
       CALL_STEP,
       {
         title: 'Keep the airway open',
-        text: 'If they do not respond, lift the corners of the jaw without moving the neck. If that fails, or they need CPR, tilt the head: breathing comes first.',
+        text: 'If they do not respond, lift the corners of the jaw without moving the neck. If that fails, tilt the head: breathing comes first. No normal breathing? Start CPR.',
         illustration: 'liftJaw',
-        relatedGuideIds: ['adultCpr'],
+        relatedGuideIds: ['adultCpr', 'childCpr'],
       },
       {
         title: 'Roll if they vomit',
@@ -61,9 +62,9 @@ export const HEAD_AND_SPINE_INJURY_GUIDE: FirstAidGuide = {
     'Any concussion needs a medical check.',
   ],
   sources: [
+    AHA_2024_SOURCE,
+    IFRC_2025_SOURCE,
     'CDC: Concussion Danger Signs',
-    'Global First Aid Reference Centre: Spinal injury',
-    'ProCPR: Spinal injury, jaw thrust',
     'Health and Care Portsmouth: Head injury',
     'First Aid for Life: Spinal recovery position',
   ],

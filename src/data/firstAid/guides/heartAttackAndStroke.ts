@@ -1,5 +1,6 @@
 import type { FirstAidGuide } from '../FirstAidGuide';
 import { CALL_STEP, MONITOR_STEP } from './sharedSteps';
+import { AHA_2024_SOURCE, IFRC_2025_SOURCE } from './sources';
 
 export const HEART_ATTACK_AND_STROKE_GUIDE: FirstAidGuide = {
   title: 'Heart attack, stroke',
@@ -31,18 +32,19 @@ export const HEART_ATTACK_AND_STROKE_GUIDE: FirstAidGuide = {
           CALL_STEP,
           {
             title: 'Sit them down',
-            text: 'Let them rest sitting comfortably, with their back supported and knees bent.',
+            text: 'Let them rest sitting comfortably, with their back supported and knees bent. Help with their own angina medicine.',
             illustration: 'sitSupported',
           },
           {
             title: 'Offer aspirin',
-            text: 'Only for an alert adult with no injury, no aspirin allergy and no advice to avoid it: chew one 300 or 325 mg tablet. If they take blood thinners, ask the dispatcher first. Help with their own angina medicine.',
+            text: 'Have an alert adult chew one 300 or 325 mg aspirin. Skip it after an injury, with stroke signs, an aspirin allergy or a bleeding problem, or if they were told to avoid it. On blood thinners? Ask the dispatcher first.',
             illustration: 'giveAspirin',
           },
           MONITOR_STEP,
         ],
         doNot: [
-          'give angina spray or tablets if they feel faint or have taken sildenafil (Viagra) in the last 24 hours.',
+          'give angina spray or tablets if they feel faint or have taken sildenafil (Viagra) or a similar drug in the last 48 hours.',
+          'let them walk or carry a load.',
         ],
       },
       {
@@ -83,9 +85,5 @@ export const HEART_ATTACK_AND_STROKE_GUIDE: FirstAidGuide = {
   },
   doNot: ['wait to see whether it passes.'],
   evacuate: ['Always, by the fastest means, even if the signs go away.'],
-  sources: [
-    'American Heart Association: Top Things to Know, 2024 Guidelines for First Aid',
-    'CHRISTUS Health: heart health questions',
-    'UNM Health: Stroke Symptoms',
-  ],
+  sources: [AHA_2024_SOURCE, IFRC_2025_SOURCE, 'UNM Health: Stroke Symptoms'],
 };

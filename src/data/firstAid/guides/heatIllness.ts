@@ -1,5 +1,6 @@
 import type { FirstAidGuide } from '../FirstAidGuide';
 import { MONITOR_STEP, SHADE_STEP } from './sharedSteps';
+import { AHA_2024_SOURCE, IFRC_2025_SOURCE } from './sources';
 
 export const HEAT_ILLNESS_GUIDE: FirstAidGuide = {
   title: 'Heat illness',
@@ -28,13 +29,13 @@ export const HEAT_ILLNESS_GUIDE: FirstAidGuide = {
         steps: [
           {
             title: 'Into cold water',
-            text: 'Have someone call. If it is safe, put them in cold water up to the neck. Hold their head clear of the water the whole time. Cool for 20 minutes or until they think clearly, before you evacuate them.',
+            text: 'Cool first, move them later. Have someone call, or call on speaker. Strip outer clothes and put them in cold, shallow, still water up to the neck. Hold their head clear throughout. Stop after 15 minutes, or sooner if they think clearly.',
             illustration: 'immerse',
             control: 'getHelp',
           },
           {
             title: 'Or soak and fan',
-            text: 'If you cannot put them in water, keep drenching them, cover them with cold wet cloths and fan hard.',
+            text: 'With no such water, or if they are still hot and confused: get them into shade, keep drenching them, cover them with cold wet cloths and fan hard.',
             illustration: 'soakAndFan',
           },
           MONITOR_STEP,
@@ -52,7 +53,7 @@ export const HEAT_ILLNESS_GUIDE: FirstAidGuide = {
           },
           {
             title: 'Give drinks',
-            text: 'Give water or a rehydration drink. If they become confused, treat it as heat stroke at once.',
+            text: 'Give water or a rehydration drink, unless they have already drunk a lot and are not thirsty. If they become confused, treat it as heat stroke at once.',
             illustration: 'sipDrink',
             relatedGuideIds: ['dehydration'],
           },
@@ -70,8 +71,8 @@ export const HEAT_ILLNESS_GUIDE: FirstAidGuide = {
     'Heat exhaustion that is no better after 30 minutes.',
   ],
   sources: [
-    'American Red Cross: Heat Stroke',
+    AHA_2024_SOURCE,
+    IFRC_2025_SOURCE,
     'Outdoor Ed: summary of the Wilderness Medical Society heat illness guidelines (2019)',
-    'A report of the Korey Stringer Institute consensus on heat stroke',
   ],
 };

@@ -1,4 +1,5 @@
 import type { FirstAidGuide } from '../FirstAidGuide';
+import { AHA_2024_SOURCE, IFRC_2025_SOURCE } from './sources';
 
 export const HYPOTHERMIA_GUIDE: FirstAidGuide = {
   title: 'Hypothermia',
@@ -23,8 +24,8 @@ export const HYPOTHERMIA_GUIDE: FirstAidGuide = {
   procedure: {
     steps: [
       {
-        title: 'Check for life',
-        text: 'Awake? Go to the next step. If not, look for breathing or movement for a full minute. If there is none, call for help, start CPR and keep going: very cold people can survive a long time.',
+        title: 'Check and call',
+        text: 'Alert? Go on. Confused, drowsy or unconscious? Call for help. If unconscious, look for breathing or movement for a full minute. If there is none, start CPR and keep going: very cold people can survive a long time.',
         illustration: 'checkSignsOfLife',
         control: 'getHelp',
         relatedGuideIds: ['adultCpr', 'childCpr'],
@@ -46,7 +47,7 @@ export const HYPOTHERMIA_GUIDE: FirstAidGuide = {
       },
       {
         title: 'Wrap them up',
-        text: 'Use pads underneath, then sleeping bags, then a waterproof layer all round. Cover the head but leave the face clear.',
+        text: 'Use pads underneath, then sleeping bags, then a waterproof layer all round. Cover the head but leave the face clear. Keep watching their breathing.',
         illustration: 'wrapLayers',
       },
       {
@@ -57,7 +58,7 @@ export const HYPOTHERMIA_GUIDE: FirstAidGuide = {
     ],
   },
   doNot: [
-    'rub their limbs or put them in a warm bath.',
+    'rub or heat their arms and legs, or put them in a warm bath.',
     'give alcohol.',
     'give food or drink to someone who is not alert, or let them walk.',
   ],
@@ -66,8 +67,9 @@ export const HYPOTHERMIA_GUIDE: FirstAidGuide = {
     'A mild case that is no better after 30 minutes.',
   ],
   sources: [
+    AHA_2024_SOURCE,
+    IFRC_2025_SOURCE,
     'Outdoor Ed: summary of the Wilderness Medical Society hypothermia guidelines (2019)',
     'Reuters Health: the Cold Card',
-    'North Shore Rescue: Treating hypothermia',
   ],
 };

@@ -18,19 +18,19 @@ export const LIGHTNING_GUIDE: FirstAidGuide = {
     options: [
       {
         label: 'Someone was struck',
-        detail: 'They are safe to touch',
+        detail: 'You can touch them: they hold no charge',
         steps: [
           CALL_STEP,
           {
             title: 'Lifeless people first',
-            text: 'Go first to anyone who does not respond and is not breathing normally. Give CPR with breaths, and use an AED if there is one.',
+            text: 'Go first to anyone who does not respond and is not breathing normally. Give CPR: 30 chest pushes, then 2 breaths. Use an AED if there is one.',
             illustration: 'cprCycle',
             control: 'metronome',
             relatedGuideIds: ['adultCpr', 'childCpr'],
           },
           {
             title: 'Look for injuries',
-            text: 'Check everyone for burns, broken bones and loss of hearing or sight.',
+            text: 'Check everyone for burns, broken bones and loss of hearing or sight. Lightning can strike again, so get off exposed ground as soon as you can.',
             illustration: 'headToToe',
             relatedGuideIds: ['burns', 'fractures'],
           },

@@ -1,12 +1,14 @@
 import type { FirstAidGuide } from '../FirstAidGuide';
+import { MONITOR_STEP } from './sharedSteps';
+import { IFRC_2025_SOURCE } from './sources';
 
 export const POISONING_GUIDE: FirstAidGuide = {
-  title: 'Poisonous plants',
-  summary: 'Plants, berries and mushrooms',
+  title: 'Poisoning',
+  summary: 'Poisonous plants, mushrooms and animals',
   thumbnail: 'keepSample',
   keywords: [
     'poison',
-    'poisoning',
+    'poisonous plants',
     'mushroom',
     'toadstool',
     'berries',
@@ -30,7 +32,7 @@ export const POISONING_GUIDE: FirstAidGuide = {
     options: [
       {
         label: 'Eaten',
-        detail: 'A plant, berry or mushroom',
+        detail: 'A plant, berry, mushroom or animal',
         steps: [
           {
             title: 'Clear the mouth',
@@ -45,15 +47,10 @@ export const POISONING_GUIDE: FirstAidGuide = {
           },
           {
             title: 'Keep a sample',
-            text: 'Bag a piece or take a photo, and keep any vomit. Note how much they ate, and when.',
+            text: 'Take a photo, or bag a piece without touching it, and keep any vomit. Note how much they ate, and when.',
             illustration: 'keepSample',
           },
-          {
-            title: 'If they get drowsy',
-            text: 'Roll them onto their side and watch their breathing.',
-            illustration: 'recoveryPosition',
-            relatedGuideIds: ['recoveryPosition'],
-          },
+          MONITOR_STEP,
         ],
         doNot: [
           'make them vomit.',
@@ -62,7 +59,7 @@ export const POISONING_GUIDE: FirstAidGuide = {
       },
       {
         label: 'Touched',
-        detail: 'Poison ivy, oak or sumac; giant hogweed',
+        detail: 'Poison ivy, hogweed, other sap or hairs',
         steps: [
           {
             title: 'Wash it off',
@@ -71,7 +68,7 @@ export const POISONING_GUIDE: FirstAidGuide = {
           },
           {
             title: 'Keep the sun off',
-            text: 'After giant hogweed, keep the skin covered from sunlight for at least 48 hours.',
+            text: 'After hogweed or wild parsnip, keep the skin covered from sunlight for at least 48 hours.',
             illustration: 'coverFromSun',
           },
           {
@@ -80,7 +77,7 @@ export const POISONING_GUIDE: FirstAidGuide = {
             illustration: 'flushEye',
           },
         ],
-        doNot: ['burn the plant.'],
+        doNot: ['rub the skin or eyes.', 'burn the plant.'],
       },
     ],
   },
@@ -90,9 +87,10 @@ export const POISONING_GUIDE: FirstAidGuide = {
   evacuate: [
     'Anyone who ate an unknown mushroom or a poisonous plant, even if they feel well.',
     'Trouble breathing or swallowing.',
-    'A rash on the face, the genitals or most of the body.',
+    'Sap in an eye, or a rash on the face, the genitals or most of the body.',
   ],
   sources: [
+    IFRC_2025_SOURCE,
     'New Zealand National Poisons Centre: First Aid',
     'NSW Health: Wild mushroom poisoning',
     'St John Ambulance: Swallowed poisons',

@@ -1,4 +1,5 @@
 import type { FirstAidGuide } from '../FirstAidGuide';
+import { IFRC_2025_SOURCE } from './sources';
 
 export const PRIMARY_ASSESSMENT_GUIDE: FirstAidGuide = {
   title: 'Check a casualty',
@@ -37,9 +38,14 @@ export const PRIMARY_ASSESSMENT_GUIDE: FirstAidGuide = {
       },
       {
         title: 'Check breathing',
-        text: 'No response? Tilt the head back and watch the chest for up to 10 seconds. Not breathing, or gasping: start CPR. Breathing normally: use the recovery position.',
+        text: 'No response? Tilt the head back and watch the chest for up to 10 seconds. Not breathing, or gasping: start CPR. Breathing normally: use the recovery position, or after a fall treat it as a spine injury.',
         illustration: 'checkBreathing',
-        relatedGuideIds: ['adultCpr', 'childCpr', 'recoveryPosition'],
+        relatedGuideIds: [
+          'adultCpr',
+          'childCpr',
+          'recoveryPosition',
+          'headAndSpineInjury',
+        ],
       },
       {
         title: 'Check head to toe',
@@ -65,6 +71,7 @@ export const PRIMARY_ASSESSMENT_GUIDE: FirstAidGuide = {
     'If in doubt, ask for rescue early.',
   ],
   sources: [
+    IFRC_2025_SOURCE,
     'NOLS: Scene size-up in five steps',
     'Aid Training: What’s New in the 2025 UK Adult Basic Life Support Guidelines?',
     'Survival Med: primary and secondary assessment',

@@ -1,4 +1,5 @@
 import type { FirstAidGuide } from '../FirstAidGuide';
+import { IFRC_2025_SOURCE } from './sources';
 
 export const RECOVERY_POSITION_GUIDE: FirstAidGuide = {
   title: 'Recovery position',
@@ -22,7 +23,7 @@ export const RECOVERY_POSITION_GUIDE: FirstAidGuide = {
     steps: [
       {
         title: 'Near arm out',
-        text: 'Kneel beside them. Lay the nearer arm out at a right angle, elbow bent and palm up.',
+        text: 'Kneel beside them, on their left if they are pregnant. Lay the nearer arm out at a right angle, elbow bent and palm up. After a fall, use the spine injury guide instead.',
         illustration: 'recoveryArm',
         relatedGuideIds: ['headAndSpineInjury'],
       },
@@ -38,9 +39,10 @@ export const RECOVERY_POSITION_GUIDE: FirstAidGuide = {
       },
       {
         title: 'Open the airway',
-        text: 'Set the top leg at a right angle. Tilt the head back and lift the chin. Keep watching their breathing, and change sides every 30 minutes.',
+        text: 'Set the top leg at a right angle. Tilt the head back and lift the chin. Call for help. If their breathing stops being normal, start CPR. Change sides every 30 minutes.',
         illustration: 'recoveryPosition',
-        relatedGuideIds: ['adultCpr'],
+        control: 'getHelp',
+        relatedGuideIds: ['adultCpr', 'childCpr'],
       },
     ],
   },
@@ -50,6 +52,7 @@ export const RECOVERY_POSITION_GUIDE: FirstAidGuide = {
   ],
   evacuate: ['Anyone who needed this position.'],
   sources: [
+    IFRC_2025_SOURCE,
     'Resuscitation Council UK: Adult basic life support guidelines (2021)',
     'Healthify: Recovery position',
     'First Aid for Life: Spinal recovery position',

@@ -1,4 +1,5 @@
 import type { FirstAidGuide } from '../FirstAidGuide';
+import { AHA_2024_SOURCE, IFRC_2025_SOURCE } from './sources';
 
 export const SEIZURE_GUIDE: FirstAidGuide = {
   title: 'Seizure',
@@ -25,8 +26,9 @@ export const SEIZURE_GUIDE: FirstAidGuide = {
       },
       {
         title: 'Cushion the head',
-        text: 'Put something soft under the head. Take off their glasses and loosen the collar.',
+        text: 'Put something soft under the head. Take off their glasses and loosen the collar. Call for help if it reaches 5 minutes, is their first, or you are unsure.',
         illustration: 'cushionHead',
+        control: 'getHelp',
       },
       {
         title: 'Check breathing',
@@ -36,9 +38,9 @@ export const SEIZURE_GUIDE: FirstAidGuide = {
       },
       {
         title: 'Roll onto the side',
-        text: 'Turn them gently onto their side. Stay until they are fully awake, and look for a medical ID.',
+        text: 'Turn them gently onto their side. Stay until they are fully awake, and look for a medical ID. If they are overheated, treat it as heat stroke.',
         illustration: 'recoveryPosition',
-        relatedGuideIds: ['recoveryPosition'],
+        relatedGuideIds: ['recoveryPosition', 'heatIllness'],
       },
     ],
   },
@@ -52,9 +54,5 @@ export const SEIZURE_GUIDE: FirstAidGuide = {
     'It happened in water, or they are injured, pregnant or diabetic.',
     'They have trouble breathing or waking afterwards.',
   ],
-  sources: [
-    'CDC: Get Seizure Smart',
-    'UTMB Health: Seizure first aid',
-    'Aid Training: What’s New in the 2025 UK Adult Basic Life Support Guidelines?',
-  ],
+  sources: [AHA_2024_SOURCE, IFRC_2025_SOURCE, 'CDC: Get Seizure Smart'],
 };

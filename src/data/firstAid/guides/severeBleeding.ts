@@ -1,4 +1,5 @@
 import type { FirstAidGuide } from '../FirstAidGuide';
+import { AHA_2024_SOURCE, IFRC_2025_SOURCE } from './sources';
 
 export const SEVERE_BLEEDING_GUIDE: FirstAidGuide = {
   title: 'Severe bleeding',
@@ -27,13 +28,13 @@ export const SEVERE_BLEEDING_GUIDE: FirstAidGuide = {
     steps: [
       {
         title: 'Press hard',
-        text: 'Uncover the wound and press on it hard with both hands, over a cloth. Have someone call. Hold for at least 10 minutes, but if an arm or leg is spurting or pouring, add a tourniquet now.',
+        text: 'Uncover the wound and press hard with both hands, over a cloth. Have someone call, or call on speaker. Arm or leg spurting or pouring? Add a tourniquet now. Otherwise hold for at least 10 minutes without lifting the cloth.',
         illustration: 'pressWound',
         control: 'getHelp',
       },
       {
         title: 'Place a tourniquet',
-        text: 'Arms and legs only. Put it 5 to 7 cm (2 to 3 in) above the wound, towards the body. If that is on a joint, go above the joint. Pull the strap tight.',
+        text: 'Arms and legs only. Put it 5 to 7 cm (2 to 3 in) above the wound, towards the body. If that is on a joint, go above the joint. Pull the strap tight. No tourniquet? Make one in step 4.',
         illustration: 'placeTourniquet',
       },
       {
@@ -44,7 +45,7 @@ export const SEVERE_BLEEDING_GUIDE: FirstAidGuide = {
       },
       {
         title: 'Or improvise one',
-        text: 'Tie on cloth at least 5 cm (2 in) wide. Knot a strong stick on top, twist until the bleeding stops, and tie the stick down.',
+        text: 'Tie cloth at least 5 cm (2 in) wide round the limb, above the wound. Knot a strong stick on top, twist until the bleeding stops, and tie the stick down.',
         illustration: 'improviseTourniquet',
         control: 'tourniquet',
       },
@@ -55,9 +56,9 @@ export const SEVERE_BLEEDING_GUIDE: FirstAidGuide = {
       },
       {
         title: 'Keep them warm',
-        text: 'Lay them on insulation and cover them. Keep checking that the bleeding has not started again.',
+        text: 'Lay them on insulation and cover them. If blood soaks through, add cloth and press harder. If they stop responding and are not breathing normally, start CPR.',
         illustration: 'keepWarm',
-        relatedGuideIds: ['shock'],
+        relatedGuideIds: ['shock', 'adultCpr', 'childCpr'],
       },
     ],
   },
@@ -66,16 +67,16 @@ export const SEVERE_BLEEDING_GUIDE: FirstAidGuide = {
     'make one from wire or laces, or put one round the neck.',
     'pull out an object that is stuck in the wound. Press around it.',
     'pack a wound in the chest or belly.',
-    'leave a dressing on a chest wound if breathing gets worse.',
+    'seal a hole in the chest. Lift any dressing if breathing gets worse.',
   ],
   evacuate: [
     'Always, by the fastest means.',
     'Tell rescuers when the tourniquet went on. Ask for medical advice if they are over 2 hours away.',
   ],
   sources: [
+    AHA_2024_SOURCE,
+    IFRC_2025_SOURCE,
     'American Red Cross: Life-threatening external bleeding',
-    'American Heart Association: Top Things to Know, 2024 Guidelines for First Aid',
     'Binghamton University: How to Apply a Tourniquet; How to Pack a Wound',
-    'Combat casualty care course text: tourniquets',
   ],
 };

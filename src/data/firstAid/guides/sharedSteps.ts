@@ -9,9 +9,9 @@ export const CALL_STEP: GuideStep = {
 
 export const MONITOR_STEP: GuideStep = {
   title: 'Stay and watch',
-  text: 'Check breathing and alertness at least every 5 minutes. If they stop responding and are not breathing normally, start CPR.',
+  text: 'Keep watching their breathing, and check alertness at least every 5 minutes. Drowsy or vomiting? Roll them onto their side. No response and no normal breathing? Start CPR.',
   illustration: 'monitor',
-  relatedGuideIds: ['adultCpr', 'childCpr'],
+  relatedGuideIds: ['adultCpr', 'childCpr', 'recoveryPosition'],
 };
 
 export const REMOVE_RINGS_STEP: GuideStep = {
@@ -28,20 +28,20 @@ export const SHADE_STEP: GuideStep = {
 
 export const KEEP_STILL_STEP: GuideStep = {
   title: 'Keep still and call',
-  text: 'Lay them down and keep them calm, with the limb still. Call now: do not wait for symptoms.',
+  text: 'Lay them down and keep them calm, with the limb still. Call now: do not wait for symptoms. No signal? Do the next steps, and send someone for help.',
   illustration: 'keepStill',
   control: 'getHelp',
 };
 
 export const BANDAGE_BITE_STEP: GuideStep = {
   title: 'Bandage the bite',
-  text: 'Wrap an elastic bandage 10 to 15 cm (4 to 6 in) wide over the bite, as firmly as for a sprain. It should be hard to slide a finger under it.',
+  text: 'Wrap an elastic bandage 10 to 15 cm (4 to 6 in) wide over the bite, as firmly as for a sprain. It should be hard to slide a finger under it. No bandage? Use strips of clothing.',
   illustration: 'bandageBite',
 };
 
 export const BANDAGE_LIMB_STEP: GuideStep = {
   title: 'Bandage the limb',
-  text: 'Start a second bandage at the toes or fingers, leaving the tips showing. Wrap firmly up the whole limb, over clothing.',
+  text: 'Take off rings. Start a second bandage at the toes or fingers, leaving the tips showing. Wrap firmly up the whole limb, over clothing.',
   illustration: 'bandageLimb',
 };
 

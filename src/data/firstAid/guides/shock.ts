@@ -1,5 +1,6 @@
 import type { FirstAidGuide } from '../FirstAidGuide';
 import { MONITOR_STEP } from './sharedSteps';
+import { AHA_2024_SOURCE, IFRC_2025_SOURCE } from './sources';
 
 export const SHOCK_GUIDE: FirstAidGuide = {
   title: 'Shock',
@@ -53,6 +54,8 @@ export const SHOCK_GUIDE: FirstAidGuide = {
   ],
   evacuate: ['Always, by the fastest means. Do not wait for it to get worse.'],
   sources: [
+    AHA_2024_SOURCE,
+    IFRC_2025_SOURCE,
     'University of Glasgow: Managing shock',
     'A.D.A.M. Medical Encyclopedia: Shock',
   ],

@@ -7,12 +7,16 @@ import {
   REMOVE_RINGS_STEP,
   SPLINT_BITE_STEP,
 } from './sharedSteps';
+import { AHA_2024_SOURCE, IFRC_2025_SOURCE } from './sources';
 
 const BACK_AWAY_STEP: GuideStep = {
   title: 'Get out of its reach',
   text: 'Move just far enough that the snake cannot strike again. Leave it alone.',
   illustration: 'backAway',
 };
+
+const WALKING_WARNING =
+  'let them walk, unless there is no other way to get help.';
 
 export const SNAKEBITE_GUIDE: FirstAidGuide = {
   title: 'Snakebite',
@@ -56,9 +60,11 @@ export const SNAKEBITE_GUIDE: FirstAidGuide = {
             text: 'Draw round the edge of the swelling and write the time beside it. Repeat as it spreads.',
             illustration: 'markSwelling',
           },
+          MONITOR_STEP,
         ],
         doNot: [
           'put on a pressure bandage, unless the dispatcher tells you to.',
+          WALKING_WARNING,
         ],
       },
       {
@@ -75,7 +81,7 @@ export const SNAKEBITE_GUIDE: FirstAidGuide = {
           },
           MONITOR_STEP,
         ],
-        doNot: ['put anything tight round the limb.'],
+        doNot: ['put anything tight round the limb.', WALKING_WARNING],
       },
       {
         label: 'Australia',
@@ -99,12 +105,13 @@ export const SNAKEBITE_GUIDE: FirstAidGuide = {
           REMOVE_RINGS_STEP,
           {
             title: 'Ask about bandaging',
-            text: 'A pressure bandage helps with some snakes and harms with others. Ask the dispatcher which applies here.',
+            text: 'A pressure bandage helps with some snakes and harms with others. Ask the dispatcher which applies here. If you cannot ask, use only a loose sling or splint.',
             illustration: 'callForHelp',
             control: 'getHelp',
           },
           MONITOR_STEP,
         ],
+        doNot: [WALKING_WARNING],
       },
     ],
   },
@@ -115,6 +122,8 @@ export const SNAKEBITE_GUIDE: FirstAidGuide = {
   ],
   evacuate: ['Every bite, urgently, even with no symptoms.'],
   sources: [
+    AHA_2024_SOURCE,
+    IFRC_2025_SOURCE,
     'CDC NIOSH: Venomous Snakes, Symptoms and First Aid',
     'NHS 111 Wales: Snake bites',
     'Australian Red Cross: First aid for a snake bite',

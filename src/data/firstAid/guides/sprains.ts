@@ -1,4 +1,5 @@
 import type { FirstAidGuide } from '../FirstAidGuide';
+import { AHA_2024_SOURCE, IFRC_2025_SOURCE } from './sources';
 
 export const SPRAINS_GUIDE: FirstAidGuide = {
   title: 'Sprains',
@@ -46,8 +47,5 @@ export const SPRAINS_GUIDE: FirstAidGuide = {
     'They cannot take 4 steps, or bone is tender.',
     'You cannot tell it from a break.',
   ],
-  sources: [
-    'MDCalc: Ottawa Ankle Rule',
-    'Preferred Urgent Care: Treating ankle sprains',
-  ],
+  sources: [AHA_2024_SOURCE, IFRC_2025_SOURCE, 'MDCalc: Ottawa Ankle Rule'],
 };

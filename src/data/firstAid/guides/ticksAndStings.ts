@@ -7,6 +7,7 @@ import {
   MONITOR_STEP,
   SPLINT_BITE_STEP,
 } from './sharedSteps';
+import { AHA_2024_SOURCE, IFRC_2025_SOURCE } from './sources';
 
 const WASH_STEP: GuideStep = {
   title: 'Wash the skin',
@@ -27,9 +28,15 @@ const ALLERGY_STEP: GuideStep = {
   relatedGuideIds: ['anaphylaxis'],
 };
 
+const HOT_WATER_STEP: GuideStep = {
+  title: 'Soak in hot water',
+  text: 'Soak it for 20 minutes in water no hotter than 45 °C (113 °F). Test the water with your own hand first: it must not scald.',
+  illustration: 'soakSting',
+};
+
 export const TICKS_AND_STINGS_GUIDE: FirstAidGuide = {
   title: 'Ticks and stings',
-  summary: 'Ticks, bees, spiders and jellyfish',
+  summary: 'Ticks, bees, spiders and sea life',
   thumbnail: 'graspTick',
   keywords: [
     'tick',
@@ -45,6 +52,10 @@ export const TICKS_AND_STINGS_GUIDE: FirstAidGuide = {
     'bug bite',
     'ant',
     'jellyfish',
+    'bluebottle',
+    'stingray',
+    'stonefish',
+    'sea urchin',
     'funnel-web',
     'black widow',
   ],
@@ -57,7 +68,7 @@ export const TICKS_AND_STINGS_GUIDE: FirstAidGuide = {
     options: [
       {
         label: 'Bee, wasp or ant',
-        detail: 'Anywhere',
+        detail: 'Also other insects',
         steps: [
           {
             title: 'Get the sting out',
@@ -85,7 +96,7 @@ export const TICKS_AND_STINGS_GUIDE: FirstAidGuide = {
           WASH_STEP,
           {
             title: 'Watch for 30 days',
-            text: 'See a doctor for a rash, fever, aches or swollen joints. Where Lyme disease occurs, ask within 72 hours if the tick was on for 36 hours or more.',
+            text: 'See a doctor for a rash, fever, aches or swollen joints. Where Lyme disease occurs, see one within 72 hours if the tick was swollen or on for 36 hours or more.',
             illustration: 'tickRash',
           },
         ],
@@ -111,7 +122,8 @@ export const TICKS_AND_STINGS_GUIDE: FirstAidGuide = {
       },
       {
         label: 'Funnel-web spider',
-        detail: 'Australia; also blue-ringed octopus and cone snail',
+        detail:
+          'Any big, black spider in Australia; also blue-ringed octopus and cone snail',
         steps: [
           KEEP_STILL_STEP,
           BANDAGE_BITE_STEP,
@@ -123,7 +135,7 @@ export const TICKS_AND_STINGS_GUIDE: FirstAidGuide = {
       },
       {
         label: 'Other spider, or scorpion',
-        detail: 'Widow, redback, recluse',
+        detail: 'Widow, redback, recluse; also centipede',
         steps: [
           WASH_STEP,
           COLD_PACK_STEP,
@@ -138,16 +150,48 @@ export const TICKS_AND_STINGS_GUIDE: FirstAidGuide = {
       },
       {
         label: 'Box jellyfish',
-        detail: 'Tropical seas',
+        detail: 'Or any unknown jellyfish in tropical seas',
         steps: [
           {
             title: 'Pour on vinegar',
-            text: 'Get them out of the water. Flood the stings with vinegar, then pick off the tentacles.',
+            text: 'Get them out of the water. No response and no normal breathing? Start CPR first. Flood the stings with vinegar for 30 seconds, then pick off the tentacles. No vinegar? Rinse with seawater.',
             illustration: 'pourVinegar',
+            relatedGuideIds: ['adultCpr', 'childCpr'],
           },
           CALL_STEP,
           MONITOR_STEP,
         ],
+        doNot: ['rub the stings, or rinse them with fresh water.'],
+      },
+      {
+        label: 'Other jellyfish',
+        detail: 'Bluebottle, or any jellyfish in cooler seas',
+        steps: [
+          {
+            title: 'Rinse with seawater',
+            text: 'Get them out of the water. Lift off the tentacles without touching them, and rinse with seawater.',
+            illustration: 'pourSeawater',
+          },
+          HOT_WATER_STEP,
+          ALLERGY_STEP,
+        ],
+        doNot: ['rub the stings.'],
+      },
+      {
+        label: 'Stingray or fish spine',
+        detail: 'Stonefish, lionfish; also sea urchin',
+        steps: [
+          {
+            title: 'Stop the bleeding',
+            text: 'Get them out of the water and call for help. Press on any bleeding. Leave a deep barb where it is, and press around it.',
+            illustration: 'pressCut',
+            control: 'getHelp',
+            relatedGuideIds: ['severeBleeding'],
+          },
+          HOT_WATER_STEP,
+          MONITOR_STEP,
+        ],
+        doNot: ['bandage the whole limb as for a snakebite.'],
       },
     ],
   },
@@ -155,14 +199,15 @@ export const TICKS_AND_STINGS_GUIDE: FirstAidGuide = {
   evacuate: [
     'Urgently: any sign of a severe allergy, or a sting in the mouth.',
     'Urgently: funnel-web spider, blue-ringed octopus, cone snail or box jellyfish.',
-    'Any illness after a tick or spider bite.',
+    'Urgently: a stonefish sting, or a barb in the chest or belly.',
+    'Many stings, or any illness after a tick or spider bite.',
   ],
   sources: [
-    'Town of Nantucket: Tick Removal',
+    AHA_2024_SOURCE,
+    IFRC_2025_SOURCE,
+    'ANZCOR Guideline 9.4.5: Marine Envenomation',
     'ASCIA: How to safely remove ticks',
-    'Visscher and others: Removing bee stings',
     'NSW Poisons Information Centre: Marine animals',
     'NSW Agency for Clinical Innovation: Pressure immobilisation',
-    'HealthyChildren.org: Spider Bites',
   ],
 };

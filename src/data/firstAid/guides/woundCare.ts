@@ -1,4 +1,5 @@
 import type { FirstAidGuide } from '../FirstAidGuide';
+import { AHA_2024_SOURCE, IFRC_2025_SOURCE } from './sources';
 
 export const WOUND_CARE_GUIDE: FirstAidGuide = {
   title: 'Cuts and wounds',
@@ -53,18 +54,20 @@ export const WOUND_CARE_GUIDE: FirstAidGuide = {
   },
   doNot: [
     'pour alcohol or hydrogen peroxide into it.',
+    'tape shut a bite, a puncture or a dirty wound.',
     'take the dressing off a severe bleed to clean it.',
   ],
   evacuate: [
-    'Urgently: a bite or scratch from a mammal, because of rabies.',
+    'Urgently: a bite or scratch from a mammal, or any contact with a bat, because of rabies.',
     'Urgently: spreading redness, red streaks, pus or fever.',
     'It gapes, is deep, shows fat or bone, or has cost feeling or movement.',
     'It is on the face, a hand, a joint or the genitals.',
-    'It is dirty and their tetanus vaccination may be out of date.',
+    'It is dirty and their last tetanus shot was over 5 years ago.',
   ],
   sources: [
+    AHA_2024_SOURCE,
+    IFRC_2025_SOURCE,
     'Wilderness Medical Society magazine: water for wound irrigation',
-    'Appalachian Mountain Club: How to Best Clean a Wound in the Backcountry',
     'Global Alliance for Rabies Control: First aid after a bite',
   ],
 };

@@ -51,6 +51,7 @@ import {
   drawChestThrusts,
   drawEncourageCough,
   drawFistPosition,
+  drawSelfThrusts,
 } from './scenes/choking';
 import {
   drawBulkyDressing,
@@ -123,6 +124,8 @@ import {
   drawRecoveryRoll,
 } from './scenes/recovery';
 import {
+  drawActivateBeacon,
+  drawAimMirror,
   drawAircraftReply,
   drawGroundSymbols,
   drawLightFlashes,
@@ -144,9 +147,10 @@ import {
   drawFreezeTick,
   drawGraspTick,
   drawLeaveTick,
-  drawPourVinegar,
   drawPullTick,
+  drawRinseSting,
   drawScrapeSting,
+  drawSoakSting,
   drawTickRash,
   drawWashSkin,
 } from './scenes/stings';
@@ -211,6 +215,7 @@ const SCENES = {
   babyBackBlows: drawBabyBackBlows,
   babyChestThrusts: drawBabyChestThrusts,
   chestThrusts: drawChestThrusts,
+  selfThrusts: drawSelfThrusts,
   placeTourniquet: drawPlaceTourniquet,
   tightenTourniquet: drawTightenTourniquet,
   improviseTourniquet: drawImproviseTourniquet,
@@ -293,7 +298,9 @@ const SCENES = {
   tickRash: drawTickRash,
   leaveTick: drawLeaveTick,
   freezeTick: drawFreezeTick,
-  pourVinegar: drawPourVinegar,
+  pourVinegar: () => drawRinseSting('light', 'Vinegar', 'for 30 seconds'),
+  pourSeawater: () => drawRinseSting('water', 'Seawater', 'do not rub'),
+  soakSting: drawSoakSting,
   rinseMouth: drawRinseMouth,
   keepSample: drawKeepSample,
   coverFromSun: drawCoverFromSun,
@@ -306,6 +313,8 @@ const SCENES = {
   groundSymbols: drawGroundSymbols,
   signalHelicopter: drawSignalHelicopter,
   aircraftReply: drawAircraftReply,
+  activateBeacon: drawActivateBeacon,
+  aimMirror: drawAimMirror,
   sixBlasts: () => drawWhistleBlasts(6),
   sixFlashes: () => drawLightFlashes(6),
   threeBlasts: () => drawWhistleBlasts(3),

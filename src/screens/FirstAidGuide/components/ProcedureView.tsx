@@ -6,29 +6,42 @@ import { Screen } from '../../../components/layout/Screen';
 import { ScreenList } from '../../../components/layout/ScreenList';
 import { StepButtons } from '../../../components/steps/StepButtons';
 import { StepPager } from '../../../components/steps/StepPager';
-import type {
-  FirstAidGuide,
-  GuideStep,
-  Procedure,
+import {
+  getStepsForRegion,
+  type FirstAidGuide,
+  type GuideStep,
+  type Procedure,
 } from '../../../data/firstAid/FirstAidGuide';
+import { getGuidelineRegion } from '../../../domain/firstAid/guidelineRegion';
+import { useStores } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme/metrics';
 import { AdviceCard } from './AdviceCard';
+import { RegionPicker } from './RegionPicker';
 import { StepContent } from './StepContent';
 
 interface ProcedureViewProps {
   guide: FirstAidGuide;
   procedure: Procedure;
-  subheader?: ReactNode;
+  selectedOption?: ReactNode;
 }
 
 /** One step a page, or the whole guide as a list. */
 export function ProcedureView({
   guide,
-  procedure: { steps, doNot = [] },
-  subheader,
+  procedure,
+  selectedOption,
 }: ProcedureViewProps) {
-  const [stepIndex, setStepIndex] = useState(0);
+  const { device } = useStores();
+  const [region, setRegion] = useState(() =>
+    getGuidelineRegion(device.locale.countryCode),
+  );
+  const [requestedStepIndex, setRequestedStepIndex] = useState(0);
   const [isListLayout, setIsListLayout] = useState(false);
+  const { doNot = [] } = procedure;
+  const hasRegionalSteps = procedure.steps.some((step) => step.regions);
+  const steps = getStepsForRegion(procedure, region);
+  // A change of `region` can shorten `steps`.
+  const stepIndex = Math.min(requestedStepIndex, steps.length - 1);
   const signsCard = <AdviceCard kind="signs" items={guide.signs} />;
   const doNotCard = (
     <AdviceCard kind="doNot" items={[...doNot, ...guide.doNot]} />
@@ -69,7 +82,7 @@ export function ProcedureView({
           <StepButtons
             steps={steps}
             stepIndex={stepIndex}
-            onStepChange={setStepIndex}
+            onStepChange={setRequestedStepIndex}
             finalAction={{
               label: 'See all steps',
               onPress: () => setIsListLayout(true),
@@ -78,7 +91,12 @@ export function ProcedureView({
         )
       }
     >
-      {subheader}
+      <View style={styles.subheader}>
+        {selectedOption}
+        {hasRegionalSteps && (
+          <RegionPicker region={region} onChange={setRegion} />
+        )}
+      </View>
       {isListLayout ? (
         <ScreenList
           data={steps}
@@ -98,7 +116,7 @@ export function ProcedureView({
         <StepPager
           steps={steps}
           stepIndex={stepIndex}
-          onStepChange={setStepIndex}
+          onStepChange={setRequestedStepIndex}
           renderStep={renderPage}
         />
       )}
@@ -106,4 +124,13 @@ export function ProcedureView({
   );
 }
 
-const styles = StyleSheet.create({ footer: { gap: SPACING.md } });
+const styles = StyleSheet.create({
+  subheader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
+  footer: { gap: SPACING.md },
+});

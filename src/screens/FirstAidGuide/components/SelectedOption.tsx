@@ -31,8 +31,8 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
+    gap: SPACING.sm,
+    flexShrink: 1,
   },
-  label: { flex: 1 },
+  label: { flexShrink: 1 },
 });

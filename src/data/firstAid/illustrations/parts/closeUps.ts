@@ -2,6 +2,7 @@ import {
   applyTransform,
   drawHairline,
   drawOutline,
+  drawRod,
   drawSolid,
   fillPath,
   mergeShapes,
@@ -17,7 +18,8 @@ import { CASUALTY, type Character } from './characters';
 import { DROP } from './equipment';
 import { drawHand, poseHand } from './hand';
 import { drawBlankFace } from './head';
-import { BARE_FOOT_PATH, drawLeg } from './limbs';
+import { BARE_FOOT_PATH, drawArm, drawLeg } from './limbs';
+import { GROUND } from './scenery';
 
 const FOREARM_SHAPE = fillPath(
   'M0 122Q70 116 130 126T240 135.5V164.5Q190 166 130 175T0 180Z',
@@ -95,4 +97,23 @@ export const RUNOFF = [
   applyTransform({ at: [140, 190] }, DROP),
   applyTransform({ at: [158, 200] }, DROP),
   applyTransform({ at: [146, 216] }, DROP),
+];
+
+/** A hand soaks beside a thermometer. */
+export const HAND_IN_BASIN = [
+  GROUND,
+  drawSolid('M70 128H250L238 212Q236 220 226 220H94Q84 220 82 212Z', 'ice'),
+  drawArm(
+    { at: [-30, -10], character: CASUALTY, scale: 3.6, bendSign: -1 },
+    poseHand([146, 156], 58),
+    'underTorso',
+  ),
+  fillPath(
+    'M72 144H248L238 212Q236 220 226 220H94Q84 220 82 212Z',
+    'water',
+    0.3,
+  ),
+  drawHairline('M72 144H248'),
+  drawRod('M214 196 232 92', 'dressing', 9),
+  strokePath('M214 196 225 132', 'blood', 4),
 ];

@@ -82,7 +82,8 @@ export function drawCompressions(): Drawing {
     GROUND,
     drawTwoHandedPress([130, 180], drawFigure(poseLying())),
     drawArrow([196, 92], [196, 160]),
-    drawLabel([216, 118], '5–6 cm', 'arms straight'),
+    drawLabel([216, 118], '5–6 cm (2 in)', 'arms straight'),
+    drawRightLabel('100–120 a minute'),
   ];
 }
 
@@ -124,8 +125,8 @@ function drawMouthToMouth(casualty: Pose, scale: number): Drawing {
     ankle: transformPoint(mouth, [128, 12]),
   };
   const chinHand: ArmPose = {
-    ...poseHand(getHeadPoint(casualty, [8, 13.5]), 176, 'pointing'),
-    elbow: transformPoint(mouth, [52, -4]),
+    ...poseHand(getHeadPoint(casualty, [8, 13.5]), 160, 'pointing'),
+    elbow: transformPoint(mouth, [50, -13]),
   };
   const rescuer: Pose = {
     character: RESCUER,
@@ -201,7 +202,7 @@ export function drawAedPads(): Drawing {
     farArm: poseHand([300, 262], 60),
   });
   const upperPad = getTorsoPoint(casualty, [-9, -46]);
-  const lowerPad = getTorsoPoint(casualty, [12.5, -29]);
+  const lowerPad = getTorsoPoint(casualty, [15.5, -32]);
   return [
     drawFigure(casualty),
     applyTransform(getTorsoTransform(casualty), CHEST_LANDMARKS),

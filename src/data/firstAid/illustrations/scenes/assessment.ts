@@ -116,8 +116,8 @@ export function drawBreathingCheck(duration: string, caption: string): Drawing {
       elbow: [20, 160],
     },
     farArm: {
-      ...poseHand(getHeadPoint(casualty, [8.5, 14]), 170, 'pointing'),
-      elbow: [204, 146],
+      ...poseHand(getHeadPoint(casualty, [9.5, 13]), 150, 'pointing'),
+      elbow: [200, 128],
     },
   });
   return [

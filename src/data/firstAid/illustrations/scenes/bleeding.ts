@@ -61,6 +61,10 @@ function drawWindlass(angleDeg: number, color: IllustrationColor): Drawing {
 export function drawPressWound(): Drawing {
   return [
     THIGH,
+    drawSolid(
+      'M120 150 136 116 180 112 228 118 244 152 232 186 180 192 134 186Z',
+      'lightSkin',
+    ),
     fillPath(
       'M136 150Q150 112 196 122T226 160Q222 182 196 184V196a4 4 0 0 1-8 0V184Q140 186 136 150Z',
       'blood',

@@ -1,4 +1,12 @@
-import { drawRod, type Drawing } from '../../../../domain/illustration/drawing';
+import {
+  drawRod,
+  drawSolid,
+  type Drawing,
+} from '../../../../domain/illustration/drawing';
+import {
+  getBoxPath,
+  getEllipsePath,
+} from '../../../../domain/illustration/paths';
 import {
   drawArrow,
   drawCaption,
@@ -188,6 +196,29 @@ export function drawChestThrusts(): Drawing {
   ];
 }
 
+export function drawSelfThrusts(): Drawing {
+  const casualty = poseStanding(
+    84,
+    { character: CASUALTY, scale: 1.7, angleDeg: 50, expression: 'shouting' },
+    322,
+  );
+  const [x, y] = getTorsoPoint(casualty, [20, -20]);
+  return [
+    drawSolid(getBoxPath([x, y + 60], 16, 120), 'wood'),
+    drawFigure(
+      {
+        ...casualty,
+        nearArm: poseHand([x + 74, y + 26], 85, 'flat'),
+        farArm: poseHand([x + 90, y + 22], 80, 'flat'),
+      },
+      drawSolid(getEllipsePath([x, y], 17), 'wood'),
+    ),
+    drawHighlight([x, y], 22),
+    drawArrow([52, 68], [84, 112]),
+    drawRightLabel('Onto a rail or log', 'just above the navel'),
+  ];
+}
+
 /** The baby lies head down along the forearm of a seated rescuer. */
 function drawBabyOnForearm(isFaceUp: boolean): Drawing {
   const limbs: Partial<Pose> = isFaceUp
@@ -205,14 +236,14 @@ function drawBabyOnForearm(isFaceUp: boolean): Drawing {
   return [
     drawRod('M-20 190 250 240 262 320', RESCUER.trousers, 54),
     drawReachingHand(
-      isFaceUp ? poseHand([230, 186], 2) : poseHand([190, 183], 8),
+      isFaceUp ? poseHand([230, 186], 2) : poseHand([178, 180], 8),
       3,
       16,
     ),
     drawFigure(baby),
     drawReachingHand(
       poseHand(
-        getTorsoPoint(baby, [isFaceUp ? 10 : -10, -41]),
+        getTorsoPoint(baby, isFaceUp ? [10, -37] : [-10, -44]),
         104,
         'pressing',
       ),
@@ -233,7 +264,7 @@ export function drawBabyBackBlows(): Drawing {
 export function drawBabyChestThrusts(): Drawing {
   return [
     drawBabyOnForearm(true),
-    drawArrow([189, 42], [197, 90]),
+    drawArrow([184, 42], [192, 90]),
     drawLeftLabel('5 chest thrusts', 'face up, head low'),
   ];
 }

@@ -1,7 +1,6 @@
 import {
   applyTransform,
   drawHairline,
-  drawRod,
   drawSolid,
   fillPath,
   strokePath,
@@ -18,11 +17,10 @@ import {
   drawTimer,
 } from '../parts/annotations';
 import { CASUALTY, type Character } from '../parts/characters';
-import { FOREARM } from '../parts/closeUps';
+import { FOREARM, HAND_IN_BASIN } from '../parts/closeUps';
 import { drawBandage, DROP, MUG, STEAM } from '../parts/equipment';
 import { drawFigure, getHeadTransform, type Pose } from '../parts/figure';
 import { drawReachingHand, poseHand } from '../parts/hand';
-import { drawArm } from '../parts/limbs';
 import { poseLying, posePortrait, poseSitting } from '../parts/poses';
 import {
   BLANKET,
@@ -152,23 +150,8 @@ export function drawWarmDrink(): Drawing {
 }
 
 export function drawThawInWater(): Drawing {
-  const basinPath = 'M70 128H250L238 212Q236 220 226 220H94Q84 220 82 212Z';
   return [
-    GROUND,
-    drawSolid(basinPath, 'ice'),
-    drawArm(
-      { at: [-30, -10], character: CASUALTY, scale: 3.6, bendSign: -1 },
-      poseHand([146, 156], 58),
-      'underTorso',
-    ),
-    fillPath(
-      'M72 144H248L238 212Q236 220 226 220H94Q84 220 82 212Z',
-      'water',
-      0.3,
-    ),
-    drawHairline('M72 144H248'),
-    drawRod('M214 196 232 92', 'dressing', 9),
-    strokePath('M214 196 225 132', 'blood', 4),
+    HAND_IN_BASIN,
     drawRightLabel('37–39 °C', '99–102 °F'),
     drawTimer([304, 130], '30 min'),
   ];
@@ -178,12 +161,13 @@ export function drawWarmInArmpit(): Drawing {
   const casualty = posePortrait(126, {
     character: WARMLY_DRESSED,
     view: 'front',
-    farArm: { ...poseHand([112, 162], -155), elbow: [176, 196] },
+    farArm: { ...poseHand([124, 162], -160), elbow: [186, 190] },
   });
   return [
-    drawFigure(casualty),
+    drawFigure(casualty, drawSolid('M114 106H138L123 190Z', 'lightSkin')),
+    drawSolid('M114 106 102 110Q88 140 90 245H128L122 186Z', 'blueTop'),
     drawHat(casualty),
-    drawHighlight([98, 156], 27),
+    drawHighlight([90, 152], 18),
     drawLabel([344, 76], 'Fingers in armpit', 'inside the clothing', 'end'),
   ];
 }

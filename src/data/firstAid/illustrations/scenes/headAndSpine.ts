@@ -83,8 +83,8 @@ export function drawLogRoll(): Drawing {
       ),
     ),
     drawDashedLine([152, 192], [348, 192]),
-    drawArrow([296, 166], [280, 120], -22),
-    drawLeftLabel('Head, neck and body in line'),
+    drawArrow([280, 120], [296, 166], 22),
+    drawLeftLabel('Head, neck and body in line', 'onto their side'),
   ];
 }
 

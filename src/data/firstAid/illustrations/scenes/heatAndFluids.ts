@@ -63,14 +63,14 @@ export function drawImmerse(): Drawing {
         116,
         {
           angleDeg: 28,
-          nearArm: poseHand([178, 180], 5),
+          nearArm: poseHand([160, 170], 5),
           farArm: poseHand([156, 138], -10),
         },
         222,
       ),
       drawFigure(casualty),
     ),
-    drawWater(154),
+    drawWater(144),
     drawRightLabel('Up to the neck', 'hold the head clear'),
   ];
 }

@@ -85,10 +85,12 @@ export function drawRecoveryPosition(): Drawing {
   };
   return [
     SURFACE,
+    drawSolid(getBoxPath([184, 132], 336, 140, 14), 'ground'),
     drawFigure(casualty),
     drawPosedHead(casualty),
     drawLeftLabel('Head tilted back', 'hand under the cheek'),
-    drawLabel([230, 222], 'Knee stops them rolling', '', 'middle'),
+    drawCaption([344, 32], 'seen from above', 'end'),
+    drawLabel([230, 226], 'Knee stops them rolling', '', 'middle'),
   ];
 }
 

@@ -9,13 +9,21 @@ import {
   transformPoint,
   type Transform,
 } from '../../../../domain/illustration/geometry';
-import { getEllipsePath } from '../../../../domain/illustration/paths';
-import { drawArrow, drawLabel, drawWaves } from '../parts/annotations';
+import {
+  getBoxPath,
+  getEllipsePath,
+} from '../../../../domain/illustration/paths';
+import {
+  drawArrow,
+  drawDashedLine,
+  drawLabel,
+  drawWaves,
+} from '../parts/annotations';
 import { RESCUER } from '../parts/characters';
 import { drawFigure } from '../parts/figure';
 import { poseHand } from '../parts/hand';
 import { posePortrait, poseStanding } from '../parts/poses';
-import { GROUND, PINE } from '../parts/scenery';
+import { GROUND, PINE, SUN } from '../parts/scenery';
 
 const WHISTLE = [
   drawSolid('M0-4H30A11 11 0 1 1 20 4H0Z', 'blanket'),
@@ -101,6 +109,44 @@ export function drawLightFlashes(flashCount: number): Drawing {
       ),
     ),
     drawSignalPattern(flashCount, 'flashes'),
+  ];
+}
+
+export function drawActivateBeacon(): Drawing {
+  return [
+    GROUND,
+    drawRod('M96 130V48', 'gear', 4),
+    drawSolid(getBoxPath([112, 172], 62, 96, 14), 'light'),
+    drawSolid(getEllipsePath([112, 160], 15), 'blood'),
+    drawSolid(getBoxPath([112, 198], 34, 10), 'gear'),
+    drawWaves([96, 42], -90),
+    drawArrow([200, 160], [150, 160]),
+    drawLabel([344, 84], 'Switch on, leave on', 'aerial up, open sky', 'end'),
+  ];
+}
+
+export function drawAimMirror(): Drawing {
+  return [
+    applyTransform({ at: [196, 34], scale: 0.8 }, SUN),
+    fillPath('M98 110 300 56V90Z', 'light', 0.6),
+    applyTransform({ at: [314, 74], scale: 0.55 }, HELICOPTER),
+    drawFigure(
+      posePortrait(52, {
+        character: RESCUER,
+        scale: 2,
+        hip: [52, 264],
+        nearArm: poseHand([98, 122], -90, 'pinch'),
+        farArm: poseHand([186, 86], -70, 'pointing'),
+      }),
+    ),
+    drawSolid(getEllipsePath([98, 110], 5, 14), 'ice'),
+    drawDashedLine([176, 48], [104, 104]),
+    drawLabel(
+      [344, 184],
+      'Light on your fingers',
+      'fingers on the rescuer',
+      'end',
+    ),
   ];
 }
 

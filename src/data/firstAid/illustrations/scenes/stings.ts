@@ -11,6 +11,7 @@ import {
   getBoxPath,
   getEllipsePath,
 } from '../../../../domain/illustration/paths';
+import type { IllustrationColor } from '../../../../theme/firstAidColors';
 import {
   drawArrow,
   drawHighlight,
@@ -18,11 +19,14 @@ import {
   drawLeader,
   drawLeftLabel,
   drawProhibition,
+  drawRightLabel,
+  drawTimer,
 } from '../parts/annotations';
 import {
   drawDetailedEye,
   drawFaceCloseUp,
   FOREARM,
+  HAND_IN_BASIN,
   RUNOFF,
 } from '../parts/closeUps';
 import { COLD_PACK, drawPouring, TWEEZERS } from '../parts/equipment';
@@ -174,7 +178,11 @@ export function drawAllergySigns(): Drawing {
   ];
 }
 
-export function drawPourVinegar(): Drawing {
+export function drawRinseSting(
+  liquid: IllustrationColor,
+  heading: string,
+  caption: string,
+): Drawing {
   return [
     FOREARM,
     strokePath(
@@ -182,7 +190,15 @@ export function drawPourVinegar(): Drawing {
       'inflammation',
       3.5,
     ),
-    drawPouring([170, 84], 146, 'light'),
-    drawLeftLabel('Vinegar', 'plenty of it'),
+    drawPouring([170, 84], 146, liquid),
+    drawLeftLabel(heading, caption),
+  ];
+}
+
+export function drawSoakSting(): Drawing {
+  return [
+    HAND_IN_BASIN,
+    drawRightLabel('Hot, not scalding', '45 °C (113 °F) at most'),
+    drawTimer([304, 130], '20 min'),
   ];
 }
