@@ -1,19 +1,19 @@
+import { ALERT_SCENARIOS } from './alertScenarios';
+import { ANCHOR_SCENARIOS } from './anchorScenarios';
+import { BACKUP_SCENARIOS } from './backupScenarios';
+import { BAROMETER_SCENARIOS } from './barometerScenarios';
+import { CHECK_IN_SCENARIOS } from './checkInScenarios';
 import { FIRST_AID_SCENARIOS } from './firstAidScenarios';
 import { GET_HELP_SCENARIOS } from './getHelpScenarios';
 import { GPX_IMPORT_SCENARIOS } from './gpxImportScenarios';
-import { ANCHOR_SCENARIOS } from './anchorScenarios';
 import { GUIDANCE_SCENARIOS } from './guidanceScenarios';
-import { ALERT_SCENARIOS } from './alertScenarios';
-import { BACKUP_SCENARIOS } from './backupScenarios';
-import { BAROMETER_SCENARIOS } from './barometerScenarios';
 import { HOME_SCENARIOS } from './homeScenarios';
 import { IDENTIFIER_SCENARIOS } from './identifierScenarios';
 import { KNOT_SCENARIOS } from './knotScenarios';
 import { LIGHT_SCENARIOS } from './lightScenarios';
-import { METRONOME_SCENARIOS } from './metronomeScenarios';
-import { CHECK_IN_SCENARIOS } from './checkInScenarios';
-import { MEDICAL_ID_SCENARIOS } from './medicalIdScenarios';
 import { MAP_SCENARIOS } from './mapScenarios';
+import { MEDICAL_ID_SCENARIOS } from './medicalIdScenarios';
+import { METRONOME_SCENARIOS } from './metronomeScenarios';
 import { ODOMETER_SCENARIOS } from './odometerScenarios';
 import { PAYWALL_SCENARIOS } from './paywallScenarios';
 import { POSITION_SCENARIOS } from './positionScenarios';
@@ -25,9 +25,9 @@ import { SEARCH_SCENARIOS } from './searchScenarios';
 import { SETTINGS_SCENARIOS } from './settingsScenarios';
 import { SKY_SCENARIOS } from './skyScenarios';
 import { SOS_SCENARIOS } from './sosScenarios';
+import { SUN_MOON_SCENARIOS } from './sunMoonScenarios';
 import { TRIP_SCENARIOS } from './tripScenarios';
 import { WAYPOINT_SCENARIOS } from './waypointScenarios';
-import { SUN_MOON_SCENARIOS } from './sunMoonScenarios';
 import { WEATHER_SCENARIOS } from './weatherScenarios';
 
 export const SCENARIOS: readonly Scenario[] = [
