@@ -8,11 +8,11 @@ import { useEffect, type Ref } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, type Metrics } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
-import { AppShell } from './components/layout/AppShell';
+import { RootLayout } from './components/layout/RootLayout';
 import { RenderErrorState } from './components/RenderErrorState';
 import { ToastHost } from './components/ToastHost';
 import { StoresContext } from './hooks/useStores';
-import { AppNavigator } from './navigation/AppNavigator';
+import { RootNavigator } from './navigation/RootNavigator';
 import type { RouteParams } from './navigation/routes';
 import type { AppStores } from './stores/AppStores';
 import { ThemeProvider } from './theme/ThemeProvider';
@@ -50,9 +50,9 @@ export const App = observer(function App({
             >
               <NavigationContainer ref={navigationRef}>
                 <PortalProvider>
-                  <AppShell>
-                    <AppNavigator />
-                  </AppShell>
+                  <RootLayout>
+                    <RootNavigator />
+                  </RootLayout>
                 </PortalProvider>
               </NavigationContainer>
             </ErrorBoundary>

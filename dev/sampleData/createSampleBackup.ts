@@ -1,5 +1,5 @@
 import { AppStores } from '../../src/stores/AppStores';
-import { exportBackup } from '../../src/stores/backup/exportBackup';
+import { exportBackupFile } from '../../src/stores/backup/exportBackupFile';
 import { getElement } from '../../src/utils/arrays';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { seedPopulatedUser } from './seedPopulatedUser';
@@ -15,6 +15,6 @@ export async function createSampleBackup(): Promise<string> {
   const stores = new AppStores(services);
   await stores.preferences.load();
   await stores.medicalId.readRecord();
-  await exportBackup(stores, { includesMedicalId: true });
+  await exportBackupFile(stores, { includesMedicalId: true });
   return getElement(services.sharing.sharedFiles, 0).text;
 }

@@ -3,7 +3,7 @@ import { pressButton, readDownload } from './support/actions';
 import { test } from './support/fixtures';
 
 // Each helper starts on Settings.
-async function exportBackup(page, phone) {
+async function exportBackupFile(page, phone) {
   await pressButton(phone, /^Export a backup/);
   await phone.getByRole('switch', { name: /^Include Medical ID/ }).click();
   const file = await readDownload(page, () =>
@@ -55,7 +55,7 @@ test('export, erase and restore returns every record', async ({
   page,
   phone,
 }) => {
-  const backup = await exportBackup(page, phone);
+  const backup = await exportBackupFile(page, phone);
   await eraseAllData(phone);
 
   await chooseBackup(page, phone, backup);
@@ -63,7 +63,7 @@ test('export, erase and restore returns every record', async ({
   await expect(phone.getByText('Added 4 trips')).toBeVisible();
   await pressButton(phone, 'Done');
 
-  expect(listRecordLines(await exportBackup(page, phone))).toEqual(
+  expect(listRecordLines(await exportBackupFile(page, phone))).toEqual(
     listRecordLines(backup),
   );
 });

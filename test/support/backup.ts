@@ -1,6 +1,6 @@
 import { SAMPLE_BACKUP_NAME } from '../../dev/sampleData/createSampleBackup';
 import { seedPopulatedUser } from '../../dev/sampleData/seedPopulatedUser';
-import { exportBackup } from '../../src/stores/backup/exportBackup';
+import { exportBackupFile } from '../../src/stores/backup/exportBackupFile';
 import { createTestServices, launchStores } from './launchStores';
 
 export async function createPopulatedServices(options = undefined) {
@@ -14,17 +14,17 @@ export async function launchPopulatedStores() {
 }
 
 export async function exportText(stores, { includesMedicalId = false } = {}) {
-  await exportBackup(stores, { includesMedicalId });
+  await exportBackupFile(stores, { includesMedicalId });
   return stores.services.sharing.sharedFiles.at(-1).text;
 }
 
-export async function previewText(stores, text) {
+export async function previewBackupText(stores, text) {
   stores.services.documentPicker.setNextDocument(SAMPLE_BACKUP_NAME, text);
   await stores.restore.chooseFile();
 }
 
 export async function restoreText(stores, text) {
-  await previewText(stores, text);
+  await previewBackupText(stores, text);
   return stores.restore.savePreview();
 }
 

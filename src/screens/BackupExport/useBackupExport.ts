@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useStores } from '../../hooks/useStores';
-import { exportBackup } from '../../stores/backup/exportBackup';
+import { exportBackupFile } from '../../stores/backup/exportBackupFile';
 import { logError } from '../../utils/logError';
 
 interface BackupExport {
@@ -32,7 +32,7 @@ export function useBackupExport(): BackupExport {
     setProgressPct(0);
     setPhase('writing');
     try {
-      await exportBackup(stores, {
+      await exportBackupFile(stores, {
         includesMedicalId,
         signal,
         onProgress: (progress) => setProgressPct(Math.round(100 * progress)),

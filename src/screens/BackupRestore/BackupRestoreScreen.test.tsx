@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createSampleBackup } from '../../../dev/sampleData/createSampleBackup';
 import {
   createPopulatedServices,
-  previewText,
+  previewBackupText,
   restoreText,
 } from '../../../test/support/backup';
 import { renderApp, runInAct } from '../../../test/support/renderApp';
@@ -16,7 +16,7 @@ beforeAll(async () => {
 it('previews the items that will be added', async () => {
   const { stores } = await renderApp({ route: 'BackupRestore' });
 
-  await runInAct(() => previewText(stores, backupText));
+  await runInAct(() => previewBackupText(stores, backupText));
 
   expect(screen.getByLabelText('4 trips')).toBeVisible();
 });
@@ -25,7 +25,7 @@ it('previews the items that the phone already has', async () => {
   const services = await createPopulatedServices();
   const { stores } = await renderApp({ services, route: 'BackupRestore' });
 
-  await runInAct(() => previewText(stores, backupText));
+  await runInAct(() => previewBackupText(stores, backupText));
 
   expect(screen.getByText(/^Already on this phone: 4 trips, /)).toBeVisible();
 });
@@ -33,7 +33,7 @@ it('previews the items that the phone already has', async () => {
 it('names the cause of a rejected file', async () => {
   const { stores } = await renderApp({ route: 'BackupRestore' });
 
-  await runInAct(() => previewText(stores, backupText.slice(0, -500)));
+  await runInAct(() => previewBackupText(stores, backupText.slice(0, -500)));
 
   expect(screen.getByText('This backup is cut short')).toBeVisible();
 });

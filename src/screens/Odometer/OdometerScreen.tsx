@@ -10,7 +10,7 @@ import { LastTripSummary } from './components/LastTripSummary';
 import { LiveFigures } from './components/LiveFigures';
 import { LiveTrack } from './components/LiveTrack';
 import { OdometerStatus } from './components/OdometerStatus';
-import { RecordingControls } from './components/RecordingControls';
+import { RecordingButtons } from './components/RecordingButtons';
 import { StopTripSheet } from './components/StopTripSheet';
 import { TurnAroundCard } from './components/TurnAroundCard';
 
@@ -47,7 +47,7 @@ export const OdometerScreen = observer(function OdometerScreen() {
     <Screen
       title="Odometer"
       helpTopics={HELP_TOPICS}
-      actions={<RecordingControls onStop={() => setIsStopSheetVisible(true)} />}
+      actions={<RecordingButtons onStop={() => setIsStopSheetVisible(true)} />}
     >
       <OdometerStatus />
       {recording.tripId === null ? (

@@ -17,7 +17,7 @@ import { useLocationWatch } from '../../hooks/useLocationWatch';
 import { useStores } from '../../hooks/useStores';
 import { openRoute } from '../../navigation/openRoute';
 import { WaypointListHeader } from './components/WaypointListHeader';
-import { WaypointRow } from './components/WaypointRow';
+import { WaypointListItem } from './components/WaypointListItem';
 import { WaypointsMenu } from './components/WaypointsMenu';
 import { useSortOrigin } from './useSortOrigin';
 
@@ -100,7 +100,7 @@ export const WaypointsScreen = observer(function WaypointsScreen() {
           keyboardDismissMode="on-drag"
           keyExtractor={(waypoint) => waypoint.id}
           renderItem={({ item }) => (
-            <WaypointRow waypoint={item} onSelect={setSelectedId} />
+            <WaypointListItem waypoint={item} onSelect={setSelectedId} />
           )}
           ListHeaderComponent={
             isEmpty ? null : (

@@ -11,7 +11,7 @@ import { TRIP_COLLECTION } from '../records/trip';
 import { WAYPOINT_COLLECTION } from '../records/waypoint';
 
 export const BACKUP_FORMAT = 'backbearing-backup';
-export const BACKUP_VERSION = 1;
+export const BACKUP_FORMAT_VERSION = 1;
 
 export const BACKUP_COLLECTIONS = {
   trip: TRIP_COLLECTION,
@@ -26,7 +26,7 @@ export type ItemType = keyof typeof BACKUP_COLLECTIONS;
 export const ITEM_TYPES = Object.keys(BACKUP_COLLECTIONS) as ItemType[];
 
 /** The settings that describe the user, not this phone or this day. */
-export const backupSettingsSchema = settingsSchema.pick({
+export const exportedSettingsSchema = settingsSchema.pick({
   units: true,
   coordOrder: true,
   theme: true,
@@ -54,10 +54,10 @@ export const backupEntrySchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('header'),
     format: z.literal(BACKUP_FORMAT),
-    version: z.literal(BACKUP_VERSION),
+    version: z.literal(BACKUP_FORMAT_VERSION),
     createdAt: timestampSchema,
   }),
-  createRecordEntrySchema('settings', backupSettingsSchema),
+  createRecordEntrySchema('settings', exportedSettingsSchema),
   createRecordEntrySchema('medicalId', medicalDetailsSchema),
   createRecordEntrySchema('trip', TRIP_COLLECTION.schema),
   createRecordEntrySchema('route', ROUTE_COLLECTION.schema),
@@ -79,7 +79,7 @@ export const backupEntrySchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('end'), entryCount: z.int() }),
 ]);
 
-export type BackupSettings = z.infer<typeof backupSettingsSchema>;
+export type ExportedSettings = z.infer<typeof exportedSettingsSchema>;
 export type BackupEntry = z.infer<typeof backupEntrySchema>;
 export type ItemEntry = Extract<BackupEntry, { type: ItemType }>;
 export type ItemCounts = Record<ItemType, number>;

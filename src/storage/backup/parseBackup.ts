@@ -3,7 +3,7 @@ import { TimeSlicer } from '../../utils/TimeSlicer';
 import { BackupError } from './BackupError';
 import {
   BACKUP_FORMAT,
-  BACKUP_VERSION,
+  BACKUP_FORMAT_VERSION,
   backupEntrySchema,
   type BackupEntry,
 } from './backupFormat';
@@ -65,10 +65,10 @@ function assertSupportedVersion(headerText: string): void {
   if (header === undefined) {
     throw new BackupError('notBackup', 'Line 1 must be a backup header');
   }
-  if (header.version > BACKUP_VERSION) {
+  if (header.version > BACKUP_FORMAT_VERSION) {
     throw new BackupError(
       'newerVersion',
-      `version must be at most ${BACKUP_VERSION}, received ${header.version}`,
+      `version must be at most ${BACKUP_FORMAT_VERSION}, received ${header.version}`,
     );
   }
 }

@@ -2,7 +2,7 @@ import { toIsoString } from '../../utils/timeFormat';
 import { TimeSlicer } from '../../utils/TimeSlicer';
 import {
   BACKUP_FORMAT,
-  BACKUP_VERSION,
+  BACKUP_FORMAT_VERSION,
   type BackupEntry,
 } from './backupFormat';
 
@@ -30,7 +30,7 @@ export async function* serializeBackup(
   let text = serializeEntry({
     type: 'header',
     format: BACKUP_FORMAT,
-    version: BACKUP_VERSION,
+    version: BACKUP_FORMAT_VERSION,
     createdAt: toIsoString(nowMs),
   });
   let entryCount = 1;

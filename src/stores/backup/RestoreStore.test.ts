@@ -10,7 +10,7 @@ import {
   createPopulatedServices,
   exportText,
   launchPopulatedStores,
-  previewText,
+  previewBackupText,
   readPersistedState,
   readStoredRecords,
   restoreText,
@@ -134,7 +134,7 @@ describe('on an empty phone', () => {
     const { services, stores } = await launchStores();
     const stateBefore = readPersistedState(services);
 
-    await previewText(stores, backupText);
+    await previewBackupText(stores, backupText);
 
     expect(readPersistedState(services)).toEqual(stateBefore);
   });
@@ -155,7 +155,7 @@ describe('on a phone with records', () => {
     const source = await launchWithImportedGpx();
     const { stores } = await launchWithImportedGpx();
 
-    await previewText(stores, await exportText(source.stores));
+    await previewBackupText(stores, await exportText(source.stores));
 
     expect(stores.restore.state.plan.duplicateItemKeys).toHaveLength(5);
   });
@@ -299,7 +299,7 @@ describe('chooseFile', () => {
     'deletes the temporary copy in %s',
     async (methodName) => {
       const { services, stores } = await launchStores();
-      await previewText(stores, backupText);
+      await previewBackupText(stores, backupText);
       const release = jest.spyOn(
         services.documentPicker.nextDocument,
         'release',

@@ -2,9 +2,9 @@ import { compareStructural } from 'mobx';
 import type { MedicalDetails } from '../../domain/medicalId/medicalId';
 import type { PickedDocument } from '../../services/DocumentPicker';
 import {
-  backupSettingsSchema,
+  exportedSettingsSchema,
   getItemKey,
-  type BackupSettings,
+  type ExportedSettings,
   type ItemEntry,
 } from '../../storage/backup/backupFormat';
 import { parseBackup } from '../../storage/backup/parseBackup';
@@ -23,7 +23,7 @@ export interface RestorePlan {
   /** The damaged or missing chunks of the trips and routes that the phone has. */
   repairedChunks: RecordsByKey;
   /** Null unless they differ from the phone's. */
-  settings: BackupSettings | null;
+  settings: ExportedSettings | null;
   hasMedicalId: boolean;
   /** Null unless the backup has a Medical ID and the phone has none. */
   medicalDetails: MedicalDetails | null;
@@ -94,7 +94,7 @@ export async function planRestore(
 ): Promise<RestorePlan> {
   const { database, medicalId, preferences } = stores;
   const index = await StoredItemIndex.load(database);
-  const currentSettings = backupSettingsSchema.parse(preferences.settings);
+  const currentSettings = exportedSettingsSchema.parse(preferences.settings);
   const plan: RestorePlan = {
     createdAt: '',
     newItems: {},

@@ -3,7 +3,7 @@ import { seedTrip } from '../../../dev/sampleData/seedTrips';
 import {
   createPopulatedServices,
   exportText,
-  previewText,
+  previewBackupText,
   readPersistedState,
 } from '../../../test/support/backup';
 import { launchStores } from '../../../test/support/launchStores';
@@ -23,7 +23,7 @@ beforeAll(async () => {
 
 async function launchWithPreview() {
   const { services, stores } = await launchStores();
-  await previewText(stores, backupText);
+  await previewBackupText(stores, backupText);
   return { services, stores, stateBefore: readPersistedState(services) };
 }
 

@@ -7,7 +7,7 @@ import {
   createPopulatedServices,
   exportText,
   launchPopulatedStores,
-  previewText,
+  previewBackupText,
 } from '../../../test/support/backup';
 import { launchStores } from '../../../test/support/launchStores';
 import { simulateWalk } from '../../../test/support/trips/simulateWalk';
@@ -31,7 +31,7 @@ async function launchBusyPhone() {
   await seedMedicalId(services, { showOnLock: true });
   const { stores } = await launchStores(services);
   await simulateWalk(services, 10);
-  await previewText(stores, await exportText(stores));
+  await previewBackupText(stores, await exportText(stores));
   await services.notifications.display({
     id: 'storm',
     kind: 'reminder',
@@ -138,7 +138,7 @@ it('removes the tiles of an unreadable region', async () => {
 it('erases what a running restore adds', async () => {
   const source = await launchPopulatedStores();
   const { services, stores } = await launchStores();
-  await previewText(stores, await exportText(source.stores));
+  await previewBackupText(stores, await exportText(source.stores));
 
   await Promise.all([stores.restore.savePreview(), eraseAllData(stores)]);
 

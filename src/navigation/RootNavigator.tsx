@@ -19,7 +19,7 @@ function renderErrorScreen(retry: () => void) {
   );
 }
 
-export function AppNavigator() {
+export function RootNavigator() {
   const { colors } = useTheme();
   useDeepLinks();
 

@@ -9,7 +9,7 @@ import {
 } from '../../../test/support/backup';
 import { launchStores } from '../../../test/support/launchStores';
 import { MS_PER_HOUR } from '../../utils/timeConstants';
-import { exportBackup } from './exportBackup';
+import { exportBackupFile } from './exportBackupFile';
 
 it('omits the Medical ID by default', async () => {
   const { stores } = await launchPopulatedStores();
@@ -71,7 +71,7 @@ it('shares no file after an abort', async () => {
   const { services, stores } = await launchPopulatedStores();
   const controller = new AbortController();
 
-  const result = exportBackup(stores, {
+  const result = exportBackupFile(stores, {
     includesMedicalId: false,
     signal: controller.signal,
     onProgress: () => controller.abort(),

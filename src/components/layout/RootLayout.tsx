@@ -9,7 +9,7 @@ import { SosScreenFlash } from '../sos/SosScreenFlash';
 import { ScreenLight } from './ScreenLight';
 
 /** Places the footer under every screen, and keeps screens above the keyboard. */
-export function AppShell({ children }: PropsWithChildren) {
+export function RootLayout({ children }: PropsWithChildren) {
   const styles = useStyles();
   const isKeyboardVisible = useIsKeyboardVisible();
   return (

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import {
-  backupSettingsSchema,
+  exportedSettingsSchema,
   countItems,
   getItemKey,
   type BackupEntry,
@@ -56,7 +56,7 @@ async function* readEntries(
   const { database, medicalId, preferences } = stores;
   yield {
     type: 'settings',
-    record: backupSettingsSchema.parse(preferences.settings),
+    record: exportedSettingsSchema.parse(preferences.settings),
   };
   if (includesMedicalId && medicalId.record !== null) {
     yield {
@@ -86,7 +86,7 @@ async function* readEntriesWithProgress(
 }
 
 /** Writes the user's records to one file and opens the share sheet. Unreadable records are left out. */
-export function exportBackup(
+export function exportBackupFile(
   stores: Dependencies,
   options: ExportOptions,
 ): Promise<void> {

@@ -5,7 +5,7 @@ import { Hint } from '../../../components/Hint';
 import { RetraceButton } from '../../../components/trips/RetraceButton';
 import { useStores } from '../../../hooks/useStores';
 
-export const RecordingControls = observer(function RecordingControls({
+export const RecordingButtons = observer(function RecordingButtons({
   onStop,
 }: {
   onStop(): void;

@@ -16,7 +16,7 @@ interface WaypointRowProps {
   onSelect(waypointId: string): void;
 }
 
-export const WaypointRow = observer(function WaypointRow({
+export const WaypointListItem = observer(function WaypointListItem({
   waypoint,
   onSelect,
 }: WaypointRowProps) {
