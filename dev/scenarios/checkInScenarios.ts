@@ -82,6 +82,14 @@ export const CHECK_IN_SCENARIOS: Scenario[] = [
       return seedCheckIn(services, 168 * MS_PER_MINUTE);
     },
   },
+  {
+    name: 'checkIn/alarmFooterWarning',
+    records: 'empty',
+    setUp: (services) => {
+      services.alarmAudibility.settings.volume = 0;
+      return seedCheckIn(services, 168 * MS_PER_MINUTE);
+    },
+  },
   { name: 'checkIn/addTime', ...ACTIVE, steps: [{ press: 'Add time' }] },
   {
     name: 'checkIn/resolved',

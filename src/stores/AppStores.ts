@@ -69,8 +69,8 @@ export class AppStores {
   readonly sos: SosStore;
   readonly metronome: MetronomeStore;
   readonly location: LocationStore;
-  readonly alarmAudibility: AlarmAudibilityStore;
   readonly checkIn: CheckInStore;
+  readonly alarmAudibility: AlarmAudibilityStore;
   readonly medicalId: MedicalIdStore;
   readonly widgets: WidgetStore;
   readonly heading: HeadingStore;
@@ -109,8 +109,8 @@ export class AppStores {
     this.sos = this.register(new SosStore(this));
     this.metronome = this.register(new MetronomeStore(this));
     this.location = this.register(new LocationStore(this));
-    this.alarmAudibility = this.register(new AlarmAudibilityStore(this));
     this.checkIn = this.register(new CheckInStore(this));
+    this.alarmAudibility = this.register(new AlarmAudibilityStore(this));
     this.medicalId = this.register(new MedicalIdStore(this));
     this.widgets = this.register(new WidgetStore(this));
     this.heading = this.register(new HeadingStore(this));

@@ -13,6 +13,7 @@ export const ALERT_PRESENTATION: Record<
   checkInDue: { icon: 'timer-alert-outline', route: 'CheckIn' },
   storm: { icon: 'weather-lightning-rainy', route: 'Barometer' },
   turnAround: { icon: 'arrow-u-left-top', route: 'Odometer' },
+  alarmAudibility: { icon: 'volume-off', route: 'CheckIn' },
   saveFailed: { icon: 'content-save-alert-outline', route: 'Settings' },
   lowBattery: { icon: 'battery-alert-variant-outline', route: 'BatterySaver' },
   treatmentTime: { icon: 'clock-check-outline', route: 'FirstAid' },

@@ -6,6 +6,7 @@ const ALERT_KINDS = [
   'checkInDue',
   'storm',
   'turnAround',
+  'alarmAudibility',
   'saveFailed',
   'lowBattery',
   'treatmentTime',

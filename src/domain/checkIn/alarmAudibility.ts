@@ -10,6 +10,12 @@ export interface AlarmSettings {
 
 export type AudibilityProblem = 'silentChannel' | 'doNotDisturb' | 'lowVolume';
 
+export const AUDIBILITY_PROBLEM_TITLES: Record<AudibilityProblem, string> = {
+  silentChannel: 'The alarm is switched off',
+  doNotDisturb: 'Do Not Disturb blocks the alarm',
+  lowVolume: 'The alarm volume is low',
+};
+
 /** The volume is last, because Do Not Disturb makes it read 0 and prevents raising it. */
 export function findAudibilityProblem(
   settings: AlarmSettings,

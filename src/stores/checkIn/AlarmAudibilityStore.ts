@@ -1,9 +1,10 @@
-import { makeObservable, observable, runInAction } from 'mobx';
+import { makeObservable, observable, reaction, runInAction } from 'mobx';
+import type { Alert } from '../../domain/alerts/alert';
 import {
+  AUDIBILITY_PROBLEM_TITLES,
   findAudibilityProblem,
   type AudibilityProblem,
 } from '../../domain/checkIn/alarmAudibility';
-import type { Services } from '../../services/Services';
 import type { Unsubscribe } from '../../utils/EventEmitter';
 import { logError } from '../../utils/logError';
 import type { AppStores } from '../AppStores';
@@ -12,25 +13,36 @@ import { SharedResource } from '../SharedResource';
 /** The volume keys and quick settings apply while the app stays in the foreground. */
 export const SETTINGS_POLL_INTERVAL_MS = 1000;
 
+type Dependencies = Pick<AppStores, 'services' | 'time' | 'alerts' | 'checkIn'>;
+
 /** Detects the system settings that would silence the check-in alarm. */
 export class AlarmAudibilityStore {
-  /** Current only while `monitor` is acquired. */
+  /** Current only while a check-in is running or `monitor` is acquired. */
   problem: AudibilityProblem | null = null;
   readonly monitor = new SharedResource(() => {
-    void this.pollSettings();
+    this.pollSettings();
     return () => this.cancelPoll?.();
   });
-  private readonly services: Services;
   private cancelPoll: Unsubscribe | null = null;
 
-  constructor({ services }: Pick<AppStores, 'services'>) {
-    this.services = services;
+  constructor(private readonly stores: Dependencies) {
     makeObservable(this, { problem: observable });
+  }
+
+  start(): void {
+    const { alerts, checkIn, time } = this.stores;
+    alerts.addSource(() => this.getAlert());
+    // `coarseNowMs` changes on return to the foreground, and then every minute.
+    reaction(
+      () => checkIn.running && time.coarseNowMs,
+      () => void this.readSettings(),
+      { fireImmediately: true },
+    );
   }
 
   /** Raises the volume or opens the settings page. Rejects if the OS refuses. */
   async fixProblem(): Promise<void> {
-    const { alarmAudibility } = this.services;
+    const { alarmAudibility } = this.stores.services;
     switch (this.problem) {
       case 'silentChannel':
         return alarmAudibility?.openChannelSettings();
@@ -41,19 +53,32 @@ export class AlarmAudibilityStore {
     }
   }
 
-  private async pollSettings(): Promise<void> {
-    const { alarmAudibility, clock } = this.services;
-    if (alarmAudibility === null) {
-      return;
+  private getAlert(): Alert | null {
+    if (this.stores.checkIn.running === null || this.problem === null) {
+      return null;
     }
-    this.cancelPoll = clock.setTimeout(
-      () => void this.pollSettings(),
+    return {
+      kind: 'alarmAudibility',
+      severity: 'danger',
+      title: 'Alarm may be silent',
+      detail: AUDIBILITY_PROBLEM_TITLES[this.problem],
+    };
+  }
+
+  private pollSettings(): void {
+    this.cancelPoll = this.stores.services.clock.setTimeout(
+      () => this.pollSettings(),
       SETTINGS_POLL_INTERVAL_MS,
     );
+    void this.readSettings();
+  }
+
+  private async readSettings(): Promise<void> {
     try {
-      const settings = await alarmAudibility.getSettings();
+      const settings =
+        await this.stores.services.alarmAudibility?.getSettings();
       runInAction(() => {
-        this.problem = findAudibilityProblem(settings);
+        this.problem = settings ? findAudibilityProblem(settings) : null;
       });
     } catch (error) {
       logError('Reading the alarm settings', error);
