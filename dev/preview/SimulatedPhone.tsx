@@ -22,6 +22,7 @@ export class SimulatedPhone {
   readonly receiver = new SimulatedReceiver(this.services);
   stores!: AppStores;
   navigation = createNavigationContainerRef<RouteParams>();
+  isPoweredOn = true;
   private root: Root | null = null;
 
   constructor(private readonly container: HTMLElement) {
@@ -52,10 +53,20 @@ export class SimulatedPhone {
 
   /** Kills the app without notice and launches it again. */
   async relaunch(): Promise<void> {
-    this.root?.unmount();
-    simulateProcessExit(this.services);
+    this.killApp();
     await this.launchApp();
     this.receiver.start();
+  }
+
+  /** Powering on also launches the app. The clock runs in both states. */
+  async setPoweredOn(isPoweredOn: boolean): Promise<void> {
+    this.isPoweredOn = isPoweredOn;
+    if (isPoweredOn) {
+      this.services.notifications.simulateReboot();
+      await this.relaunch();
+    } else {
+      this.killApp();
+    }
   }
 
   /** Leaves the app, applies `change` and returns, as a visit to the system settings does. */
@@ -65,6 +76,11 @@ export class SimulatedPhone {
     lifecycle.setForeground(false);
     change();
     lifecycle.setForeground(wasForeground);
+  }
+
+  private killApp(): void {
+    this.root?.unmount();
+    simulateProcessExit(this.services);
   }
 
   private async launchApp(): Promise<void> {

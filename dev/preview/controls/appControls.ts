@@ -12,6 +12,10 @@ export function createAppControls(phone: SimulatedPhone): Control[] {
   const { lifecycle, links } = phone.services;
   const selection = { url: DEEP_LINKS.Position };
   return [
+    createCheckbox('Powered on', {
+      get: () => phone.isPoweredOn,
+      set: (isPoweredOn) => phone.setPoweredOn(isPoweredOn),
+    }),
     createCheckbox('In the foreground', {
       get: () => lifecycle.isForeground(),
       set: (isForeground) => lifecycle.setForeground(isForeground),
@@ -22,6 +26,10 @@ export function createAppControls(phone: SimulatedPhone): Control[] {
       bindProperty(selection, 'url'),
     ),
     createButton('Open link', () => links.emitUrl(selection.url)),
-    createButton('Relaunch', () => phone.relaunch()),
+    createButton(
+      'Relaunch',
+      () => phone.relaunch(),
+      () => phone.isPoweredOn,
+    ),
   ];
 }

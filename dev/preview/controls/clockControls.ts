@@ -18,5 +18,9 @@ export function createClockControls({
     createButton('+10 min', () => clock.skipBy(10 * MS_PER_MINUTE)),
     createButton('+1 h', () => clock.skipBy(MS_PER_HOUR)),
     createButton('+1 d', () => clock.skipBy(MS_PER_DAY)),
+    createButton('Tomorrow 08:00', () => {
+      const now = dayjs(clock.getNowMs());
+      return clock.skipBy(now.add(1, 'day').hour(8).startOf('hour').diff(now));
+    }),
   ];
 }

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import type { SimulatedPhone } from '../SimulatedPhone';
-import { createButton, createReadout, type Control } from './controlElements';
+import { createReadout, type Control } from './controlElements';
 
 function formatSchedule(timesMs: number[]): string | null {
   return timesMs.length === 0
@@ -23,9 +23,5 @@ export function createNotificationControls(phone: SimulatedPhone): Control[] {
     createReadout('AlarmKit alarms', () =>
       formatSchedule(systemAlarms.timesMs),
     ),
-    createButton('Reboot', () => {
-      notifications.simulateReboot();
-      return phone.relaunch();
-    }),
   ];
 }
