@@ -21,12 +21,12 @@ const LIGHT_PALETTE: MapPalette = {
   labelSize: getTextStyle('captionStrong', 1).fontSize,
 };
 
-/** The dimmer covers `blank` too, so every theme starts from the light ground. */
 export const MAP_PALETTES: Record<ThemeName, MapPalette> = {
   light: LIGHT_PALETTE,
-  dark: { ...LIGHT_PALETTE, dimmerOpacity: 0.35 },
+  dark: { ...LIGHT_PALETTE, blank: dark.backgroundTop, dimmerOpacity: 0.35 },
   night: {
     ...LIGHT_PALETTE,
+    blank: night.backgroundTop,
     dimmer: '#2A0000',
     dimmerOpacity: 0.78,
     casing: night.backgroundTop,

@@ -19,7 +19,11 @@ import {
   type MapHandle,
   type MapViewProps,
 } from '../../../src/services/MapViewProps';
-import { createTerrainStyle, TERRAIN_SOURCE_IDS } from './terrainStyle';
+import {
+  createTerrainStyle,
+  LAND_COLOR,
+  TERRAIN_SOURCE_IDS,
+} from './terrainStyle';
 import { toStyleLayer } from './toStyleLayer';
 
 const LONG_PRESS_DELAY_MS = 500;
@@ -57,7 +61,7 @@ export class BrowserMapRenderer implements MapHandle {
     const { center, zoom, bearingDeg } = props.initialCamera;
     this.map = new MapLibreMap({
       container,
-      style: createTerrainStyle(props.palette.blank),
+      style: createTerrainStyle(),
       center,
       zoom,
       bearing: bearingDeg,
@@ -89,6 +93,11 @@ export class BrowserMapRenderer implements MapHandle {
   updateProps(props: MapViewProps): void {
     this.props = props;
     if (this.isStyleLoaded) {
+      this.map.setPaintProperty(
+        'background',
+        'background-color',
+        props.isBaseMapEnabled ? LAND_COLOR : props.palette.blank,
+      );
       this.drawIcons();
       props.overlays.forEach((overlay, index) =>
         this.drawOverlay(overlay, props.overlays[index + 1]),

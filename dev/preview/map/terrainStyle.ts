@@ -14,6 +14,8 @@ import {
 } from './terrainTileSet';
 
 export const TERRAIN_SOURCE_IDS = ['relief', 'contours'];
+/** Like Mapbox's style, this one shows its land colour where it has no tile. */
+export const LAND_COLOR = '#EFE5D2';
 
 const TILE_URLS = import.meta.glob<string>('./tiles/*', {
   eager: true,
@@ -43,7 +45,7 @@ export function registerTerrainProtocol(
   });
 }
 
-export function createTerrainStyle(blankColor: string): StyleSpecification {
+export function createTerrainStyle(): StyleSpecification {
   const contourSource = { source: 'contours', 'source-layer': 'contours' };
   return {
     version: 8,
@@ -66,9 +68,9 @@ export function createTerrainStyle(blankColor: string): StyleSpecification {
     },
     layers: [
       {
-        id: 'blank',
+        id: 'background',
         type: 'background',
-        paint: { 'background-color': blankColor },
+        paint: { 'background-color': LAND_COLOR },
       },
       {
         id: 'relief',

@@ -54,7 +54,7 @@ export interface MapOverlay {
 }
 
 export interface MapPalette {
-  /** The ground where there are no tiles. */
+  /** The background while the base map is disabled. */
   blank: string;
   dimmer: string;
   dimmerOpacity: number;
