@@ -56,6 +56,16 @@ export const GPX_IMPORT_SCENARIOS: Scenario[] = [
   },
   {
     ...PREVIEW,
+    name: 'gpxImport/mapDownload',
+    records: 'empty',
+    async run(context) {
+      context.services.network.setOnline(true);
+      await importFile(context);
+    },
+    steps: [{ press: 'Download the map' }],
+  },
+  {
+    ...PREVIEW,
     name: 'gpxImport/duplicate',
     async run(context) {
       await importFile(context);

@@ -32,7 +32,7 @@ export const MAP_SCENARIOS: Scenario[] = [
     },
   },
   { ...MAP, name: 'map/region', params: { regionId: SAMPLE_REGION.id } },
-  { ...MAP, name: 'map/route', params: { routeId: SAMPLE_ROUTE_ID } },
+  { ...MAP, name: 'map/route', params: { routeIds: [SAMPLE_ROUTE_ID] } },
   {
     ...MAP,
     name: 'map/marker',

@@ -6,7 +6,7 @@ import type { Scenario } from './Scenario';
 const LIST = { route: 'Regions' } as const;
 const EDITOR = {
   route: 'RegionDownload',
-  params: { center: DEFAULT_POSITION, zoom: 14 },
+  params: { view: { center: DEFAULT_POSITION, zoom: 14 } },
   setUp: ({ network }: FakeServices) => network.setOnline(true),
 } as const;
 const OPEN_MENU = { press: `Options for ${SAMPLE_REGION.name}` };
@@ -60,7 +60,7 @@ export const REGION_SCENARIOS: Scenario[] = [
   {
     ...EDITOR,
     name: 'regionDownload/tooLarge',
-    params: { center: DEFAULT_POSITION, zoom: 7.7 },
+    params: { view: { center: DEFAULT_POSITION, zoom: 7.7 } },
   },
   {
     ...EDITOR,
@@ -92,7 +92,7 @@ export const REGION_SCENARIOS: Scenario[] = [
   {
     ...EDITOR,
     name: 'regionDownload/packLimit',
-    params: { center: { lat: 36.59, lon: -84.245 }, zoom: 10 },
+    params: { view: { center: { lat: 36.59, lon: -84.245 }, zoom: 10 } },
     steps: [...START_DOWNLOAD, { waitForText: 'Over the Mapbox limit' }],
   },
 ];

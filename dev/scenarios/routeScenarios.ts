@@ -2,6 +2,7 @@ import { getChunkKey } from '../../src/storage/records/pointChunk';
 import { getRouteKey } from '../../src/storage/records/route';
 import { RIDGE_TRAIL } from '../sampleData/sampleTrails';
 import { seedRecords } from '../sampleData/seedRecords';
+import { SAMPLE_REGION, seedRegion } from '../sampleData/seedRegions';
 import {
   createRoutePoints,
   SAMPLE_ROUTE_ID,
@@ -9,15 +10,30 @@ import {
 } from '../sampleData/seedRoutes';
 import type { Scenario } from './Scenario';
 
-const OPEN_ROUTE = { press: 'Fire tower trail' };
+const DETAIL = {
+  route: 'RouteDetail',
+  params: { routeId: SAMPLE_ROUTE_ID },
+} as const;
+const OPEN_MENU = { press: 'Route options' };
 
 export const ROUTE_SCENARIOS: Scenario[] = [
   { name: 'routes/populated', route: 'Routes' },
   { name: 'routes/empty', route: 'Routes', records: 'empty' },
-  { name: 'routes/detail', route: 'Routes', steps: [OPEN_ROUTE] },
+  { ...DETAIL, name: 'routes/detail' },
   {
+    ...DETAIL,
+    name: 'routes/partialMap',
+    setUp(services) {
+      services.network.setOnline(true);
+      seedRegion(services, {
+        bounds: { ...SAMPLE_REGION.bounds, maxLon: -84.25 },
+      });
+    },
+  },
+  {
+    ...DETAIL,
     name: 'routes/noElevation',
-    route: 'Routes',
+    params: { routeId: 'long' },
     setUp: (services) =>
       seedRoute(
         services,
@@ -27,20 +43,16 @@ export const ROUTE_SCENARIOS: Scenario[] = [
           altM: null,
         })),
       ),
-    steps: [{ press: 'Cumberland Trail' }],
   },
   {
+    ...DETAIL,
     name: 'routes/damagedChunk',
-    route: 'Routes',
     setUp: (services) =>
       seedRecords(services, {
         [getChunkKey(getRouteKey(SAMPLE_ROUTE_ID), 1)]: 'damaged',
       }),
-    steps: [OPEN_ROUTE],
   },
-  {
-    name: 'routes/delete',
-    route: 'Routes',
-    steps: [OPEN_ROUTE, { press: 'Delete' }],
-  },
+  { ...DETAIL, name: 'routes/notFound', params: { routeId: 'deleted' } },
+  { ...DETAIL, name: 'routes/menu', steps: [OPEN_MENU] },
+  { ...DETAIL, name: 'routes/delete', steps: [OPEN_MENU, { press: 'Delete' }] },
 ];

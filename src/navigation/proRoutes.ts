@@ -9,6 +9,7 @@ const PRO_ROUTES: Partial<Record<RouteName, RouteName>> = {
   Regions: 'Map',
   Waypoints: 'Map',
   Routes: 'Map',
+  RouteDetail: 'Map',
   GpxImport: 'Map',
   FollowRoute: 'Map',
   AnchorCompass: 'AnchorCompass',

@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { FirstAidGuideId } from '../data/firstAid/FirstAidGuideId';
 import type { LatLon } from '../domain/geodesy/LatLon';
 import type { LocationFix } from '../domain/geodesy/LocationFix';
+import type { Bounds } from '../domain/map/bounds';
 
 export interface NamedPosition extends LatLon {
   name: string;
@@ -32,11 +33,20 @@ export type RouteParams = {
   RadioReadout: { fix: LocationFix } | undefined;
 
   Map:
-    { marker?: NamedPosition; regionId?: string; routeId?: string } | undefined;
-  RegionDownload: { center: LatLon; zoom: number } | undefined;
+    | { marker?: NamedPosition; regionId?: string; routeIds?: string[] }
+    | undefined;
+  /** The box starts around `routeBounds`, or else spans `view`. */
+  RegionDownload:
+    | {
+        view?: { center: LatLon; zoom: number };
+        routeBounds?: Bounds;
+        name?: string;
+      }
+    | undefined;
   Regions: undefined;
   Waypoints: undefined;
   Routes: undefined;
+  RouteDetail: { routeId: string };
   GpxImport: undefined;
   /** `target` is offered as a new anchor. */
   AnchorCompass: { target: NamedPosition } | undefined;

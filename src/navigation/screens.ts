@@ -28,6 +28,7 @@ import { ReadinessScreen } from '../screens/Readiness/ReadinessScreen';
 import { RegionDownloadScreen } from '../screens/RegionDownload/RegionDownloadScreen';
 import { RegionsScreen } from '../screens/Regions/RegionsScreen';
 import { RetraceScreen } from '../screens/Retrace/RetraceScreen';
+import { RouteDetailScreen } from '../screens/RouteDetail/RouteDetailScreen';
 import { RoutesScreen } from '../screens/Routes/RoutesScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
 import { SensorsScreen } from '../screens/Sensors/SensorsScreen';
@@ -76,6 +77,7 @@ export const SCREENS: ScreenRegistry = {
   RadioReadout: () => RadioReadoutScreen,
   Waypoints: () => WaypointsScreen,
   Routes: () => RoutesScreen,
+  RouteDetail: () => RouteDetailScreen,
   GpxImport: () => GpxImportScreen,
   Map: () => MapScreen,
   RegionDownload: () => RegionDownloadScreen,

@@ -1,21 +1,13 @@
 import { expect } from '@playwright/test';
 import { createSampleGpx } from '../../dev/sampleData/createSampleGpx';
 import { parseGpx } from '../../src/domain/gpx/parseGpx';
-import { pressButton, readDownload } from './support/actions';
+import { chooseGpxFile, pressButton, readDownload } from './support/actions';
 import { test } from './support/fixtures';
 
 /** Starts on the Routes screen. */
 async function chooseFile(page, phone, xml) {
   await pressButton(phone, 'Import GPX');
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(phone, 'Choose a GPX file'),
-  ]);
-  await fileChooser.setFiles({
-    name: 'weekend.gpx',
-    mimeType: 'application/gpx+xml',
-    buffer: Buffer.from(xml),
-  });
+  await chooseGpxFile(page, () => pressButton(phone, 'Choose a GPX file'), xml);
 }
 
 async function importFile(page, phone, xml) {
@@ -34,8 +26,11 @@ test('an imported route exports with the same points', async ({
   await importFile(page, phone, xml);
   await pressButton(phone, 'Open routes');
   await pressButton(phone, /^Walnut Ridge, day 1/);
+  await pressButton(phone, 'Route options');
 
-  const { text } = await readDownload(page, () => pressButton(phone, 'Export'));
+  const { text } = await readDownload(page, () =>
+    pressButton(phone, 'Export GPX'),
+  );
 
   expect((await parseGpx(text)).routes).toEqual(
     (await parseGpx(xml)).routes.slice(0, 1),

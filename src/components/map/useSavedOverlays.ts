@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { getWaypointIcon } from '../../data/waypointIcons';
 import { buildRegionOverlay } from '../../domain/map/overlays/areaOverlays';
 import { buildRouteOverlay } from '../../domain/map/overlays/lineOverlays';
@@ -6,43 +6,16 @@ import {
   buildLabelOverlay,
   buildWaypointOverlay,
 } from '../../domain/map/overlays/pointOverlays';
-import type { Polyline } from '../../domain/track/simplifyTrack';
 import { useStores } from '../../hooks/useStores';
-import { loadRouteLines } from './loadRouteLines';
 import { useMapPalette } from './useMapPalette';
-
-function useRouteLines(): Polyline[] {
-  const { routes } = useStores();
-  const { items } = routes.repository;
-  const [lines, setLines] = useState<Polyline[]>([]);
-
-  useEffect(() => {
-    let isCurrent = true;
-    // One route at a time, so that only one route's points are in memory.
-    async function loadLines(): Promise<void> {
-      const linesByRoute: Polyline[][] = [];
-      for (const route of items) {
-        linesByRoute.push(isCurrent ? await loadRouteLines(routes, route) : []);
-      }
-      if (isCurrent) {
-        setLines(linesByRoute.flat());
-      }
-    }
-    void loadLines();
-    return () => {
-      isCurrent = false;
-    };
-  }, [items, routes]);
-
-  return lines;
-}
+import { useTrackLines } from './useTrackLines';
 
 /** The stored regions, routes and waypoints. Each overlay changes only with its records. Call it from an observer. */
 export function useSavedOverlays() {
   const { regions, routes, waypoints } = useStores();
   const { readyRegions } = regions;
   const savedWaypoints = waypoints.repository.items;
-  const routeLines = useRouteLines();
+  const routeLines = useTrackLines(routes, routes.repository.items);
   const palette = useMapPalette();
 
   useEffect(() => {

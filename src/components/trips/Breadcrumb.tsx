@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import type { LatLon } from '../../domain/geodesy/LatLon';
 import type { Polyline } from '../../domain/track/simplifyTrack';
@@ -9,10 +9,10 @@ import {
   toSvgPath,
 } from '../../domain/track/trackDrawing';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { createThemedStyles } from '../../theme/createThemedStyles';
-import { RADIUS, SPACING } from '../../theme/metrics';
+import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { AppText } from '../AppText';
+import { MapFrame } from '../map/MapFrame';
 import { BreadcrumbGrid } from './BreadcrumbGrid';
 import { BreadcrumbMarker, type MarkerKind } from './BreadcrumbMarker';
 
@@ -27,6 +27,7 @@ interface BreadcrumbProps {
   position?: LatLon | null;
   /** A position on the track, such as the scrubbed one. */
   highlightedPosition?: LatLon | null;
+  waypoints?: readonly LatLon[];
   /** Shown while there is nothing to draw. */
   emptyText: string;
   style?: StyleProp<ViewStyle>;
@@ -38,17 +39,21 @@ export function Breadcrumb({
   tail,
   position,
   highlightedPosition,
+  waypoints,
   emptyText,
   style,
 }: BreadcrumbProps) {
-  const styles = useStyles();
   const { colors } = useTheme();
   const [size, handleLayout] = useLayoutSize();
 
   const drawing = useMemo(() => {
     const drawnLines = [...decimateLines(lines, MAX_VERTEX_COUNT), tail ?? []];
     const vertices = drawnLines.flat();
-    const visiblePositions = position ? [...vertices, position] : vertices;
+    const visiblePositions = [
+      ...vertices,
+      ...(waypoints ?? []),
+      ...(position ? [position] : []),
+    ];
     if (visiblePositions.length === 0) {
       return null;
     }
@@ -59,7 +64,7 @@ export function Breadcrumb({
       start: vertices[0],
       end: vertices[vertices.length - 1],
     };
-  }, [lines, tail, position, size]);
+  }, [lines, tail, position, waypoints, size]);
 
   function renderMarker(kind: MarkerKind, markerPosition?: LatLon | null) {
     return (
@@ -74,7 +79,7 @@ export function Breadcrumb({
   }
 
   return (
-    <View
+    <MapFrame
       accessible
       role="img"
       aria-label={drawing ? 'Breadcrumb trail, north at the top' : emptyText}
@@ -101,26 +106,24 @@ export function Breadcrumb({
             />
             <Path d={drawing.path} stroke={colors.accent} strokeWidth={3} />
           </G>
+          {waypoints?.map((waypoint, index) => (
+            <BreadcrumbMarker
+              key={index}
+              kind="waypoint"
+              {...drawing.viewport.toPixel(waypoint)}
+            />
+          ))}
           {renderMarker('finish', tail ? null : drawing.end)}
           {renderMarker('start', drawing.start)}
           {renderMarker('highlight', highlightedPosition)}
           {renderMarker('position', position)}
         </Svg>
       )}
-    </View>
+    </MapFrame>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  frame: {
-    flexGrow: 1,
-    minHeight: 180,
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surfaceMuted,
-  },
+const styles = StyleSheet.create({
+  frame: { flexGrow: 1, minHeight: 180, justifyContent: 'center' },
   emptyText: { padding: SPACING.xl },
-}));
+});

@@ -2,7 +2,8 @@ import { Circle, G, Rect } from 'react-native-svg';
 import type { PlanePoint } from '../../domain/track/planeProjection';
 import { useTheme } from '../../theme/theme';
 
-export type MarkerKind = 'start' | 'finish' | 'highlight' | 'position';
+export type MarkerKind =
+  'start' | 'finish' | 'highlight' | 'position' | 'waypoint';
 
 /** Each kind has its own shape, because the night theme has only one hue. */
 export function BreadcrumbMarker({
@@ -33,6 +34,9 @@ export function BreadcrumbMarker({
       )}
       {kind === 'highlight' && (
         <Circle r={7} fill={colors.accent} {...outline} />
+      )}
+      {kind === 'waypoint' && (
+        <Circle r={6} fill={colors.successText} {...outline} />
       )}
       {kind === 'position' && (
         <>

@@ -3,20 +3,22 @@ import {
   buildTrackOverview,
   type TrackOverview,
 } from '../../domain/track/trackOverview';
-import { useStores } from '../../hooks/useStores';
 import { logError } from '../../utils/logError';
+import type { TrackSource } from '../map/loadTrackLines';
 
-/** Null while loading. A trip that cannot be read gives an overview with no points. */
-export function useTrackOverview(tripId: string): TrackOverview | null {
-  const { trips } = useStores();
+/** Null while loading. A track that cannot be read gives an overview with no points. */
+export function useTrackOverview(
+  source: TrackSource,
+  recordId: string,
+): TrackOverview | null {
   const [overview, setOverview] = useState<TrackOverview | null>(null);
 
   useEffect(() => {
     let isCurrent = true;
-    void trips
-      .loadPoints(tripId)
+    void source
+      .loadPoints(recordId)
       .catch((error: unknown) => {
-        logError(`Loading the points of trip ${tripId}`, error);
+        logError(`Loading the points of record ${recordId}`, error);
         return [];
       })
       .then(buildTrackOverview)
@@ -29,7 +31,7 @@ export function useTrackOverview(tripId: string): TrackOverview | null {
       isCurrent = false;
       setOverview(null);
     };
-  }, [tripId, trips]);
+  }, [recordId, source]);
 
   return overview;
 }

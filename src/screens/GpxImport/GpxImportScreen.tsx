@@ -11,8 +11,8 @@ import { formatBytes } from '../../utils/numbers';
 import { ImportActions } from './components/ImportActions';
 import { ImportPreview } from './components/ImportPreview';
 import { ImportProgress } from './components/ImportProgress';
+import { ImportResult } from './components/ImportResult';
 import { describeImportError } from './describeImportError';
-import { formatItemCounts } from './formatItemCounts';
 
 const HELP_TOPICS: HelpTopic[] = [
   {
@@ -76,13 +76,7 @@ function ImportContent({ state }: { state: GpxImportState }) {
         />
       );
     case 'saved':
-      return (
-        <EmptyState
-          icon="check"
-          title="Saved on this phone"
-          message={`Added ${formatItemCounts(state.routes.length, state.waypointCount)}. To see the terrain with no signal, download the map of that area too.`}
-        />
-      );
+      return <ImportResult {...state} />;
   }
 }
 

@@ -2,7 +2,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DEFAULT_POSITION } from '../../../dev/fakes/FakeLocationSource';
 import { seedRegion } from '../../../dev/sampleData/seedRegions';
 import { seedRoute } from '../../../dev/sampleData/seedRoutes';
-import { seedRecording } from '../../../dev/sampleData/seedTrips';
+import {
+  seedRecording,
+  seedSampleTrips,
+} from '../../../dev/sampleData/seedTrips';
 import { seedSampleWaypoints } from '../../../dev/sampleData/seedWaypoints';
 import { createTestServices } from '../../../test/support/launchStores';
 import {
@@ -99,7 +102,7 @@ describe('camera', () => {
       seedRoute(services, { id: 'route', name: 'Route' }, points),
     );
 
-    await runInAct(() => navigation.navigate('Map', { routeId: 'route' }));
+    await runInAct(() => navigation.navigate('Map', { routeIds: ['route'] }));
 
     await waitFor(() => expect(map.camera.center.lon).toBeCloseTo(10));
     expect(map.getFeatures('routes')).toHaveLength(1);
@@ -220,6 +223,25 @@ describe('recording', () => {
     await pressButton('Save trip');
 
     await waitFor(() => expect(stores.trips.savedTrips).toHaveLength(1));
+  });
+
+  it.each(['motion', 'notifications'])(
+    'requests the %s permission for a first trip',
+    async (kind) => {
+      const { services } = await renderMap(({ permissions }) => {
+        permissions.statuses[kind] = 'notAsked';
+      });
+
+      await pressButton('Record');
+
+      expect(services.permissions.statuses[kind]).toBe('granted');
+    },
+  );
+
+  it('draws the two sample trips that are under 7 days old', async () => {
+    const { map } = await renderMap(seedSampleTrips);
+
+    await waitFor(() => expect(map.getFeatures('recentTrips')).toHaveLength(2));
   });
 
   it('replaces only the tail and the position while walking', async () => {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { Dimensions } from 'react-native';
-import { loadRouteLines } from '../../components/map/loadRouteLines';
+import { loadTrackLines } from '../../components/map/loadTrackLines';
 import type { MapController } from '../../components/map/MapController';
 import { showToast } from '../../components/ToastHost';
 import { computeLineBounds, type Bounds } from '../../domain/map/bounds';
@@ -16,14 +16,16 @@ const FIT_FRACTIONS = { width: 0.75, height: 0.45 };
 
 async function loadTargetBounds(
   { regions, routes }: AppStores,
-  { regionId, routeId }: NonNullable<MapTarget>,
+  { regionId, routeIds = [] }: NonNullable<MapTarget>,
 ): Promise<Bounds | null> {
   if (regionId !== undefined) {
     return regions.repository.findById(regionId)?.bounds ?? null;
   }
   await routes.repository.load();
-  const route = routeId ? routes.repository.findById(routeId) : null;
-  return route && computeLineBounds(await loadRouteLines(routes, route));
+  const targetRoutes = routes.repository.items.filter(({ id }) =>
+    routeIds.includes(id),
+  );
+  return computeLineBounds(await loadTrackLines(routes, targetRoutes));
 }
 
 /** Shows the marker, region or route of each navigation, and otherwise follows the user. */
@@ -51,7 +53,7 @@ export function useMapTarget(
 
     if (target?.marker) {
       controller.showCamera(createCamera(target.marker));
-    } else if (target?.regionId || target?.routeId) {
+    } else if (target?.regionId || target?.routeIds) {
       void loadTargetBounds(stores, target).then(
         (bounds) => isCurrent && showBounds(bounds),
       );

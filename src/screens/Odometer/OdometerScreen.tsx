@@ -4,6 +4,7 @@ import { CollectionLoader } from '../../components/CollectionLoader';
 import { EmptyState } from '../../components/EmptyState';
 import type { HelpTopic } from '../../components/layout/HelpButton';
 import { Screen } from '../../components/layout/Screen';
+import { StopTripSheet } from '../../components/trips/StopTripSheet';
 import { useLocationWatch } from '../../hooks/useLocationWatch';
 import { useStores } from '../../hooks/useStores';
 import { LastTripSummary } from './components/LastTripSummary';
@@ -11,7 +12,6 @@ import { LiveFigures } from './components/LiveFigures';
 import { LiveTrack } from './components/LiveTrack';
 import { OdometerStatus } from './components/OdometerStatus';
 import { RecordingButtons } from './components/RecordingButtons';
-import { StopTripSheet } from './components/StopTripSheet';
 import { TurnAroundCard } from './components/TurnAroundCard';
 
 const HELP_TOPICS: HelpTopic[] = [

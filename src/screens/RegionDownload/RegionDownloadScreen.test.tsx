@@ -20,7 +20,7 @@ async function renderEditor({
   const app = await renderApp({
     services,
     route: 'RegionDownload',
-    params: { center: DEFAULT_POSITION, zoom: 16 },
+    params: { view: { center: DEFAULT_POSITION, zoom: 16 } },
   });
   await screen.findByLabelText('Area 20 km²');
   for (let step = 0; step < zoomOutCount; step++) {
@@ -93,6 +93,17 @@ describe('RegionDownloadScreen', () => {
     expect(
       screen.getByRole('progressbar', { name: 'Download of Area 1' }),
     ).toHaveAccessibilityValue({ now: 50 });
+  });
+
+  it('opens the forecast for the new area', async () => {
+    await renderEditor();
+    await startDownload();
+
+    await pressButton('Get its forecast');
+
+    expect(
+      await screen.findByRole('button', { name: 'Change place: Area 1' }),
+    ).toBeVisible();
   });
 
   it('cancels a stalled download and returns to the selection', async () => {

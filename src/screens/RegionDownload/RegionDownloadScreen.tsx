@@ -22,7 +22,7 @@ export const RegionDownloadScreen = observer(function RegionDownloadScreen({
   );
 
   if (isConfigured && areRegionsLoaded) {
-    return <RegionEditor mapView={route.params} />;
+    return <RegionEditor {...route.params} />;
   }
   return (
     <Screen title={SCREEN_TITLE}>

@@ -1,5 +1,4 @@
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { CollectionLoader } from '../../components/CollectionLoader';
 import { EmptyState } from '../../components/EmptyState';
@@ -10,7 +9,6 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useStores } from '../../hooks/useStores';
 import { openRoute } from '../../navigation/openRoute';
 import { RouteRow } from './components/RouteRow';
-import { RouteSheet } from './components/RouteSheet';
 
 const HELP_TOPICS: HelpTopic[] = [
   {
@@ -26,16 +24,13 @@ const HELP_TOPICS: HelpTopic[] = [
   {
     icon: 'download-outline',
     title: 'Download the map too',
-    text: 'A route is only a line. To see the terrain around it with no signal, download that area in Topo Maps.',
+    text: 'A route is only a line. Open it to see whether its map is on this phone, and to download it.',
   },
 ];
 
 export const RoutesScreen = observer(function RoutesScreen() {
   const { repository, sortedRoutes } = useStores().routes;
   const navigation = useAppNavigation();
-  const [selectedId, setSelectedId] = useState<string | null>(null);
-  const selectedRoute =
-    selectedId === null ? null : repository.findById(selectedId);
 
   return (
     <Screen
@@ -54,9 +49,7 @@ export const RoutesScreen = observer(function RoutesScreen() {
         <ScreenList
           data={sortedRoutes}
           keyExtractor={(route) => route.id}
-          renderItem={({ item }) => (
-            <RouteRow route={item} onSelect={setSelectedId} />
-          )}
+          renderItem={({ item }) => <RouteRow route={item} />}
           ListEmptyComponent={
             <EmptyState
               icon="routes"
@@ -66,13 +59,6 @@ export const RoutesScreen = observer(function RoutesScreen() {
           }
         />
       </CollectionLoader>
-      {selectedRoute && (
-        <RouteSheet
-          key={selectedRoute.id}
-          route={selectedRoute}
-          onClose={() => setSelectedId(null)}
-        />
-      )}
     </Screen>
   );
 });

@@ -1,15 +1,11 @@
 import { observer } from 'mobx-react-lite';
 import { CollectionLoader } from '../../components/CollectionLoader';
-import { Columns } from '../../components/Columns';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/layout/Screen';
-import { ExportTripButton } from '../../components/trips/ExportTripButton';
-import { RetraceButton } from '../../components/trips/RetraceButton';
 import { useStores } from '../../hooks/useStores';
 import { openRoute } from '../../navigation/openRoute';
 import type { ScreenProps } from '../../navigation/routes';
-import { TripMenu } from './components/TripMenu';
-import { TripOverview } from './components/TripOverview';
+import { SavedTrip } from './components/SavedTrip';
 
 export const TripDetailScreen = observer(function TripDetailScreen({
   navigation,
@@ -36,18 +32,5 @@ export const TripDetailScreen = observer(function TripDetailScreen({
       </Screen>
     );
   }
-  return (
-    <Screen
-      title={trip.name}
-      headerButtons={<TripMenu trip={trip} />}
-      actions={
-        <Columns>
-          <RetraceButton trip={trip} />
-          <ExportTripButton tripId={trip.id} variant="primary" />
-        </Columns>
-      }
-    >
-      <TripOverview key={trip.id} trip={trip} />
-    </Screen>
-  );
+  return <SavedTrip key={trip.id} trip={trip} />;
 });

@@ -23,3 +23,20 @@ export async function readDownload(
     text: await readFile(await download.path(), 'utf8'),
   };
 }
+
+/** Answers the file dialog that `openDialog` opens with a GPX file. */
+export async function chooseGpxFile(
+  page: Page,
+  openDialog: () => Promise<void>,
+  xml: string,
+) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    openDialog(),
+  ]);
+  await fileChooser.setFiles({
+    name: 'walnut-ridge.gpx',
+    mimeType: 'application/gpx+xml',
+    buffer: Buffer.from(xml),
+  });
+}

@@ -37,6 +37,24 @@ export function buildTrackOverlay(
   };
 }
 
+/** Thinner than the live track. */
+export function buildRecentTripOverlay(
+  lines: readonly Polyline[],
+  palette: MapPalette,
+): MapOverlay {
+  return {
+    id: 'recentTrips',
+    data: createCollection(createLineFeatures(lines)),
+    layers: [
+      {
+        id: 'recentTripsLine',
+        type: 'line',
+        style: { ...LINE_STYLE, lineColor: palette.track, lineWidth: 2 },
+      },
+    ],
+  };
+}
+
 /** Dashed, so that a planned route differs from a walked track without colour. */
 export function buildRouteOverlay(
   lines: readonly Polyline[],

@@ -1,51 +1,16 @@
 import { Button } from '../../../components/Button';
 import { Columns } from '../../../components/Columns';
+import { useOpenMapDownload } from '../../../components/routes/useOpenMapDownload';
 import { showToast } from '../../../components/ToastHost';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStores } from '../../../hooks/useStores';
-import type { Route } from '../../../storage/records/route';
 import { hasNewRecords } from '../../../stores/gpxImport/createImportPlan';
 import type { GpxImportState } from '../../../stores/gpxImport/GpxImportStore';
-
-interface SavedActionsProps {
-  routes: readonly Route[];
-  waypointCount: number;
-}
-
-/** `popTo` replaces this screen when its target is not in the stack. */
-function SavedActions({ routes, waypointCount }: SavedActionsProps) {
-  const navigation = useAppNavigation();
-  const [firstRoute] = routes;
-  return (
-    <>
-      {firstRoute && (
-        <>
-          <Button
-            label="Show on map"
-            icon="map-outline"
-            onPress={() => navigation.popTo('Map', { routeId: firstRoute.id })}
-          />
-          <Button
-            label="Open routes"
-            variant="secondary"
-            onPress={() => navigation.popTo('Routes')}
-          />
-        </>
-      )}
-      {waypointCount > 0 && (
-        <Button
-          label="Open waypoints"
-          variant={firstRoute ? 'secondary' : 'primary'}
-          onPress={() => navigation.popTo('Waypoints')}
-        />
-      )}
-    </>
-  );
-}
 
 export function ImportActions({ state }: { state: GpxImportState }) {
   const { gpxImport } = useStores();
   const navigation = useAppNavigation();
+  const openMapDownload = useOpenMapDownload();
 
   async function handleImport(): Promise<void> {
     const didSave = await gpxImport.savePreview();
@@ -58,7 +23,13 @@ export function ImportActions({ state }: { state: GpxImportState }) {
     return null;
   }
   if (state.phase === 'saved') {
-    return <SavedActions {...state} />;
+    return state.routes.length > 0 ? (
+      <Button
+        label="Download the map"
+        icon="download-outline"
+        onPress={() => openMapDownload(state.routes)}
+      />
+    ) : null;
   }
   const cancelButton = (
     <Button

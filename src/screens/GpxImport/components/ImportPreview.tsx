@@ -5,6 +5,7 @@ import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { RouteCard } from '../../../components/routes/RouteCard';
 import { SectionLabel } from '../../../components/SectionLabel';
+import { Breadcrumb } from '../../../components/trips/Breadcrumb';
 import { WaypointBadge } from '../../../components/waypoints/WaypointBadge';
 import { formatHemisphereDegrees } from '../../../domain/coordinates/degrees';
 import {
@@ -13,7 +14,6 @@ import {
 } from '../../../stores/gpxImport/createImportPlan';
 import { formatCount, formatNumber } from '../../../utils/numbers';
 import { formatItemCounts } from '../formatItemCounts';
-import { FileDrawing } from './FileDrawing';
 
 const MAX_ROW_COUNT = 10;
 
@@ -60,7 +60,11 @@ export function ImportPreview({ plan }: { plan: ImportPlan }) {
         <Chip icon="file-outline" label={plan.fileName || 'GPX file'} />
       </ChipRow>
       <DuplicateBanner plan={plan} />
-      <FileDrawing {...plan.overview} />
+      <Breadcrumb
+        lines={plan.overview.lines}
+        waypoints={plan.overview.markers}
+        emptyText="Nothing to draw"
+      />
       {newRoutes.length > 0 && (
         <>
           <SectionLabel>{formatCount(newRoutes.length, 'route')}</SectionLabel>

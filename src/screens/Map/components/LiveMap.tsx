@@ -13,6 +13,7 @@ import {
 import { useObservedWhileActive } from '../../../hooks/useObservedWhileActive';
 import { useStores } from '../../../hooks/useStores';
 import type { NamedPosition } from '../../../navigation/routes';
+import { useRecentTripOverlay } from '../useRecentTripOverlay';
 
 function useBreadcrumbOverlays(): MapOverlay[] {
   const { recording } = useStores();
@@ -47,6 +48,7 @@ export const LiveMap = observer(function LiveMap({
 }: LiveMapProps) {
   const palette = useMapPalette();
   const savedOverlays = useSavedOverlays();
+  const recentTripOverlay = useRecentTripOverlay();
   const breadcrumbOverlays = useBreadcrumbOverlays();
   const positionOverlay = usePositionOverlay(mapProps.controller);
   const markerOverlays = useMemo(
@@ -63,6 +65,7 @@ export const LiveMap = observer(function LiveMap({
       overlays={[
         savedOverlays.regions,
         savedOverlays.routes,
+        recentTripOverlay,
         ...breadcrumbOverlays,
         ...markerOverlays,
         savedOverlays.waypointLabels,

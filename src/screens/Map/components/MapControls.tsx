@@ -23,7 +23,7 @@ export function MapControls({ controller, onCenterPress }: MapControlsProps) {
 
   function openRegionDownload(): void {
     const { center, zoom } = controller.camera;
-    navigation.navigate('RegionDownload', { center, zoom });
+    navigation.navigate('RegionDownload', { view: { center, zoom } });
   }
 
   return (

@@ -25,6 +25,11 @@ const HELP_TOPICS: HelpTopic[] = [
     text: 'The dot is you, its circle is the GPS error, and its beam is where the phone points. A hollow dot is an old position.',
   },
   {
+    icon: 'map-marker-path',
+    title: 'Read the lines',
+    text: 'A thick solid line is the trip you are recording, and thin ones are your trips of the last 7 days. A thick dashed line is a route.',
+  },
+  {
     icon: 'navigation',
     title: 'Keep your bearings',
     text: 'The N arrow points to true north. Tap it to turn the map as you turn, and again for north up.',

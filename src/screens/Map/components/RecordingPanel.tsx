@@ -2,23 +2,18 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { Columns } from '../../../components/Columns';
+import { StopTripSheet } from '../../../components/trips/StopTripSheet';
+import { useStartRecording } from '../../../components/trips/useStartRecording';
 import { AddWaypointSheet } from '../../../components/waypoints/AddWaypointSheet';
 import { useStores } from '../../../hooks/useStores';
-import { StopTripSheet } from '../../Odometer/components/StopTripSheet';
 import { RecordingFigures } from './RecordingFigures';
 
 /** Record and Resume are at the left and Pause at the right, so that a double tap cannot pause the trip. */
 export const RecordingPanel = observer(function RecordingPanel() {
-  const { permissions, recording } = useStores();
+  const { recording } = useStores();
   const [isAddVisible, setIsAddVisible] = useState(false);
   const [isStopVisible, setIsStopVisible] = useState(false);
-
-  async function handleRecord(): Promise<void> {
-    await permissions.requestPermission('location');
-    if (permissions.getStatus('location') === 'granted') {
-      recording.startTrip();
-    }
-  }
+  const startRecording = useStartRecording();
 
   return (
     <>
@@ -27,7 +22,7 @@ export const RecordingPanel = observer(function RecordingPanel() {
           <Button
             label="Record"
             icon="record-circle-outline"
-            onPress={handleRecord}
+            onPress={startRecording}
           />
           <Button
             label="Waypoint"

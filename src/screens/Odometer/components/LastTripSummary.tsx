@@ -21,9 +21,9 @@ export const LastTripSummary = observer(function LastTripSummary({
 }: {
   trip: Trip;
 }) {
-  const { entitlement, preferences, time } = useStores();
+  const { entitlement, preferences, time, trips } = useStores();
   const navigation = useAppNavigation();
-  const overview = useTrackOverview(trip.id);
+  const overview = useTrackOverview(trips, trip.id);
   return (
     <>
       <View style={styles.header}>

@@ -3,6 +3,7 @@ import { Button } from '../../../components/Button';
 import { Columns } from '../../../components/Columns';
 import { Hint } from '../../../components/Hint';
 import { RetraceButton } from '../../../components/trips/RetraceButton';
+import { useStartRecording } from '../../../components/trips/useStartRecording';
 import { useStores } from '../../../hooks/useStores';
 
 export const RecordingButtons = observer(function RecordingButtons({
@@ -12,17 +13,7 @@ export const RecordingButtons = observer(function RecordingButtons({
 }) {
   const { permissions, recording } = useStores();
   const permission = permissions.getStatus('location');
-
-  async function handleStart(): Promise<void> {
-    await permissions.requestPermission('location');
-    if (permissions.getStatus('location') === 'granted') {
-      recording.startTrip();
-      // On iOS the barometer, which measures the gain, needs motion access.
-      if (permissions.getStatus('motion') === 'notAsked') {
-        await permissions.requestPermission('motion');
-      }
-    }
-  }
+  const startRecording = useStartRecording();
 
   if (recording.trip === null) {
     return (
@@ -37,7 +28,7 @@ export const RecordingButtons = observer(function RecordingButtons({
           label="Start"
           icon="play"
           isDisabled={permission !== 'granted' && permission !== 'notAsked'}
-          onPress={handleStart}
+          onPress={startRecording}
         />
       </>
     );

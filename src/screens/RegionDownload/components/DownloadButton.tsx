@@ -44,6 +44,7 @@ function describeLimit(limit: RegionLimit, formatter: Formatter): Notice {
 }
 
 interface DownloadButtonProps {
+  initialName: string;
   selection: RegionSelection;
   availableBytes: number | null;
   onQueued(regionId: string): void;
@@ -51,6 +52,7 @@ interface DownloadButtonProps {
 
 /** Asks for a name and queues the download, or says why it cannot start. */
 export const DownloadButton = observer(function DownloadButton({
+  initialName,
   selection,
   availableBytes,
   onQueued,
@@ -79,7 +81,7 @@ export const DownloadButton = observer(function DownloadButton({
       )}
       <RenameSheet
         title="Name this area"
-        initialName={`Area ${regions.sortedRegions.length + 1}`}
+        initialName={initialName}
         saveLabel="Start download"
         isVisible={isNameSheetVisible}
         onClose={() => setIsNameSheetVisible(false)}

@@ -7,8 +7,10 @@ import { Screen } from '../../../components/layout/Screen';
 import { getDefaultCamera } from '../../../components/map/getDefaultCamera';
 import { useMapController } from '../../../components/map/useMapController';
 import { RegionCard } from '../../../components/regions/RegionCard';
+import { useOpenRegionForecast } from '../../../components/regions/regionForecast';
 import { useFreeSpaceBytes } from '../../../components/regions/useFreeSpaceBytes';
-import { createCamera } from '../../../domain/map/camera';
+import { createCamera, type Camera } from '../../../domain/map/camera';
+import { frameRoute } from '../../../domain/map/frameRoute';
 import {
   computeInitialZoom,
   createCenteredBox,
@@ -47,15 +49,29 @@ const HELP_TOPICS: HelpTopic[] = [
   },
 ];
 
+function frameView(
+  view: Pick<Camera, 'center' | 'zoom'>,
+  viewWidthPx: number,
+  sidePx: number,
+) {
+  return {
+    camera: createCamera(
+      view.center,
+      computeInitialZoom(view, viewWidthPx, sidePx),
+    ),
+    box: createCenteredBox(sidePx, sidePx),
+  };
+}
+
 export const RegionEditor = observer(function RegionEditor({
-  mapView,
-}: {
-  /** What the Map screen was showing. */
-  mapView: RouteParams['RegionDownload'];
-}) {
+  view,
+  routeBounds,
+  name,
+}: NonNullable<RouteParams['RegionDownload']>) {
   const stores = useStores();
   const { regions } = stores;
   const navigation = useAppNavigation();
+  const openRegionForecast = useOpenRegionForecast();
   const { width, height } = useWindowDimensions();
   // A fixed size, so that a banner cannot resize the map and change the selection.
   const [mapSize] = useState({
@@ -64,16 +80,14 @@ export const RegionEditor = observer(function RegionEditor({
   });
   const boxSizePx =
     INITIAL_BOX_FRACTION * Math.min(mapSize.width, mapSize.height);
-  const controller = useMapController(() => {
-    const view = mapView ?? getDefaultCamera(stores);
-    return createCamera(
-      view.center,
-      computeInitialZoom(view, width, boxSizePx),
-    );
-  });
+  const [initialFrame] = useState(() =>
+    routeBounds
+      ? frameRoute(routeBounds, boxSizePx)
+      : frameView(view ?? getDefaultCamera(stores), width, boxSizePx),
+  );
+  const controller = useMapController(() => initialFrame.camera);
   const [selection] = useState(
-    () =>
-      new RegionSelection(controller, createCenteredBox(boxSizePx, boxSizePx)),
+    () => new RegionSelection(controller, initialFrame.box),
   );
   const [regionId, setRegionId] = useState<string | null>(null);
   const region =
@@ -90,13 +104,23 @@ export const RegionEditor = observer(function RegionEditor({
       helpTopics={HELP_TOPICS}
       actions={
         region ? (
-          <Button
-            label="See offline maps"
-            variant={region.state === 'ready' ? 'primary' : 'secondary'}
-            onPress={() => navigation.popTo('Regions')}
-          />
+          <>
+            {region.state !== 'failed' && (
+              <Button
+                label="Get its forecast"
+                icon="weather-partly-cloudy"
+                onPress={() => openRegionForecast(region)}
+              />
+            )}
+            <Button
+              label="See offline maps"
+              variant="secondary"
+              onPress={() => navigation.popTo('Regions')}
+            />
+          </>
         ) : (
           <DownloadButton
+            initialName={name ?? `Area ${regions.sortedRegions.length + 1}`}
             selection={selection}
             availableBytes={availableBytes}
             onQueued={setRegionId}

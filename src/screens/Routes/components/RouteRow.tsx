@@ -1,20 +1,18 @@
 import { observer } from 'mobx-react-lite';
 import { RouteCard } from '../../../components/routes/RouteCard';
 import { Touchable } from '../../../components/Touchable';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStores } from '../../../hooks/useStores';
 import type { Route } from '../../../storage/records/route';
 import { formatRelativeDate } from '../../../utils/timeFormat';
 
-interface RouteRowProps {
-  route: Route;
-  onSelect(routeId: string): void;
-}
-
 export const RouteRow = observer(function RouteRow({
   route,
-  onSelect,
-}: RouteRowProps) {
+}: {
+  route: Route;
+}) {
   const { preferences, time } = useStores();
+  const navigation = useAppNavigation();
   const distance = preferences.formatter.formatDistance(route.distanceM).text;
   const date = formatRelativeDate(
     Date.parse(route.createdAt),
@@ -23,7 +21,7 @@ export const RouteRow = observer(function RouteRow({
   return (
     <Touchable
       aria-label={`${route.name}, ${distance}, imported ${date}`}
-      onPress={() => onSelect(route.id)}
+      onPress={() => navigation.navigate('RouteDetail', { routeId: route.id })}
     >
       <RouteCard route={route} caption={`Imported ${date}`} />
     </Touchable>

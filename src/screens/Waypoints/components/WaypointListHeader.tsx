@@ -2,8 +2,8 @@ import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { useLocationNotice } from '../../../components/permissions/useLocationNotice';
+import { SearchField } from '../../../components/SearchField';
 import { SectionLabel } from '../../../components/SectionLabel';
-import { TextField } from '../../../components/TextField';
 import { useStores } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme/metrics';
 import { formatCount } from '../../../utils/numbers';
@@ -32,12 +32,10 @@ export const WaypointListHeader = observer(function WaypointListHeader({
     <View style={styles.header}>
       {notice && <Banner {...notice} />}
       {(savedCount >= MIN_SEARCHABLE_COUNT || query !== '') && (
-        <TextField
+        <SearchField
           label="Search by name"
-          placeholder="Spring, camp, junction"
+          placeholder="Search by name"
           value={query}
-          autoCorrect={false}
-          returnKeyType="search"
           onChangeText={onChangeQuery}
         />
       )}

@@ -6,13 +6,13 @@ import { Icon, type IconName } from '../../../components/Icon';
 import { IconBadge } from '../../../components/IconBadge';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
+import { toForecastTarget } from '../../../components/regions/regionForecast';
 import {
   Sheet,
   type SheetVisibilityProps,
 } from '../../../components/sheets/Sheet';
 import { TextField } from '../../../components/TextField';
 import { getWaypointIcon } from '../../../data/waypointIcons';
-import { getBoundsCenter } from '../../../domain/map/bounds';
 import { useStores } from '../../../hooks/useStores';
 import type { AppStores } from '../../../stores/AppStores';
 import type { ForecastTarget } from '../../../stores/ForecastStore';
@@ -35,15 +35,10 @@ function listDestinations({
   regions,
   waypoints,
 }: AppStores): TargetOption[] {
-  const regionOptions = regions.sortedRegions.map(
-    ({ id, name, bounds }): TargetOption => ({
-      target: {
-        ...getBoundsCenter(bounds),
-        destination: { id: `region:${id}`, name },
-      },
-      icon: 'map-outline',
-    }),
-  );
+  const regionOptions = regions.sortedRegions.map((region): TargetOption => ({
+    target: toForecastTarget(region),
+    icon: 'map-outline',
+  }));
   const waypointOptions = waypoints.repository.items.map(
     ({ id, name, lat, lon, icon }) => ({
       target: { lat, lon, destination: { id: `waypoint:${id}`, name } },

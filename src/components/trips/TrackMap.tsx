@@ -1,36 +1,40 @@
 import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { CoverageNotice } from '../../../components/map/CoverageNotice';
-import { MapFrame } from '../../../components/map/MapFrame';
-import { ScaleBar } from '../../../components/map/ScaleBar';
-import { TopoMap } from '../../../components/map/TopoMap';
-import { useAreRegionsLoaded } from '../../../components/map/useAreRegionsLoaded';
-import { useMapController } from '../../../components/map/useMapController';
-import { useMapPalette } from '../../../components/map/useMapPalette';
-import { SavedBreadcrumb } from '../../../components/trips/SavedBreadcrumb';
-import type { LatLon } from '../../../domain/geodesy/LatLon';
-import { computeLineBounds } from '../../../domain/map/bounds';
-import { fitCamera, WORLD_CAMERA } from '../../../domain/map/camera';
+import type { LatLon } from '../../domain/geodesy/LatLon';
+import { computeLineBounds } from '../../domain/map/bounds';
+import { fitCamera, WORLD_CAMERA } from '../../domain/map/camera';
 import {
   buildEndpointOverlay,
+  buildRouteOverlay,
   buildTrackOverlay,
-} from '../../../domain/map/overlays/lineOverlays';
-import { buildMarkerOverlay } from '../../../domain/map/overlays/pointOverlays';
-import type { Polyline } from '../../../domain/track/simplifyTrack';
-import type { TrackOverview } from '../../../domain/track/trackOverview';
-import { useStores } from '../../../hooks/useStores';
-import { SPACING } from '../../../theme/metrics';
+} from '../../domain/map/overlays/lineOverlays';
+import { buildMarkerOverlay } from '../../domain/map/overlays/pointOverlays';
+import type { Polyline } from '../../domain/track/simplifyTrack';
+import type { TrackOverview } from '../../domain/track/trackOverview';
+import { useStores } from '../../hooks/useStores';
+import { SPACING } from '../../theme/metrics';
+import { CoverageNotice } from '../map/CoverageNotice';
+import { MapFrame } from '../map/MapFrame';
+import { ScaleBar } from '../map/ScaleBar';
+import { TopoMap } from '../map/TopoMap';
+import { useAreRegionsLoaded } from '../map/useAreRegionsLoaded';
+import { useMapController } from '../map/useMapController';
+import { useMapPalette } from '../map/useMapPalette';
+import { SavedBreadcrumb } from './SavedBreadcrumb';
 
 const MIN_HEIGHT_PX = 200;
 const TRACK_PADDING_PX = 30;
 
-interface TrackMapProps {
+export type TrackKind = 'trip' | 'route';
+
+interface FramedMapProps {
+  kind: TrackKind;
   lines: readonly Polyline[];
   highlightedPosition: LatLon | undefined;
 }
 
-function TrackMap({ lines, highlightedPosition }: TrackMapProps) {
+function FramedMap({ kind, lines, highlightedPosition }: FramedMapProps) {
   const palette = useMapPalette();
   const { width } = useWindowDimensions();
   const controller = useMapController(() => {
@@ -44,10 +48,12 @@ function TrackMap({ lines, highlightedPosition }: TrackMapProps) {
   });
   const trackOverlays = useMemo(
     () => [
-      buildTrackOverlay('track', lines, palette),
+      kind === 'route'
+        ? buildRouteOverlay(lines, palette)
+        : buildTrackOverlay('track', lines, palette),
       buildEndpointOverlay(lines, palette),
     ],
-    [lines, palette],
+    [kind, lines, palette],
   );
   const markerOverlay = useMemo(
     () => buildMarkerOverlay(highlightedPosition, palette),
@@ -70,20 +76,22 @@ function TrackMap({ lines, highlightedPosition }: TrackMapProps) {
   );
 }
 
-interface TripMapProps extends Pick<TrackMapProps, 'highlightedPosition'> {
+interface TrackMapProps extends Omit<FramedMapProps, 'lines'> {
   /** Null while loading. */
   overview: TrackOverview | null;
 }
 
 /** The track on the map, or on a plain grid in a build with no map. */
-export const TripMap = observer(function TripMap({
+export const TrackMap = observer(function TrackMap({
+  kind,
   overview,
   highlightedPosition,
-}: TripMapProps) {
+}: TrackMapProps) {
   const { isConfigured } = useStores().services.tiles;
   const areRegionsLoaded = useAreRegionsLoaded();
   return isConfigured && areRegionsLoaded && overview?.pointCount ? (
-    <TrackMap
+    <FramedMap
+      kind={kind}
       lines={overview.lines}
       highlightedPosition={highlightedPosition}
     />

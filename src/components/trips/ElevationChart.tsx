@@ -1,28 +1,21 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { computeAxisTicks } from '../../../components/charts/computeAxisTicks';
-import {
-  LineChart,
-  type AxisTick,
-  type ChartPoint,
-} from '../../../components/charts/LineChart';
-import { SectionLabel } from '../../../components/SectionLabel';
-import {
-  LENGTH_UNITS,
-  selectLengthUnit,
-} from '../../../components/trips/lengthUnits';
 import {
   findHighestSample,
   findLowestSample,
   findNearestSample,
   type ProfileSample,
-} from '../../../domain/track/elevationProfile';
-import { useStores } from '../../../hooks/useStores';
-import { getElement } from '../../../utils/arrays';
-import type { UnitSystem } from '../../../utils/Formatter';
-import { formatNumber } from '../../../utils/numbers';
+} from '../../domain/track/elevationProfile';
+import { useStores } from '../../hooks/useStores';
+import { getElement } from '../../utils/arrays';
+import type { UnitSystem } from '../../utils/Formatter';
+import { formatNumber } from '../../utils/numbers';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { computeAxisTicks } from '../charts/computeAxisTicks';
+import { LineChart, type AxisTick, type ChartPoint } from '../charts/LineChart';
+import { SectionLabel } from '../SectionLabel';
+import { LENGTH_UNITS, selectLengthUnit } from './lengthUnits';
 
 const CHART_HEIGHT = 140;
 

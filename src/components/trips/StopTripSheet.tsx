@@ -1,9 +1,9 @@
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
-import type { SheetVisibilityProps } from '../../../components/sheets/Sheet';
-import { showToast } from '../../../components/ToastHost';
-import { useStores } from '../../../hooks/useStores';
-import type { StopResult } from '../../../stores/trips/TripRecordingStore';
-import type { Tone } from '../../../theme/colors';
+import { useStores } from '../../hooks/useStores';
+import type { StopResult } from '../../stores/trips/TripRecordingStore';
+import type { Tone } from '../../theme/colors';
+import { ConfirmSheet } from '../sheets/ConfirmSheet';
+import type { SheetVisibilityProps } from '../sheets/Sheet';
+import { showToast } from '../ToastHost';
 
 const RESULT_TOASTS: Record<StopResult, { message: string; tone: Tone }> = {
   saved: { message: 'Trip saved', tone: 'success' },

@@ -1,0 +1,29 @@
+import { observer } from 'mobx-react-lite';
+import { Card } from '../../../components/Card';
+import { Columns } from '../../../components/Columns';
+import { Figure } from '../../../components/Figure';
+import { UNKNOWN_FIGURE } from '../../../components/trips/tripFormat';
+import { useStores } from '../../../hooks/useStores';
+import type { Route } from '../../../storage/records/route';
+
+export const RouteFigures = observer(function RouteFigures({
+  route,
+}: {
+  route: Route;
+}) {
+  const { formatter } = useStores().preferences;
+  const formatHeight = (heightM: number | null) =>
+    heightM === null ? UNKNOWN_FIGURE : formatter.formatLength(heightM);
+  return (
+    <Card>
+      <Columns>
+        <Figure
+          label="Distance"
+          {...formatter.formatDistance(route.distanceM)}
+        />
+        <Figure label="Gain" {...formatHeight(route.gainM)} />
+        <Figure label="Loss" {...formatHeight(route.lossM)} />
+      </Columns>
+    </Card>
+  );
+});
