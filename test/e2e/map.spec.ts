@@ -2,24 +2,12 @@ import { expect } from '@playwright/test';
 import { pressButton } from './support/actions';
 import { test } from './support/fixtures';
 import {
-  countMapPixels,
   dragFromCenter,
+  expectMapContent,
   getMapCanvas,
 } from './support/mapActions';
 
 const DEFAULT_PLUS_CODE = '868QFPWV+7G';
-
-async function expectDrawn(phone, expected) {
-  await expect
-    .poll(async () => {
-      const counts = await countMapPixels(phone);
-      return {
-        hasTerrain: counts.terrain > 2000,
-        hasPositionDot: counts.positionDot > 100,
-      };
-    })
-    .toEqual(expected);
-}
 
 async function readAreaKm2(phone) {
   const label = await phone
@@ -51,7 +39,7 @@ test('acceptance check 1: a downloaded region renders in airplane mode', async (
   await expect(
     phone.getByRole('button', { name: 'Follow my position' }),
   ).toBeVisible();
-  await expectDrawn(phone, { hasTerrain: true, hasPositionDot: true });
+  await expectMapContent(phone, { hasTerrain: true, hasPositionDot: true });
   await expect(phone.getByText('No offline map here')).toHaveCount(0);
 });
 
@@ -61,12 +49,12 @@ test('without a region, airplane mode leaves the position on a blank map', async
 }) => {
   await panel.openPreview('map/freshInstall');
   await pressButton(phone, /^Topo Maps/);
-  await expectDrawn(phone, { hasTerrain: true, hasPositionDot: true });
+  await expectMapContent(phone, { hasTerrain: true, hasPositionDot: true });
 
   await panel.getControl('Online').uncheck();
 
   await expect(phone.getByText('No offline map here')).toBeVisible();
-  await expectDrawn(phone, { hasTerrain: false, hasPositionDot: true });
+  await expectMapContent(phone, { hasTerrain: false, hasPositionDot: true });
 });
 
 test('a region is still ready after a page load', async ({ panel, phone }) => {
@@ -75,7 +63,7 @@ test('a region is still ready after a page load', async ({ panel, phone }) => {
   await panel.openPreview();
   await pressButton(phone, /^Topo Maps/);
 
-  await expectDrawn(phone, { hasTerrain: true, hasPositionDot: true });
+  await expectMapContent(phone, { hasTerrain: true, hasPositionDot: true });
 });
 
 test('dragging a corner outwards enlarges the area', async ({
@@ -104,7 +92,7 @@ test('a long press adds a waypoint that a tap opens', async ({
   phone,
 }) => {
   await panel.openPreview('map/populated');
-  await expectDrawn(phone, { hasTerrain: true, hasPositionDot: true });
+  await expectMapContent(phone, { hasTerrain: true, hasPositionDot: true });
   const position = { x: 100, y: 400 };
 
   await getMapCanvas(phone).click({ position, delay: 900 });

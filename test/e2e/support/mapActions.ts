@@ -1,4 +1,4 @@
-import type { FrameLocator, Locator } from '@playwright/test';
+import { expect, type FrameLocator, type Locator } from '@playwright/test';
 import sharp from 'sharp';
 
 export function getMapCanvas(phone: FrameLocator) {
@@ -26,7 +26,7 @@ export async function dragFromCenter(
 }
 
 /** Counts drawn pixels by colour, in the part of the map that no control covers. */
-export async function countMapPixels(phone: FrameLocator) {
+async function countMapPixels(phone: FrameLocator) {
   const canvas = getMapCanvas(phone);
   const { x, y } = await getCenter(canvas);
   const image = await canvas.page().screenshot({
@@ -40,4 +40,19 @@ export async function countMapPixels(phone: FrameLocator) {
     counts.positionDot += Number(red < 60 && blue > 190);
   }
   return counts;
+}
+
+export async function expectMapContent(
+  phone: FrameLocator,
+  expected: { hasTerrain: boolean; hasPositionDot: boolean },
+) {
+  await expect
+    .poll(async () => {
+      const counts = await countMapPixels(phone);
+      return {
+        hasTerrain: counts.terrain > 2000,
+        hasPositionDot: counts.positionDot > 100,
+      };
+    })
+    .toEqual(expected);
 }
