@@ -28,6 +28,8 @@ export function RootNavigator() {
       initialRouteName="Home"
       screenOptions={{
         headerShown: false,
+        // From iOS 26, any rightward drag would otherwise go back and cancel a hold.
+        fullScreenGestureEnabled: false,
         contentStyle: { backgroundColor: colors.backgroundTop },
       }}
       screenLayout={({ route, children }) => (
