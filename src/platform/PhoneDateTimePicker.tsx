@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import type { DateTimePickerProps } from '../services/DateTimePickerProps';
 
@@ -25,8 +26,14 @@ export function PhoneDateTimePicker({
       is24Hour={uses24HourClock}
       isDarkModeEnabled={isDark}
       themeVariant={isDark ? 'dark' : 'light'}
+      pickerStyleIOS={styles.iosPicker}
       onConfirm={(selectedDate) => onConfirm(selectedDate.getTime())}
       onCancel={onCancel}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The native wheels have a fixed width, which is less than the dialog's.
+  iosPicker: { alignItems: 'center' },
+});
