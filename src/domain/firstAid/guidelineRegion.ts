@@ -4,7 +4,7 @@ export const GUIDELINE_REGIONS = ['default', 'europe', 'australasia'] as const;
 export type GuidelineRegion = (typeof GUIDELINE_REGIONS)[number];
 
 export const GUIDELINE_REGION_LABELS: Record<GuidelineRegion, string> = {
-  default: 'US, elsewhere',
+  default: 'US, others',
   europe: 'UK, Europe',
   australasia: 'Australia, NZ',
 };

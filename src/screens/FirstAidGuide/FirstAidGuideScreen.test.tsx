@@ -91,7 +91,7 @@ describe('FirstAidGuideScreen', () => {
     await pressButton(/^Adult or child/);
     await advanceSteps(4);
 
-    await pressButton('Change region from US, elsewhere');
+    await pressButton('Change region from US, others');
     await pressButton('Australia, NZ');
 
     expect(screen.getByText('Step 4 of 4')).toBeVisible();

@@ -28,7 +28,7 @@ export const CHOKING_GUIDE: FirstAidGuide = {
         steps: [
           {
             title: 'Can they cough?',
-            text: 'If they can cough hard, keep them coughing. If not, start back blows now: strike between the shoulder blades. Have someone call, or call on speaker.',
+            text: 'If not, start back blows now. If they can cough hard, keep them coughing. Have someone call, or call on speaker.',
             illustration: 'encourageCough',
             control: 'getHelp',
           },
@@ -91,7 +91,7 @@ export const CHOKING_GUIDE: FirstAidGuide = {
       },
       {
         label: 'You, alone',
-        detail: 'Nobody can help',
+        detail: 'Clear it yourself',
         steps: [
           {
             title: 'Thrust on your belly',

@@ -29,7 +29,7 @@ export const HEAT_ILLNESS_GUIDE: FirstAidGuide = {
         steps: [
           {
             title: 'Into cold water',
-            text: 'Cool first, move them later. Have someone call, or call on speaker. Strip outer clothes and put them in cold, shallow, still water up to the neck. Hold their head clear throughout. Stop after 15 minutes, or sooner if they think clearly.',
+            text: 'Put them in cold, still, shallow water up to the neck, with outer clothes off. Hold their head clear throughout. Call on speaker while you cool them. Take them out after 15 minutes, or sooner if they think clearly.',
             illustration: 'immerse',
             control: 'getHelp',
           },
@@ -67,7 +67,7 @@ export const HEAT_ILLNESS_GUIDE: FirstAidGuide = {
     'force them to drink.',
   ],
   evacuate: [
-    'Urgently: all heat stroke, even after they recover.',
+    'Urgently: all heat stroke, even after they recover. Cool them before you move them.',
     'Heat exhaustion that is no better after 30 minutes.',
   ],
   sources: [

@@ -30,10 +30,9 @@ export function RegionPicker({ region, onChange }: RegionPickerProps) {
         <AppText variant="bodyStrong" color="accentText">
           {label}
         </AppText>
-        <Icon name="chevron-down" color="accentText" />
       </Touchable>
       <MenuSheet
-        title="Show the steps taught in"
+        title="Steps taught in"
         items={GUIDELINE_REGIONS.map((option) => ({
           title: GUIDELINE_REGION_LABELS[option],
           icon: option === region ? 'radiobox-marked' : 'radiobox-blank',
