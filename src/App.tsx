@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import {
   NavigationContainer,
   type NavigationContainerRef,
@@ -8,6 +7,7 @@ import { useEffect, type Ref } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, type Metrics } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { OverlayProvider } from './components/layout/Overlay';
 import { RootLayout } from './components/layout/RootLayout';
 import { RenderErrorState } from './components/RenderErrorState';
 import { ToastHost } from './components/ToastHost';
@@ -49,11 +49,11 @@ export const App = observer(function App({
               renderFallback={(retry) => <RenderErrorState onRetry={retry} />}
             >
               <NavigationContainer ref={navigationRef}>
-                <PortalProvider>
+                <OverlayProvider>
                   <RootLayout>
                     <RootNavigator />
                   </RootLayout>
-                </PortalProvider>
+                </OverlayProvider>
               </NavigationContainer>
             </ErrorBoundary>
             <ToastHost />

@@ -1,8 +1,7 @@
 import { TextInput, View } from 'react-native';
+import { useTextInputTheme } from '../hooks/useTextInputTheme';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { BUTTON_HEIGHT, RADIUS, SPACING } from '../theme/metrics';
-import { useTheme } from '../theme/theme';
-import { getTextStyle } from '../theme/typography';
+import { RADIUS, SPACING } from '../theme/metrics';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -18,22 +17,19 @@ interface SearchFieldProps {
 
 export function SearchField({ label, ...inputProps }: SearchFieldProps) {
   const styles = useStyles();
-  const { colors, fontScale, isDark } = useTheme();
+  const { themeProps, textStyle } = useTextInputTheme('body');
   return (
     <View style={styles.field}>
       <Icon name="magnify" color="textMuted" />
       <TextInput
         role="searchbox"
         aria-label={label}
-        allowFontScaling={false}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        keyboardAppearance={isDark ? 'dark' : 'light'}
         maxLength={MAX_QUERY_LENGTH}
-        placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accent}
-        style={[getTextStyle('body', fontScale), styles.input]}
+        style={[textStyle, styles.input]}
+        {...themeProps}
         {...inputProps}
       />
       {inputProps.value !== '' && (
@@ -58,13 +54,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: BUTTON_HEIGHT,
-    paddingHorizontal: SPACING.sm,
-    color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
+  input: { flex: 1, minWidth: 0, padding: SPACING.sm },
 }));

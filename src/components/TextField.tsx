@@ -1,11 +1,12 @@
 import { useContext, useState } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useStores } from '../hooks/useStores';
+import { useTextInputTheme } from '../hooks/useTextInputTheme';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { BUTTON_HEIGHT, RADIUS, SPACING } from '../theme/metrics';
-import { useTheme } from '../theme/theme';
-import { getTextStyle, type TextVariant } from '../theme/typography';
+import { RADIUS, SPACING } from '../theme/metrics';
+import type { TextVariant } from '../theme/typography';
 import { AppText } from './AppText';
+import { ReportEditContext } from './sheets/FormSheet';
 import { IsInSheetContext } from './sheets/Sheet';
 
 interface TextFieldProps extends Omit<
@@ -23,12 +24,14 @@ export function TextField({
   hint,
   errorMessage,
   variant = 'body',
+  onChangeText,
   ...inputProps
 }: TextFieldProps) {
   const styles = useStyles();
-  const { colors, fontScale, isDark } = useTheme();
+  const { themeProps, textStyle } = useTextInputTheme(variant);
   const { SheetTextInput } = useStores().services;
   const Input = useContext(IsInSheetContext) ? SheetTextInput : TextInput;
+  const reportEdit = useContext(ReportEditContext);
   const [isFocused, setIsFocused] = useState(false);
   const message = errorMessage ?? hint;
 
@@ -39,19 +42,21 @@ export function TextField({
       </AppText>
       <Input
         aria-label={label}
-        allowFontScaling={false}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
-        placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accent}
+        accessibilityHint={message}
+        onChangeText={(text) => {
+          reportEdit?.();
+          onChangeText?.(text);
+        }}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[
-          getTextStyle(variant, fontScale),
+          textStyle,
           styles.input,
           inputProps.multiline && styles.multilineInput,
           isFocused && styles.focusedInput,
           Boolean(errorMessage) && styles.invalidInput,
         ]}
+        {...themeProps}
         {...inputProps}
       />
       {message ? (
@@ -70,15 +75,11 @@ export function TextField({
 const useStyles = createThemedStyles(({ colors }) => ({
   field: { gap: SPACING.xs },
   input: {
-    minHeight: BUTTON_HEIGHT,
     padding: SPACING.md,
     borderRadius: RADIUS.card,
     borderWidth: 1.5,
     borderColor: colors.border,
     backgroundColor: colors.surface,
-    color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multilineInput: { minHeight: 92, textAlignVertical: 'top' },
   focusedInput: { borderColor: colors.accentText },

@@ -5,8 +5,11 @@ export function useIsKeyboardVisible(): boolean {
   const [isVisible, setIsVisible] = useState(false);
 
   useEffect(() => {
+    // Only iOS emits the `will` events, which precede the keyboard's animation.
     const subscriptions = [
+      Keyboard.addListener('keyboardWillShow', () => setIsVisible(true)),
       Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
+      Keyboard.addListener('keyboardWillHide', () => setIsVisible(false)),
       Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());

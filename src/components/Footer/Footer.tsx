@@ -35,6 +35,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingTop: SPACING.sm,
+    // The border overlaps the line of `ScrollShadows`.
+    marginTop: -1,
     borderTopWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,

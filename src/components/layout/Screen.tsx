@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { SPACING } from '../../theme/metrics';
-import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { HeaderTitle } from './HeaderTitle';
 import { HelpButton, type HelpTopic } from './HelpButton';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 
@@ -30,14 +30,7 @@ export function Screen({
             label="Go back"
             onPress={() => navigation.goBack()}
           />
-          <AppText
-            role="heading"
-            variant="title"
-            numberOfLines={2}
-            style={styles.title}
-          >
-            {title}
-          </AppText>
+          <HeaderTitle>{title}</HeaderTitle>
           {headerButtons}
           {helpTopics && <HelpButton toolName={title} topics={helpTopics} />}
         </View>
@@ -49,5 +42,4 @@ export function Screen({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.xs },
-  title: { flex: 1, marginLeft: SPACING.xs },
 });

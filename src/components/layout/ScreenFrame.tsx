@@ -1,16 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { Gradient } from '../Gradient';
-
-export const SCREEN_CONTENT_STYLE: ViewStyle = {
-  flexGrow: 1,
-  gap: SPACING.md,
-  paddingHorizontal: SPACING.lg,
-  paddingBottom: SPACING.md,
-};
+import { ScreenScrollView } from './ScreenScrollView';
 
 export interface ScreenFrameProps {
   header: ReactNode;
@@ -37,13 +31,10 @@ export function ScreenFrame({
       <Gradient topColor="backgroundTop" bottomColor="backgroundBottom" />
       {header}
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={SCREEN_CONTENT_STYLE}
-        >
+        <ScreenScrollView>
           {children}
           {!areActionsPinned && actions}
-        </ScrollView>
+        </ScreenScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}

@@ -2,11 +2,11 @@ import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBackButton } from '../../hooks/useBackButton';
 import { useStores } from '../../hooks/useStores';
 import { SPACING } from '../../theme/metrics';
 import { SCREEN_LIGHT_COLORS } from '../../theme/screenLightColors';
 import { AppText } from '../AppText';
+import { Overlay } from './Overlay';
 
 /** The steady light of a phone with no torch. */
 export const ScreenLight = observer(function ScreenLight() {
@@ -15,7 +15,6 @@ export const ScreenLight = observer(function ScreenLight() {
   const isOn = torch.isScreenLightOn;
   const turnLightOff = () => torch.setSteadyLight(false);
 
-  useBackButton(isOn, turnLightOff);
   useEffect(
     () => (isOn ? device.keepAwake.acquire() : undefined),
     [isOn, device],
@@ -25,26 +24,26 @@ export const ScreenLight = observer(function ScreenLight() {
     return null;
   }
   return (
-    <Pressable
-      role="button"
-      accessibilityViewIsModal
-      style={[styles.light, { paddingBottom: insets.bottom + SPACING.xl }]}
-      onPress={turnLightOff}
-    >
-      <AppText variant="bodyStrong" style={styles.text}>
-        Tap anywhere to turn off
-      </AppText>
-      <AppText variant="caption" style={styles.text}>
-        This phone has no torch. Turn up the screen brightness for more light.
-      </AppText>
-    </Pressable>
+    <Overlay label="Screen light" onRequestClose={turnLightOff}>
+      <Pressable
+        role="button"
+        style={[styles.light, { paddingBottom: insets.bottom + SPACING.xl }]}
+        onPress={turnLightOff}
+      >
+        <AppText variant="bodyStrong" style={styles.text}>
+          Tap anywhere to turn off
+        </AppText>
+        <AppText variant="caption" style={styles.text}>
+          This phone has no torch. Turn up the screen brightness for more light.
+        </AppText>
+      </Pressable>
+    </Overlay>
   );
 });
 
 const styles = StyleSheet.create({
   light: {
-    position: 'absolute',
-    inset: 0,
+    flex: 1,
     justifyContent: 'flex-end',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xl,

@@ -22,7 +22,7 @@ const Form = observer(function Form({ initialPosition, onSave }) {
 function FormScreen(formProps) {
   useLocationWatch('instrument');
   return (
-    <Sheet isVisible isForm title="New place" onClose={jest.fn()}>
+    <Sheet isVisible title="New place" onClose={jest.fn()}>
       <Form {...formProps} />
     </Sheet>
   );

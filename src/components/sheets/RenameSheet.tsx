@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { nameSchema } from '../../storage/records/fields';
 import { Button } from '../Button';
 import { TextField } from '../TextField';
-import { Sheet, type SheetVisibilityProps } from './Sheet';
+import { FormSheet } from './FormSheet';
+import type { SheetVisibilityProps } from './Sheet';
 
 interface RenameSheetProps extends SheetVisibilityProps {
   title: string;
@@ -49,13 +50,12 @@ function RenameForm({
 
 export function RenameSheet(props: RenameSheetProps) {
   return (
-    <Sheet
-      isForm
+    <FormSheet
       title={props.title}
       isVisible={props.isVisible}
       onClose={props.onClose}
     >
       <RenameForm {...props} />
-    </Sheet>
+    </FormSheet>
   );
 }

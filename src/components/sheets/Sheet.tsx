@@ -1,14 +1,13 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { Portal } from '@gorhom/portal';
 import { NavigationContext } from '@react-navigation/native';
 import { createContext, useContext, useEffect, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBackButton } from '../../hooks/useBackButton';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../theme/metrics';
-import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { HeaderTitle } from '../layout/HeaderTitle';
+import { Overlay } from '../layout/Overlay';
 
 export const IsInSheetContext = createContext(false);
 
@@ -17,10 +16,13 @@ export interface SheetVisibilityProps {
   onClose(): void;
 }
 
-interface SheetProps extends SheetVisibilityProps {
+export interface SheetProps extends SheetVisibilityProps {
   title: string;
-  /** Ignores swipes and taps outside, so that an accident loses no typed text. */
-  isForm?: boolean;
+  /**
+   * Replaces `onClose` for the close and back buttons. With it, the sheet
+   * ignores swipes and taps outside.
+   */
+  onRequestClose?(): void;
   /**
    * Mounted only while visible. Keep a text field's state in a component inside
    * the sheet: the portal delivers props one render late, which moves the cursor.
@@ -31,15 +33,16 @@ interface SheetProps extends SheetVisibilityProps {
 export function Sheet({
   isVisible,
   onClose,
+  onRequestClose,
   title,
-  isForm,
   children,
 }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
+  const isDismissible = onRequestClose === undefined;
+  const requestClose = onRequestClose ?? onClose;
 
-  useBackButton(isVisible, onClose);
   useEffect(
     () =>
       isVisible ? navigation?.addListener('blur', () => onClose()) : undefined,
@@ -50,51 +53,43 @@ export function Sheet({
     return null;
   }
   return (
-    <Portal>
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        style={StyleSheet.absoluteFill}
+    <Overlay label={title} onRequestClose={requestClose}>
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => (isDismissible ? onClose() : Keyboard.dismiss())}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
+      />
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backgroundComponent={null}
+        handleComponent={null}
+        enablePanDownToClose={isDismissible}
+        enableOverDrag={false}
+        keyboardBlurBehavior="restore"
+        topInset={insets.top + SPACING.sm}
+        onClose={onClose}
+        style={styles.sheet}
       >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={() => (isForm ? Keyboard.dismiss() : onClose())}
-          style={[StyleSheet.absoluteFill, styles.backdrop]}
-        />
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          backgroundComponent={null}
-          handleComponent={null}
-          enablePanDownToClose={!isForm}
-          enableOverDrag={false}
-          keyboardBlurBehavior="restore"
-          topInset={insets.top + SPACING.sm}
-          onClose={onClose}
-          style={styles.sheet}
-        >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View
-              style={[
-                styles.content,
-                { paddingBottom: insets.bottom + SPACING.lg },
-              ]}
-            >
-              <View style={styles.header}>
-                <AppText role="heading" variant="title" style={styles.title}>
-                  {title}
-                </AppText>
-                <IconButton icon="close" label="Close" onPress={onClose} />
-              </View>
-              <IsInSheetContext value>{children}</IsInSheetContext>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            style={[
+              styles.content,
+              { paddingBottom: insets.bottom + SPACING.lg },
+            ]}
+          >
+            <View style={styles.header}>
+              <HeaderTitle>{title}</HeaderTitle>
+              <IconButton icon="close" label="Close" onPress={requestClose} />
             </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </View>
-    </Portal>
+            <IsInSheetContext value>{children}</IsInSheetContext>
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Overlay>
   );
 }
 
@@ -117,5 +112,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     marginRight: -SPACING.sm,
   },
-  title: { flex: 1 },
 }));

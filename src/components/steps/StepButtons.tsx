@@ -1,10 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { Button, type ButtonAction } from '../Button';
 
 interface StepButtonsProps {
-  steps: readonly { title: string }[];
+  steps: readonly { title: string; text: string }[];
   stepIndex: number;
   onStepChange(stepIndex: number): void;
   /** Replaces Next on the last step. */
@@ -18,11 +18,21 @@ export function StepButtons({
   finalAction,
 }: StepButtonsProps) {
   const { isLargeText } = useTheme();
+
+  function showStep(index: number): void {
+    const step = steps[index];
+    if (step) {
+      // A screen reader's focus stays on the button.
+      AccessibilityInfo.announceForAccessibility(`${step.title}. ${step.text}`);
+      onStepChange(index);
+    }
+  }
+
   const nextStep = steps[stepIndex + 1];
   const forwardAction = nextStep
     ? {
         label: isLargeText ? 'Next' : `Next: ${nextStep.title}`,
-        onPress: () => onStepChange(stepIndex + 1),
+        onPress: () => showStep(stepIndex + 1),
       }
     : finalAction;
 
@@ -32,7 +42,7 @@ export function StepButtons({
         label="Back"
         variant="secondary"
         isDisabled={stepIndex === 0}
-        onPress={() => onStepChange(stepIndex - 1)}
+        onPress={() => showStep(stepIndex - 1)}
         style={styles.backButton}
       />
       <Button {...forwardAction} style={styles.forwardButton} />

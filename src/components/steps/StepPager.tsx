@@ -8,7 +8,7 @@ import {
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../theme/metrics';
-import { SCREEN_CONTENT_STYLE } from '../layout/ScreenFrame';
+import { ScreenScrollView } from '../layout/ScreenScrollView';
 
 /** A swipe has settled when it is within this fraction of a page boundary. */
 const SETTLED_PAGE_FRACTION = 0.01;
@@ -30,10 +30,19 @@ export function StepPager<Step>({
   const styles = useStyles();
   const pagerRef = useRef<ScrollView>(null);
   const [{ width }, handleLayout] = useLayoutSize();
+  const settledIndexRef = useRef(stepIndex);
+
+  function scrollToStep(): void {
+    settledIndexRef.current = stepIndex;
+    pagerRef.current?.scrollTo({ x: stepIndex * width, animated: false });
+  }
 
   useEffect(() => {
-    pagerRef.current?.scrollTo({ x: stepIndex * width, animated: false });
-  }, [stepIndex, width]);
+    // After a swipe the pager is already there, and `scrollTo` would cancel the next swipe.
+    if (stepIndex !== settledIndexRef.current) {
+      scrollToStep();
+    }
+  });
 
   function handleScroll({
     nativeEvent,
@@ -44,6 +53,7 @@ export function StepPager<Step>({
       nearestIndex !== stepIndex &&
       Math.abs(pageOffset - nearestIndex) < SETTLED_PAGE_FRACTION
     ) {
+      settledIndexRef.current = nearestIndex;
       onStepChange(nearestIndex);
     }
   }
@@ -76,17 +86,17 @@ export function StepPager<Step>({
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
         onScroll={handleScroll}
+        onContentSizeChange={scrollToStep}
       >
         {steps.map((step, index) => (
           <View
             key={index}
+            collapsable={false}
             aria-hidden={index !== stepIndex}
             style={[styles.page, { width }]}
           >
             {Math.abs(index - stepIndex) <= 1 && (
-              <ScrollView contentContainerStyle={SCREEN_CONTENT_STYLE}>
-                {renderStep(step, index)}
-              </ScrollView>
+              <ScreenScrollView>{renderStep(step, index)}</ScreenScrollView>
             )}
           </View>
         ))}

@@ -8,7 +8,8 @@ import type { Waypoint } from '../../storage/records/waypoint';
 import { Button } from '../Button';
 import { CoordinateField } from '../position/CoordinateField';
 import { useCoordinateInput } from '../position/useCoordinateInput';
-import { Sheet, type SheetVisibilityProps } from '../sheets/Sheet';
+import { FormSheet } from '../sheets/FormSheet';
+import type { SheetVisibilityProps } from '../sheets/Sheet';
 import { TextField } from '../TextField';
 import { showToast } from '../ToastHost';
 import { WaypointIconPicker } from './WaypointIconPicker';
@@ -94,13 +95,12 @@ const WaypointForm = observer(function WaypointForm({
 
 export function WaypointFormSheet(props: WaypointFormSheetProps) {
   return (
-    <Sheet
-      isForm
+    <FormSheet
       title={props.waypoint ? 'Edit waypoint' : 'New waypoint'}
       isVisible={props.isVisible}
       onClose={props.onClose}
     >
       <WaypointForm {...props} />
-    </Sheet>
+    </FormSheet>
   );
 }

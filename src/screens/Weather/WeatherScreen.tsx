@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
-import { RefreshControl, ScrollView } from 'react-native';
+import { RefreshControl } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import type { HelpTopic } from '../../components/layout/HelpButton';
 import { Screen } from '../../components/layout/Screen';
-import { SCREEN_CONTENT_STYLE } from '../../components/layout/ScreenFrame';
+import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { showToast } from '../../components/ToastHost';
 import { useLocationWatch } from '../../hooks/useLocationWatch';
 import { useStores } from '../../hooks/useStores';
@@ -81,8 +81,7 @@ export const WeatherScreen = observer(function WeatherScreen() {
         )
       }
     >
-      <ScrollView
-        contentContainerStyle={SCREEN_CONTENT_STYLE}
+      <ScreenScrollView
         refreshControl={
           <RefreshControl
             refreshing={isRefreshing}
@@ -101,7 +100,7 @@ export const WeatherScreen = observer(function WeatherScreen() {
         ) : (
           <MissingForecast onChooseTarget={() => setIsSheetVisible(true)} />
         )}
-      </ScrollView>
+      </ScreenScrollView>
       <TargetSheet
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}

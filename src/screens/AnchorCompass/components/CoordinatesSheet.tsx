@@ -3,10 +3,8 @@ import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { CoordinateField } from '../../../components/position/CoordinateField';
 import { useCoordinateInput } from '../../../components/position/useCoordinateInput';
-import {
-  Sheet,
-  type SheetVisibilityProps,
-} from '../../../components/sheets/Sheet';
+import { FormSheet } from '../../../components/sheets/FormSheet';
+import type { SheetVisibilityProps } from '../../../components/sheets/Sheet';
 import { TextField } from '../../../components/TextField';
 import { DEFAULT_WAYPOINT_ICON } from '../../../data/waypointIcons';
 import { useStores } from '../../../hooks/useStores';
@@ -68,13 +66,12 @@ const CoordinatesForm = observer(function CoordinatesForm({
 
 export function CoordinatesSheet(props: CoordinatesSheetProps) {
   return (
-    <Sheet
-      isForm
+    <FormSheet
       title="New anchor"
       isVisible={props.isVisible}
       onClose={props.onClose}
     >
       <CoordinatesForm {...props} />
-    </Sheet>
+    </FormSheet>
   );
 }

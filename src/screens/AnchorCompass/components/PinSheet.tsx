@@ -4,10 +4,8 @@ import { Banner, type Notice } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { useLocationNotice } from '../../../components/permissions/useLocationNotice';
 import { FixChips } from '../../../components/position/FixChips';
-import {
-  Sheet,
-  type SheetVisibilityProps,
-} from '../../../components/sheets/Sheet';
+import { FormSheet } from '../../../components/sheets/FormSheet';
+import type { SheetVisibilityProps } from '../../../components/sheets/Sheet';
 import { TextField } from '../../../components/TextField';
 import { WaypointIconPicker } from '../../../components/waypoints/WaypointIconPicker';
 import {
@@ -106,8 +104,8 @@ const PinForm = observer(function PinForm({
 
 export function PinSheet(props: SheetVisibilityProps) {
   return (
-    <Sheet isForm title="Pin this spot" {...props}>
+    <FormSheet title="Pin this spot" {...props}>
       <PinForm onClose={props.onClose} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,10 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
-import {
-  Sheet,
-  type SheetVisibilityProps,
-} from '../../../components/sheets/Sheet';
+import { FormSheet } from '../../../components/sheets/FormSheet';
+import type { SheetVisibilityProps } from '../../../components/sheets/Sheet';
 import { TextField } from '../../../components/TextField';
 import { showToast } from '../../../components/ToastHost';
 import { parseElevation } from '../../../domain/barometer/parseElevation';
@@ -93,8 +91,8 @@ const CalibrationForm = observer(function CalibrationForm({
 
 export function AltimeterCalibrationSheet(props: SheetVisibilityProps) {
   return (
-    <Sheet isForm title="Calibrate altitude" {...props}>
+    <FormSheet title="Calibrate altitude" {...props}>
       <CalibrationForm onClose={props.onClose} />
-    </Sheet>
+    </FormSheet>
   );
 }
