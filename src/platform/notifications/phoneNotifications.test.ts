@@ -6,12 +6,17 @@ import notifee, {
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import NativeAlarm from '../specs/NativeAlarm';
+import NativeWakeLock from '../specs/NativeWakeLock';
 import { phoneNotifications } from './phoneNotifications';
 
 jest.mock('@notifee/react-native', () =>
   jest.requireActual('@notifee/react-native/jest-mock'),
 );
 jest.mock('../specs/NativeAlarm', () => ({ createAlarmChannel: jest.fn() }));
+jest.mock('../specs/NativeWakeLock', () => ({
+  scheduleTimedLock: jest.fn(),
+  cancelTimedLock: jest.fn(),
+}));
 
 const TIME_MS = Date.parse('2027-10-16T23:30:00Z');
 
@@ -62,15 +67,29 @@ describe('schedule', () => {
     });
   });
 
-  it('uses WorkManager without the exact alarm permission', async () => {
+  it('uses an inexact alarm that fires in Doze without the exact alarm permission', async () => {
     setAlarmPermission(AndroidNotificationSetting.DISABLED);
 
     const { trigger } = await scheduleNotification('alarm');
 
-    expect(trigger).toEqual({
-      type: TriggerType.TIMESTAMP,
-      timestamp: TIME_MS,
-    });
+    expect(trigger.alarmManager.type).toBe(AlarmType.SET_AND_ALLOW_WHILE_IDLE);
+  });
+
+  it('schedules a wake lock for the time of an alarm', async () => {
+    await scheduleNotification('alarm');
+
+    expect(NativeWakeLock.scheduleTimedLock).toHaveBeenCalledWith(
+      'test',
+      TIME_MS,
+    );
+  });
+
+  it('schedules no wake lock without the exact alarm permission', async () => {
+    setAlarmPermission(AndroidNotificationSetting.DISABLED);
+
+    await scheduleNotification('alarm');
+
+    expect(NativeWakeLock.scheduleTimedLock).not.toHaveBeenCalled();
   });
 
   it('loops the alarm on the channel that NativeAlarm creates', async () => {
@@ -138,6 +157,12 @@ it('cancels each id', async () => {
     ['first'],
     ['second'],
   ]);
+});
+
+it('cancels the wake lock of a cancelled notification', async () => {
+  await phoneNotifications.cancel(['first']);
+
+  expect(NativeWakeLock.cancelTimedLock).toHaveBeenCalledWith('first');
 });
 
 it('lists the displayed ids', async () => {

@@ -3,7 +3,6 @@ import notifee, {
   AndroidNotificationSetting,
   TriggerType,
   type Notification,
-  type TimestampTrigger,
 } from '@notifee/react-native';
 import type {
   LocalNotification,
@@ -11,6 +10,7 @@ import type {
   Notifications,
 } from '../../services/Notifications';
 import NativeAlarm from '../specs/NativeAlarm';
+import NativeWakeLock from '../specs/NativeWakeLock';
 import { buildNotification } from './buildNotification';
 import { NOTIFICATION_KINDS } from './notificationKinds';
 
@@ -20,14 +20,23 @@ export const phoneNotifications: Notifications = {
   },
 
   async schedule(notification, timeMs) {
+    const type = await selectAlarmType(notification.kind);
     await notifee.createTriggerNotification(
       await prepareNotification(notification),
-      await buildTrigger(notification.kind, timeMs),
+      {
+        type: TriggerType.TIMESTAMP,
+        timestamp: timeMs,
+        alarmManager: { type },
+      },
     );
+    // Notifee's receiver returns, and the CPU may sleep, before the notification is posted.
+    if (type === AlarmType.SET_ALARM_CLOCK) {
+      await NativeWakeLock?.scheduleTimedLock(notification.id, timeMs);
+    }
   },
 
   async cancel(ids) {
-    await Promise.all(ids.map((id) => notifee.cancelNotification(id)));
+    await Promise.all(ids.map(cancelNotification));
   },
 
   getScheduledIds: () => notifee.getTriggerNotificationIds(),
@@ -54,19 +63,19 @@ async function prepareNotification(
   });
 }
 
-async function buildTrigger(
-  kind: NotificationKind,
-  timestamp: number,
-): Promise<TimestampTrigger> {
-  const trigger: TimestampTrigger = { type: TriggerType.TIMESTAMP, timestamp };
+async function selectAlarmType(kind: NotificationKind): Promise<AlarmType> {
   const { android } = await notifee.getNotificationSettings();
-  // Without the permission Notifee silently drops an exact alarm. A WorkManager job is late at worst.
+  // Without the permission Notifee silently drops an exact alarm. Its default,
+  // a WorkManager job, can wait for hours in Doze.
   if (android.alarm === AndroidNotificationSetting.DISABLED) {
-    return trigger;
+    return AlarmType.SET_AND_ALLOW_WHILE_IDLE;
   }
-  const type =
-    kind === 'alarm'
-      ? AlarmType.SET_ALARM_CLOCK
-      : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
-  return { ...trigger, alarmManager: { type } };
+  return kind === 'alarm'
+    ? AlarmType.SET_ALARM_CLOCK
+    : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
+}
+
+async function cancelNotification(id: string): Promise<void> {
+  await notifee.cancelNotification(id);
+  await NativeWakeLock?.cancelTimedLock(id);
 }

@@ -88,6 +88,10 @@
             tools:replace="android:foregroundServiceType" />
 
         <receiver
+            android:name=".device.WakeLockReceiver"
+            android:exported="false" />
+
+        <receiver
             android:name=".notifications.BootReceiver"
             android:exported="false">
             <intent-filter>
