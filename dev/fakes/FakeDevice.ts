@@ -1,5 +1,6 @@
 import type {
   BatteryState,
+  ColorScheme,
   Device,
   LocaleSettings,
 } from '../../src/services/Device';
@@ -15,6 +16,7 @@ export class FakeDevice implements Device {
   fontScale = 1;
   battery: BatteryState | null = { level: 0.72, isCharging: false };
   freeSpaceBytes: number | null = 18.4e9;
+  colorScheme: ColorScheme | null = null;
   isKeptAwake = false;
   readonly vibrations: string[] = [];
 
@@ -32,6 +34,10 @@ export class FakeDevice implements Device {
 
   async getFreeSpaceBytes(): Promise<number | null> {
     return this.freeSpaceBytes;
+  }
+
+  setColorScheme(scheme: ColorScheme | null): void {
+    this.colorScheme = scheme;
   }
 
   setKeepAwake(isEnabled: boolean): void {

@@ -2,7 +2,7 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
-import { PixelRatio, Platform, Vibration } from 'react-native';
+import { Appearance, PixelRatio, Platform, Vibration } from 'react-native';
 import DeviceInfo from 'react-native-device-info';
 import {
   getCountry,
@@ -44,6 +44,8 @@ export const phoneDevice: Device = {
     return byteCount > 0 ? byteCount : null;
   },
 
+  setColorScheme: (scheme) =>
+    Appearance.setColorScheme(scheme ?? 'unspecified'),
   setKeepAwake: (isEnabled) =>
     isEnabled ? activateKeepAwake() : deactivateKeepAwake(),
   vibrate: (pattern) => Vibration.vibrate(VIBRATION_PATTERNS_MS[pattern]),

@@ -11,6 +11,8 @@ export interface LocaleSettings {
   uses24HourClock: boolean;
 }
 
+export type ColorScheme = 'light' | 'dark';
+
 export interface Device {
   readonly platform: 'ios' | 'android';
   readonly appVersion: string;
@@ -21,6 +23,8 @@ export interface Device {
   getBatteryState(): Promise<BatteryState | null>;
   /** Null when the OS does not report it. */
   getFreeSpaceBytes(): Promise<number | null>;
+  /** Applies to system bars, dialogs and pickers. Null follows the system setting. */
+  setColorScheme(scheme: ColorScheme | null): void;
   setKeepAwake(isEnabled: boolean): void;
   vibrate(pattern: 'confirmation' | 'warning'): void;
 }

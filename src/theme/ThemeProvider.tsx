@@ -1,32 +1,39 @@
 import { observer } from 'mobx-react-lite';
-import { useMemo, type PropsWithChildren } from 'react';
+import { useEffect, useMemo, type PropsWithChildren } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { useStores } from '../hooks/useStores';
+import type { ColorScheme } from '../services/Device';
 import type { Settings } from '../storage/records/settings';
-import type { ThemeName } from './colors';
 import { createTheme, ThemeContext } from './theme';
 
-function selectThemeName(settings: Settings, isSystemDark: boolean): ThemeName {
-  if (settings.batterySaverOn && settings.theme !== 'night') {
+/** Null when the theme follows the system. */
+function selectColorScheme({
+  theme,
+  batterySaverOn,
+}: Settings): ColorScheme | null {
+  if (batterySaverOn || theme === 'night') {
     return 'dark';
   }
-  if (settings.theme === 'system') {
-    return isSystemDark ? 'dark' : 'light';
-  }
-  return settings.theme;
+  return theme === 'system' ? null : theme;
 }
 
 export const ThemeProvider = observer(function ThemeProvider({
   children,
 }: PropsWithChildren) {
-  const { preferences, device } = useStores();
-  const name = selectThemeName(
-    preferences.settings,
-    useColorScheme() === 'dark',
-  );
+  const { preferences, device, services } = useStores();
+  const { settings } = preferences;
+  const colorScheme = selectColorScheme(settings);
+  const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const name =
+    settings.theme === 'night' ? 'night' : (colorScheme ?? systemColorScheme);
   const theme = useMemo(
     () => createTheme(name, device.fontScale),
     [name, device.fontScale],
+  );
+
+  useEffect(
+    () => services.device.setColorScheme(colorScheme),
+    [services, colorScheme],
   );
 
   return (
