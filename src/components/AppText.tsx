@@ -7,6 +7,7 @@ interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'center' | 'right';
+  'aria-live'?: 'polite';
 }
 
 /** Applies the system text size itself, so that each variant has its own limit. */
@@ -20,6 +21,8 @@ export function AppText({
   const { colors, fontScale } = useTheme();
   return (
     <Text
+      // Unlike `View`, the native `Text` ignores `aria-live`.
+      accessibilityLiveRegion={textProps['aria-live']}
       allowFontScaling={false}
       style={[
         getTextStyle(variant, fontScale),
