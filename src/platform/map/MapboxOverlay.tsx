@@ -6,11 +6,17 @@ import {
   SymbolLayer,
 } from '@rnmapbox/maps';
 import { memo } from 'react';
+import { PixelRatio, Platform } from 'react-native';
 import { findNearestFeatureId } from '../../domain/map/overlays/findNearestFeatureId';
 import type {
   MapLayer,
   MapOverlay,
 } from '../../domain/map/overlays/MapOverlay';
+import { MIN_TOUCH_SIZE } from '../../theme/metrics';
+
+/** The library measures a hitbox in points on iOS and in physical pixels on Android. */
+const HITBOX_SIZE =
+  MIN_TOUCH_SIZE * (Platform.OS === 'android' ? PixelRatio.get() : 1);
 
 /** A font stack of the Outdoors style, so that its style pack contains the glyphs. */
 const LABEL_FONTS = ['DIN Pro Medium', 'Arial Unicode MS Regular'];
@@ -60,6 +66,7 @@ export const MapboxOverlay = memo(function MapboxOverlay({
     <ShapeSource
       id={overlay.id}
       shape={overlay.data}
+      hitbox={{ width: HITBOX_SIZE, height: HITBOX_SIZE }}
       onPress={overlay.isPressable ? handlePress : undefined}
     >
       {overlay.layers.map(renderLayer)}
