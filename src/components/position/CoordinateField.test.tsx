@@ -65,7 +65,7 @@ describe('CoordinateField in a sheet', () => {
   it('warns about a distant position', async () => {
     await renderForm();
 
-    typeText('36.5, 84.25');
+    typeText('38.5, -84.25');
 
     expect(screen.getByText(/That is far away/)).toBeOnTheScreen();
   });

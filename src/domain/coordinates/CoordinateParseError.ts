@@ -3,7 +3,7 @@ const USER_MESSAGES = {
   tooLong: 'That is too much text. Paste only the position.',
   unknownFormat:
     'This is not a position that Backbearing can read. Use latitude and longitude, MGRS, UTM or a Plus Code.',
-  webLink: 'Web links cannot be read. Paste the coordinates instead.',
+  webLink: 'This link cannot be read offline. Paste the coordinates instead.',
   conflictingPositions:
     'This text holds positions that disagree. Paste only one.',
   missingAxis: 'Give both latitude and longitude, latitude first.',
@@ -15,6 +15,8 @@ const USER_MESSAGES = {
     'The dash could be a minus sign or a separator. Put a comma after the latitude.',
   swappedAxes:
     'Latitude and longitude look swapped. Put the latitude first, or add N or S and E or W.',
+  missingSign:
+    'A minus sign looks missing, because this is far from you. Add N or S after the latitude, and E or W after the longitude.',
   invalidHemispheres:
     'Give the latitude N or S and the longitude E or W, both before or both after the numbers.',
   signWithHemisphere: 'Use a minus sign or a hemisphere letter, not both.',
@@ -27,7 +29,7 @@ const USER_MESSAGES = {
   invalidBand: 'The letter after the zone must be from C to X, and not I or O.',
   missingBand: 'Add the band letter after the zone, as in 30U.',
   missingZone:
-    'MGRS starts with a zone, such as 30U. National grids and polar grids cannot be read.',
+    'Ask for the zone and letters before the digits, as in 30U XC. National grids and polar grids cannot be read.',
   invalidMgrsDigits:
     'MGRS needs 4, 6, 8 or 10 digits, half for the easting and half for the northing.',
   invalidMgrsSquare:

@@ -1,13 +1,18 @@
 import { computeDistanceM } from '../geodesy/greatCircle';
 import type { LatLon } from '../geodesy/LatLon';
-import { CoordinateParseError } from './CoordinateParseError';
+import {
+  CoordinateParseError,
+  type ParseFailureReason,
+} from './CoordinateParseError';
 import { extractCoordinateTexts } from './parsers/extractCoordinateTexts';
+import { findEmbeddedCoordinates } from './parsers/findEmbeddedCoordinates';
 import { parseGeoUri } from './parsers/parseGeoUri';
 import { parseLatLon } from './parsers/parseLatLon';
 import { parseMgrs } from './parsers/parseMgrs';
 import { parsePlusCode } from './parsers/parsePlusCode';
 import { parseUtm } from './parsers/parseUtm';
 import type { RecognizedCoordinate } from './parsers/RecognizedCoordinate';
+import { replaceSpokenWords } from './parsers/replaceSpokenWords';
 
 /** These limits bound the time that the regular expressions can take. */
 const MAX_TEXT_LENGTH = 5000;
@@ -15,6 +20,13 @@ const MAX_VALUE_LENGTH = 300;
 
 /** Covers the rounding of the printed formats. */
 const AGREEMENT_TOLERANCE_M = 5;
+
+/** The failures that words in or around a position cause. */
+const WORDING_FAILURE_REASONS: ParseFailureReason[] = [
+  'unknownFormat',
+  'webLink',
+  'invalidPlusCode',
+];
 
 function recognizeValue(
   text: string,
@@ -25,7 +37,7 @@ function recognizeValue(
   }
   const coordinate =
     parseGeoUri(text) ??
-    parseMgrs(text) ??
+    parseMgrs(text, reference) ??
     parsePlusCode(text, reference) ??
     parseUtm(text, reference) ??
     parseLatLon(text, reference);
@@ -35,6 +47,33 @@ function recognizeValue(
     );
   }
   return coordinate;
+}
+
+/** Reads `text` as written, then as spoken, then as a message that contains positions. */
+function recognizeText(
+  text: string,
+  reference?: LatLon,
+): RecognizedCoordinate[] {
+  const symbolText = replaceSpokenWords(text);
+  let firstError: CoordinateParseError | undefined;
+  for (const value of [text, symbolText]) {
+    try {
+      return [recognizeValue(value, reference)];
+    } catch (error) {
+      if (
+        !(error instanceof CoordinateParseError) ||
+        !WORDING_FAILURE_REASONS.includes(error.reason)
+      ) {
+        throw error;
+      }
+      firstError ??= error;
+    }
+  }
+  const values = findEmbeddedCoordinates(symbolText);
+  if (values.length === 0 && firstError) {
+    throw firstError;
+  }
+  return values.map((value) => recognizeValue(value, reference));
 }
 
 /**
@@ -49,7 +88,7 @@ export function recognizeCoordinate(
     throw new CoordinateParseError('tooLong');
   }
   const [mostPrecise, ...others] = extractCoordinateTexts(text)
-    .map((value) => recognizeValue(value, referencePosition))
+    .flatMap((value) => recognizeText(value, referencePosition))
     .sort((first, second) => first.cellSizeM - second.cellSizeM);
   if (mostPrecise === undefined) {
     throw new CoordinateParseError('empty');

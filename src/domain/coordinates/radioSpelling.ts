@@ -6,7 +6,7 @@ const LETTER_WORDS =
   'Alfa Bravo Charlie Delta Echo Foxtrot Golf Hotel India Juliett Kilo Lima Mike November Oscar Papa Quebec Romeo Sierra Tango Uniform Victor Whiskey X-ray Yankee Zulu';
 const DIGIT_WORDS = 'Zero Wun Too Tree Fower Fife Six Seven Ait Niner';
 
-const GRID_WORDS: Record<string, string> = {
+export const GRID_WORDS: Record<string, string> = {
   ...Object.fromEntries(
     LETTER_WORDS.split(' ').map((word) => [word.charAt(0), word]),
   ),

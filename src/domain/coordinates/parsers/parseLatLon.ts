@@ -22,13 +22,16 @@ const SYMBOL_REPLACEMENTS: [RegExp, string][] = [
   [/ ?([°'"])/g, '$1 '],
   [/ +/g, ' '],
   [/^ |[ ,;.]+$/g, ''],
+  [/ (?:AND|BY) /, ' '],
+  // Aviation writes 5130.04N 00007.48W and 513003N 0000729W.
+  [/^(\d\d)(\d\d(?:\.\d+)? ?[NS][ ,]*\d{3})(?=\d\d\D)/, '$1 $2 '],
+  [/^(\d\d)(\d\d)(\d\d ?[NS][ ,]*\d{3})(\d\d)(?=\d\d\D)/, '$1 $2 $3 $4 '],
 ];
 
 const LAT_FIRST_PATTERN = /^LAT ?([^LEW]+?)[ ,;]*LON ?([^LNS]+)$/;
 const LON_FIRST_PATTERN = /^LON ?([^LNS]+?)[ ,;]*LAT ?([^LEW]+)$/;
 const ANGLE_CHARACTERS_PATTERN = /^[\d NSEW°'".,;+-]+$/;
 
-/** Axes look swapped when the position is distant and its transpose is nearby. */
 const NEARBY_DISTANCE_M = 100_000;
 const DISTANT_DISTANCE_M = 500_000;
 
@@ -52,18 +55,38 @@ function resolveCommas(text: string): string {
   return text.replace(/(\d),(?=\d)/g, '$1.');
 }
 
-function areAxesSwapped({ lat, lon }: LatLon, reference?: LatLon): boolean {
+/** True when `position` is distant and `alternative` is nearby. */
+function isMorePlausible(
+  alternative: LatLon,
+  position: LatLon,
+  reference?: LatLon,
+): boolean {
+  return (
+    reference !== undefined &&
+    computeDistanceM(reference, position) > DISTANT_DISTANCE_M &&
+    computeDistanceM(reference, alternative) < NEARBY_DISTANCE_M
+  );
+}
+
+function areAxesSwapped(position: LatLon, reference?: LatLon): boolean {
+  const { lat, lon } = position;
   if (Math.abs(lon) > 90 || Math.abs(lat) > 180) {
     return false;
   }
-  if (Math.abs(lat) > 90) {
-    return true;
-  }
   return (
-    reference !== undefined &&
-    computeDistanceM(reference, { lat, lon }) > DISTANT_DISTANCE_M &&
-    computeDistanceM(reference, { lat: lon, lon: lat }) < NEARBY_DISTANCE_M
+    Math.abs(lat) > 90 ||
+    isMorePlausible({ lat: lon, lon: lat }, position, reference)
   );
+}
+
+/** Speakers often omit the sign that every position in their region has. */
+function isSignMissing(position: LatLon, reference?: LatLon): boolean {
+  const { lat, lon } = position;
+  return [
+    { lat, lon: -Math.abs(lon) },
+    { lat: -Math.abs(lat), lon },
+    { lat: -Math.abs(lat), lon: -Math.abs(lon) },
+  ].some((alternative) => isMorePlausible(alternative, position, reference));
 }
 
 function getFormatName(componentCount: number): string {
@@ -94,8 +117,8 @@ export function parseLatLon(
   const lat = parseAngle(latText);
   const lon = parseAngle(lonText);
 
-  const areAxesNamed =
-    anglesText !== symbolText || HEMISPHERE_PATTERN.test(anglesText);
+  const hasHemispheres = HEMISPHERE_PATTERN.test(anglesText);
+  const areAxesNamed = anglesText !== symbolText || hasHemispheres;
   const areDegreesMarked = latText.includes('°') && lonText.includes('°');
   if (
     !areAxesNamed &&
@@ -110,8 +133,12 @@ export function parseLatLon(
   ) {
     throw new CoordinateParseError('swappedAxes');
   }
+  const position = createPosition(lat.valueDeg, lon.valueDeg);
+  if (!hasHemispheres && isSignMissing(position, reference)) {
+    throw new CoordinateParseError('missingSign');
+  }
   return {
-    position: createPosition(lat.valueDeg, lon.valueDeg),
+    position,
     formatName: getFormatName(Math.max(lat.componentCount, lon.componentCount)),
     cellSizeM: 0,
   };
