@@ -10,6 +10,7 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import Share from 'react-native-share';
 import type { SharedFile, Sharing } from '../services/Sharing';
 import { logError } from '../utils/logError';
+import { encodeBase64Text } from './base64Text';
 import { sanitizeFileName } from './sanitizeFileName';
 
 /** The library's Android file provider serves only the cache directory. */
@@ -65,7 +66,7 @@ async function writeExport(
   await writeFile(path, '', 'utf8');
   try {
     for await (const chunk of file.chunks) {
-      await appendFile(path, chunk, 'utf8');
+      await appendFile(path, encodeBase64Text(chunk), 'base64');
     }
   } catch (error) {
     // A partial file may have filled the disk, which would stop a recording from saving.

@@ -45,9 +45,9 @@ function pickDocument(text, reportedSize = Buffer.byteLength(text)) {
   return phoneDocumentPicker.pickDocument();
 }
 
-async function readText(document) {
+async function readText(document, options) {
   let text = '';
-  for await (const chunk of document.readChunks()) {
+  for await (const chunk of document.readChunks(options)) {
     text += chunk;
   }
   return text;
@@ -98,11 +98,14 @@ describe('phoneDocumentPicker', () => {
     },
   );
 
-  it('decodes several chunks of multi-byte text', async () => {
-    const text = '富士山é'.repeat(READ_CHUNK_BYTES / 2);
+  it.each([false, true])(
+    'decodes several chunks of multi-byte text with isStrict %p',
+    async (isStrict) => {
+      const text = '富士山é'.repeat(READ_CHUNK_BYTES / 2);
 
-    expect(await readText(await pickDocument(text))).toBe(text);
-  });
+      expect(await readText(await pickDocument(text), { isStrict })).toBe(text);
+    },
+  );
 
   it('deletes its copy on release', async () => {
     const document = await pickDocument('<gpx/>');

@@ -18,6 +18,7 @@ import type {
   PickedDocument,
 } from '../services/DocumentPicker';
 import { logError } from '../utils/logError';
+import { decodeBase64Text } from './base64Text';
 
 /** react-native-fs decodes in JavaScript, so one large read would block the JS thread. */
 export const READ_CHUNK_BYTES = 32_768;
@@ -65,8 +66,8 @@ async function createDocument({
     name: name ?? '',
     // A provider that does not know the size reports null or 0.
     sizeBytes: size || (await stat(await getCopyPath())).size,
-    async *readChunks() {
-      yield* readFileChunks(await getCopyPath());
+    async *readChunks({ isStrict } = { isStrict: false }) {
+      yield* readFileChunks(await getCopyPath(), isStrict);
     },
     release() {
       if (copyPath !== null) {
@@ -99,7 +100,10 @@ async function countContinuationBytes(
   return bytes.search(/[^\x80-\xBF]|$/);
 }
 
-async function* readFileChunks(path: string): AsyncGenerator<string> {
+async function* readFileChunks(
+  path: string,
+  isStrict: boolean,
+): AsyncGenerator<string> {
   const { size } = await stat(path);
   let start = 0;
   // On Android, a read that starts at the end of the file rejects.
@@ -108,7 +112,9 @@ async function* readFileChunks(path: string): AsyncGenerator<string> {
     if (end < size) {
       end += await countContinuationBytes(path, end);
     }
-    yield await read(path, end - start, start, 'utf8');
+    yield isStrict
+      ? decodeBase64Text(await read(path, end - start, start, 'base64'))
+      : await read(path, end - start, start, 'utf8');
     start = end;
   }
 }

@@ -1,8 +1,11 @@
 export interface PickedDocument {
   name: string;
   sizeBytes: number;
-  /** Decodes the file as UTF-8, in pieces. Check `sizeBytes` first. */
-  readChunks(): AsyncIterable<string>;
+  /**
+   * Decodes the file as UTF-8, in pieces. Check `sizeBytes` first. An invalid byte
+   * becomes U+FFFD, or with `isStrict`, which is much faster, throws a `URIError`.
+   */
+  readChunks(options?: { isStrict: boolean }): AsyncIterable<string>;
   /** Deletes the app's temporary copy, if there is one. Call it when done. */
   release(): void;
 }

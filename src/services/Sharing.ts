@@ -3,7 +3,7 @@ export interface SharedFile {
   baseName: string;
   extension: string;
   mimeType: string;
-  /** Written as UTF-8, so a large file is never one string in memory. */
+  /** Each is encoded as UTF-8 separately, so it must have no unpaired surrogate. */
   chunks: AsyncIterable<string> | Iterable<string>;
 }
 

@@ -52,6 +52,23 @@ async function serializeEntries(entries) {
 
 describe('parseBackup', () => {
   it.each([
+    [0, 'notBackup'],
+    [2, 'damaged'],
+  ])(
+    'reports invalid UTF-8 after %i lines as %s',
+    async (lineCount, reason) => {
+      async function* readChunks() {
+        yield* backupLines.slice(0, lineCount).map((line) => `${line}\n`);
+        throw new URIError('URI malformed');
+      }
+
+      await expect(
+        collectItems(parseBackup(readChunks())),
+      ).rejects.toMatchObject({ reason });
+    },
+  );
+
+  it.each([
     ['a byte order mark', (text) => `\uFEFF${text}`],
     ['CRLF line endings', (text) => text.replaceAll('\n', '\r\n')],
     ['no final line feed', (text) => text.trimEnd()],

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { TimeSlicer } from '../../utils/TimeSlicer';
-import { BackupError } from './BackupError';
+import { BackupError, type BackupErrorReason } from './BackupError';
 import {
   BACKUP_FORMAT,
   BACKUP_FORMAT_VERSION,
@@ -23,6 +23,22 @@ interface Line {
   text: string;
   lineNumber: number;
   isTerminated: boolean;
+}
+
+async function* reportInvalidUtf8(
+  chunks: AsyncIterable<string>,
+): AsyncGenerator<string> {
+  let reason: BackupErrorReason = 'notBackup';
+  try {
+    for await (const chunk of chunks) {
+      yield chunk;
+      reason = 'damaged';
+    }
+  } catch (error) {
+    throw error instanceof URIError
+      ? new BackupError(reason, 'The file must be UTF-8 text')
+      : error;
+  }
 }
 
 /** Holds one chunk and one line in memory at a time. */
@@ -93,7 +109,7 @@ export async function* parseBackup(
 ): AsyncGenerator<BackupEntry> {
   const timeSlicer = new TimeSlicer();
   const validator = new EntryOrderValidator();
-  for await (const line of splitLines(chunks)) {
+  for await (const line of splitLines(reportInvalidUtf8(chunks))) {
     if (line.lineNumber === 1) {
       assertSupportedVersion(line.text);
     }

@@ -6,7 +6,7 @@ import {
   type BackupEntry,
 } from './backupFormat';
 
-/** react-native-fs encodes in JavaScript, so one large write would block the JS thread. */
+/** Encoding one large write would block the JS thread. */
 export const OUTPUT_CHUNK_LENGTH = 32_768;
 
 function serializeEntry(entry: BackupEntry): string {

@@ -40,7 +40,7 @@ async function* readFileChunks(
   { signal, onProgress }: TaskOptions,
 ): AsyncGenerator<string> {
   let readLength = 0;
-  for await (const chunk of file.readChunks()) {
+  for await (const chunk of file.readChunks({ isStrict: true })) {
     yield chunk;
     assertNotAborted(signal);
     // A backup is nearly all ASCII, so characters approximate bytes.
