@@ -1,4 +1,5 @@
-const SLICE_DURATION_MS = 20;
+/** Less than a frame, because Android runs timers once per frame. */
+const SLICE_DURATION_MS = 12;
 
 /** Splits a long computation so that the JS thread can render and take input. */
 export class TimeSlicer {

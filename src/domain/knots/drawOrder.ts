@@ -51,22 +51,24 @@ function isSameStrand(upper: SampleNode, lower: SampleNode): boolean {
   );
 }
 
-/** Raises `upper` above `lower` and shadows `lower`, if one hides the other. */
-function stackPair(upper: SampleNode, lower: SampleNode): void {
-  const width = (upper.rope.width + lower.rope.width) / 2;
-  const deltaX = (upper.x - lower.x) / width;
-  const deltaY = (upper.y - lower.y) / width;
-  const squaredDistance = deltaX * deltaX + deltaY * deltaY;
-  const needsLayer = upper.layer <= lower.layer && squaredDistance < 1;
-  const needsShadow =
-    !lower.isShadowed && squaredDistance < SHADOW_DISTANCE * SHADOW_DISTANCE;
-  if (
-    (needsLayer || needsShadow) &&
-    upper.depth - lower.depth > MIN_DEPTH_GAP * width &&
-    !isSameStrand(upper, lower)
-  ) {
-    upper.layer = Math.max(upper.layer, lower.layer + 1);
-    lower.isShadowed ||= needsShadow;
+/** Raises `upper` above each of `neighbors` that it hides, and shadows those. */
+function stackAbove(upper: SampleNode, neighbors: readonly SampleNode[]): void {
+  const { x, y, depth, rope } = upper;
+  // From the top, so that the lower layers need no distance test.
+  for (const lower of neighbors.toReversed()) {
+    if (lower.isShadowed && lower.layer < upper.layer) {
+      continue;
+    }
+    const width = (rope.width + lower.rope.width) / 2;
+    const distance = Math.hypot(x - lower.x, y - lower.y);
+    if (
+      distance < width &&
+      depth - lower.depth > MIN_DEPTH_GAP * width &&
+      !isSameStrand(upper, lower)
+    ) {
+      upper.layer = Math.max(upper.layer, lower.layer + 1);
+      lower.isShadowed ||= distance < SHADOW_DISTANCE * width;
+    }
   }
 }
 
@@ -82,9 +84,10 @@ class SampleGrid {
       Math.floor(sample.y / this.cellSize) * GRID_ROW_STRIDE +
       Math.floor(sample.x / this.cellSize);
     for (const keyOffset of NEIGHBOR_KEY_OFFSETS) {
-      this.cells
-        .get(key + keyOffset)
-        ?.forEach((lower) => stackPair(sample, lower));
+      const neighbors = this.cells.get(key + keyOffset);
+      if (neighbors) {
+        stackAbove(sample, neighbors);
+      }
     }
     const cell = this.cells.get(key) ?? [];
     cell.push(sample);

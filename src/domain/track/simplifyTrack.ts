@@ -5,7 +5,7 @@ import type { LatLon } from '../geodesy/LatLon';
 import type { PathPoint } from './PathPoint';
 import { createPlaneProjection } from './planeProjection';
 
-const TOLERANCE_M = 1.5;
+const DEFAULT_TOLERANCE_M = 1.5;
 export const MAX_TAIL_POINT_COUNT = 200;
 
 export type Polyline = readonly LatLon[];
@@ -20,7 +20,7 @@ export interface SimplifiedTrack {
 
 export const EMPTY_TRACK: SimplifiedTrack = { finishedParts: [], tail: [] };
 
-function simplifyPolyline(line: Polyline): Polyline {
+function simplifyPolyline(line: Polyline, toleranceM: number): Polyline {
   const [origin] = line;
   if (origin === undefined) {
     return line;
@@ -31,23 +31,24 @@ function simplifyPolyline(line: Polyline): Polyline {
     return { x, y, lat: position.lat, lon: position.lon };
   });
   // simplify-js returns a subset of the objects that it receives.
-  const keptVertices = simplify(vertices, TOLERANCE_M) as typeof vertices;
+  const keptVertices = simplify(vertices, toleranceM) as typeof vertices;
   return keptVertices.map(({ lat, lon }) => ({ lat, lon }));
 }
 
 export function extendTrack(
   track: SimplifiedTrack,
   points: readonly PathPoint[],
+  toleranceM = DEFAULT_TOLERANCE_M,
 ): SimplifiedTrack {
   const newParts: Polyline[] = [];
   let tail = [...track.tail];
   for (const point of points) {
     const lastPoint = tail[tail.length - 1];
     if (lastPoint && lastPoint.segmentIndex !== point.segmentIndex) {
-      newParts.push(simplifyPolyline(tail));
+      newParts.push(simplifyPolyline(tail, toleranceM));
       tail = [];
     } else if (lastPoint && tail.length >= MAX_TAIL_POINT_COUNT) {
-      newParts.push(simplifyPolyline(tail));
+      newParts.push(simplifyPolyline(tail, toleranceM));
       tail = [lastPoint];
     }
     tail.push(point);
@@ -65,13 +66,14 @@ export function extendTrack(
 export async function simplifyTrack(
   points: readonly PathPoint[],
   timeSlicer = new TimeSlicer(),
+  toleranceM = DEFAULT_TOLERANCE_M,
 ): Promise<Polyline[]> {
   let track = EMPTY_TRACK;
   for (const batch of splitIntoBatches(points, MAX_TAIL_POINT_COUNT)) {
-    track = extendTrack(track, batch);
+    track = extendTrack(track, batch, toleranceM);
     await timeSlicer.yieldIfDue();
   }
   return points.length === 0
     ? []
-    : [...track.finishedParts, simplifyPolyline(track.tail)];
+    : [...track.finishedParts, simplifyPolyline(track.tail, toleranceM)];
 }

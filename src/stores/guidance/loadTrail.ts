@@ -4,6 +4,9 @@ import { simplifyTrack, type Polyline } from '../../domain/track/simplifyTrack';
 import { TimeSlicer } from '../../utils/TimeSlicer';
 import type { AppStores } from '../AppStores';
 
+/** Relative to the trail's length, because the whole trail is drawn in one view. */
+const LINE_TOLERANCE_RATIO = 1e-4;
+
 /** A trip is followed back to its start, and a route forwards to its end. */
 export interface TrailSource {
   kind: 'trip' | 'route';
@@ -45,9 +48,14 @@ export async function loadTrail(
   const points = await (isTrip ? stores.trips : stores.routes).loadPoints(
     source.id,
   );
+  const trail = await buildTrail(
+    isTrip ? points.toReversed() : points,
+    timeSlicer,
+  );
+  const toleranceM = LINE_TOLERANCE_RATIO * trail.end.alongM;
   return {
-    lines: await simplifyTrack(points, timeSlicer),
-    trail: await buildTrail(isTrip ? points.toReversed() : points, timeSlicer),
+    trail,
+    lines: await simplifyTrack(points, timeSlicer, toleranceM),
     isIncomplete: points.length < expectedPointCount,
   };
 }
