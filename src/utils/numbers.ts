@@ -1,6 +1,19 @@
+import { getElement } from './arrays';
+
 export function clamp(value: number, min: number, max: number): number {
   'worklet';
   return Math.min(max, Math.max(min, value));
+}
+
+/** `values` must not be empty. */
+export function computeMedian(values: readonly number[]): number {
+  const sortedValues = [...values].sort((first, second) => first - second);
+  const middleIndex = (sortedValues.length - 1) / 2;
+  return (
+    (getElement(sortedValues, Math.floor(middleIndex)) +
+      getElement(sortedValues, Math.ceil(middleIndex))) /
+    2
+  );
 }
 
 /** Formats with thousands separators and a typographic minus: `−1,012.5`. */

@@ -16,6 +16,14 @@ export function toIsoString(timeMs: number): string {
   return new Date(timeMs).toISOString();
 }
 
+export function truncateToMinute(timeMs: number): number {
+  return Math.floor(timeMs / MS_PER_MINUTE) * MS_PER_MINUTE;
+}
+
+export function roundUpToMinute(durationMs: number): number {
+  return Math.ceil(durationMs / MS_PER_MINUTE) * MS_PER_MINUTE;
+}
+
 /** `04:12` below one hour, then `2:48:07`. */
 export function formatTimer(durationMs: number): string {
   const totalSeconds = Math.max(0, Math.floor(durationMs / MS_PER_SECOND));

@@ -6,7 +6,7 @@ import {
   sampleRope,
 } from '../../../test/support/knots/analyzeCrossings';
 import { computeKnotDeterminant } from '../../../test/support/knots/computeKnotDeterminant';
-import { findCrossings } from '../../domain/knots/crossings';
+import { findCrossings } from '../../../test/support/knots/crossings';
 import { KNOT_STEPS } from './knotSteps';
 
 const LOOSE_STEP_INDEX = -2;

@@ -1,5 +1,5 @@
 import { sampleRope } from '../../../test/support/knots/analyzeCrossings';
-import { findCrossings } from '../../domain/knots/crossings';
+import { findCrossings } from '../../../test/support/knots/crossings';
 import { computeDrawOrder } from '../../domain/knots/drawOrder';
 import { createKnotDrawing } from '../../domain/knots/knotDrawing';
 import { tracePath } from '../../domain/knots/tracePath';

@@ -14,8 +14,8 @@ const RETURNING_NODE_COUNT = 8;
 
 const CELL_OFFSETS = [-1, 0, 1];
 
-type TrailPoint = LatLon & { altM: number | null };
-type PathNode = TrailPoint & WalkingLeg;
+type ElevatedPosition = LatLon & { altM: number | null };
+type PathNode = ElevatedPosition & WalkingLeg;
 
 export interface ReturnLeg extends WalkingLeg {
   isReturning: boolean;
@@ -23,7 +23,7 @@ export interface ReturnLeg extends WalkingLeg {
 
 /** The path from `point` to the start through `node`, which is `stepM` away. */
 function createNode(
-  { lat, lon, altM }: TrailPoint,
+  { lat, lon, altM }: ElevatedPosition,
   node: PathNode,
   stepM: number,
 ): PathNode {
@@ -49,7 +49,7 @@ export class ReturnPath {
   private readonly nodesByCell = new Map<string, PathNode[]>();
   private readonly project: ReturnType<typeof createPlaneProjection>;
 
-  constructor({ lat, lon, altM }: TrailPoint) {
+  constructor({ lat, lon, altM }: ElevatedPosition) {
     this.lastNode = { lat, lon, altM, distanceM: 0, climbM: 0 };
     this.lastPoint = this.lastNode;
     this.project = createPlaneProjection(this.lastNode);
@@ -62,7 +62,7 @@ export class ReturnPath {
     return { distanceM, climbM, isReturning };
   }
 
-  addPoint(point: TrailPoint): void {
+  addPoint(point: ElevatedPosition): void {
     this.distanceSinceNodeM += computeDistanceM(this.lastPoint, point);
     this.lastPoint = point;
     if (computeDistanceM(point, this.lastNode) < NODE_SPACING_M) {

@@ -1,6 +1,10 @@
 import type { Formatter } from '../../utils/Formatter';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../utils/timeConstants';
-import { formatDuration } from '../../utils/timeFormat';
+import {
+  formatDuration,
+  roundUpToMinute,
+  truncateToMinute,
+} from '../../utils/timeFormat';
 import type { Daylight } from '../astronomy/daylight';
 import { estimateWalkingTimeMs, type PaceSample } from '../track/walkingTime';
 import type { Alert } from './alert';
@@ -30,9 +34,9 @@ export function planTurnAround(
   paceSample: PaceSample,
   { phase, nextCivilDuskMs }: Daylight,
 ): TurnAroundPlan | null {
-  const returnDurationMs =
-    Math.ceil(estimateWalkingTimeMs(leg, paceSample) / MS_PER_MINUTE) *
-    MS_PER_MINUTE;
+  const returnDurationMs = roundUpToMinute(
+    estimateWalkingTimeMs(leg, paceSample),
+  );
   if (
     phase === 'night' ||
     nextCivilDuskMs === null ||
@@ -41,7 +45,7 @@ export function planTurnAround(
   ) {
     return null;
   }
-  const darkMs = Math.floor(nextCivilDuskMs / MS_PER_MINUTE) * MS_PER_MINUTE;
+  const darkMs = truncateToMinute(nextCivilDuskMs);
   return {
     turnAroundMs: darkMs - returnDurationMs - REST_ALLOWANCE_MS,
     returnDurationMs,

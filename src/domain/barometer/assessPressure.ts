@@ -4,8 +4,8 @@ import { matchesDailyCycle } from './dailyCycle';
 import { isLevel, MAX_LEVEL_CHANGE_M } from './isLevel';
 import type { PressureSample } from './PressureSample';
 
-export const STORM_FALL_HPA = 3;
-export const STORM_WINDOW_MS = 3 * MS_PER_HOUR;
+const STORM_FALL_HPA = 3;
+const STORM_WINDOW_MS = 3 * MS_PER_HOUR;
 
 /** After a gap in sampling, the window extends back to a sample up to this old. */
 const MAX_WINDOW_MS = 2 * STORM_WINDOW_MS;

@@ -1,5 +1,5 @@
+import { computeMedian } from '../../utils/numbers';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../utils/timeConstants';
-import { computeMedian } from './computeMedian';
 import { isLevel } from './isLevel';
 import type { PressureSample } from './PressureSample';
 

@@ -1,7 +1,7 @@
+import { computeMedian } from '../../utils/numbers';
 import { computeDistanceM } from '../geodesy/greatCircle';
 import type { LatLon } from '../geodesy/LatLon';
 import { MAX_ACCURACY_M, type LocationFix } from '../geodesy/LocationFix';
-import { computeMedian } from './computeMedian';
 
 const MAX_ALTITUDE_ACCURACY_M = 30;
 

@@ -1,6 +1,6 @@
 import { getElement } from '../../utils/arrays';
+import { computeMedian } from '../../utils/numbers';
 import { MS_PER_HOUR } from '../../utils/timeConstants';
-import { computeMedian } from './computeMedian';
 import type { PressureSample } from './PressureSample';
 
 export const MAX_LEVEL_CHANGE_M = 20;

@@ -1,10 +1,10 @@
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../utils/timeConstants';
-import { toIsoString } from '../../utils/timeFormat';
+import { toIsoString, truncateToMinute } from '../../utils/timeFormat';
 import type { LatLon } from '../geodesy/LatLon';
 import type { LocationFix } from '../geodesy/LocationFix';
 
 export const MAX_GRACE_MIN = 120;
-export const MAX_DURATION_DAYS = 30;
+const MAX_DURATION_DAYS = 30;
 export const MAX_NOTE_LENGTH = 1000;
 
 export const CHECK_IN_STATES = [
@@ -36,6 +36,7 @@ export interface CheckIn {
 }
 
 export interface CheckInPlan {
+  /** A whole minute, so that the displayed time is the deadline. */
   backByMs: number;
   graceMin: number;
   note: string;
@@ -78,11 +79,6 @@ export function isOverdue(checkIn: CheckIn, nowMs: number): boolean {
     checkIn.state === 'overdue' ||
     (checkIn.state === 'active' && nowMs >= getOverdueAtMs(checkIn))
   );
-}
-
-/** Back-by times are whole minutes, so that the displayed time is the deadline. */
-export function truncateToMinute(timeMs: number): number {
-  return Math.floor(timeMs / MS_PER_MINUTE) * MS_PER_MINUTE;
 }
 
 /** Counts from `nowMs` once back-by has passed, so that the result is in the future. */

@@ -1,11 +1,11 @@
 import dayjs from 'dayjs';
 import type { Formatter } from '../../utils/Formatter';
+import { MS_PER_DAY, MS_PER_HOUR } from '../../utils/timeConstants';
 import {
-  MS_PER_DAY,
-  MS_PER_HOUR,
-  MS_PER_MINUTE,
-} from '../../utils/timeConstants';
-import { formatDuration, formatTimer } from '../../utils/timeFormat';
+  formatDuration,
+  formatTimer,
+  roundUpToMinute,
+} from '../../utils/timeFormat';
 import { getBackByMs, getOverdueAtMs, type CheckIn } from './checkIn';
 
 /** `19:30` today, and otherwise `tomorrow at 07:00`. */
@@ -21,7 +21,7 @@ export function formatDeadline(
 
 /** `2 h 48 min`, rounded up as the difference between two displayed times is. */
 export function formatMinutesLeft(durationMs: number): string {
-  return formatDuration(Math.ceil(durationMs / MS_PER_MINUTE) * MS_PER_MINUTE);
+  return formatDuration(roundUpToMinute(durationMs));
 }
 
 /** `0:17:59`, with the hours so that it cannot be read as a clock time, or `3 days`. */

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import type { Formatter } from '../../utils/Formatter';
 import { formatAge } from '../../utils/timeFormat';
+import type { LatLon } from '../geodesy/LatLon';
 import {
   isStaleFix,
   MAX_ACCURACY_M,
@@ -18,6 +19,8 @@ export const DETAIL_LABELS = {
   datum: 'Datum',
 };
 
+export const DATUM_LINE = `${DETAIL_LABELS.datum}: WGS 84`;
+
 /** `3 s ago`, or `age unknown` when the clock was set back after the fix. */
 export function formatFixAge(fix: LocationFix, nowMs: number): string {
   return fix.timeMs > nowMs && isStaleFix(fix, nowMs)
@@ -30,6 +33,26 @@ export function formatQualifiedValue({
   qualifier,
 }: FormattedCoordinate): string {
   return qualifier === null ? value : `${value} (${qualifier})`;
+}
+
+export function listCoordinateLines(
+  position: LatLon,
+  coordOrder: readonly CoordinateFormat[],
+): string[] {
+  return formatAllCoordinates(position, coordOrder).map(
+    (coordinate) => `${coordinate.name}: ${formatQualifiedValue(coordinate)}`,
+  );
+}
+
+export function listElevationLines(
+  elevationM: number | null,
+  formatter: Formatter,
+): string[] {
+  return elevationM === null
+    ? []
+    : [
+        `${DETAIL_LABELS.elevation}: ${formatter.formatLength(elevationM).text}`,
+      ];
 }
 
 function formatStaleWarning(fix: LocationFix, nowMs: number): string {
@@ -64,21 +87,15 @@ export function formatShareText(
   formatter: Formatter,
   nowMs: number,
 ): string {
-  const lines = isStaleFix(fix, nowMs)
+  const titleLines = isStaleFix(fix, nowMs)
     ? ['Last known position', formatStaleWarning(fix, nowMs)]
     : ['My position'];
-  for (const coordinate of formatAllCoordinates(fix, coordOrder)) {
-    lines.push(`${coordinate.name}: ${formatQualifiedValue(coordinate)}`);
-  }
-  lines.push(formatAccuracyDetail(fix, formatter));
-  if (fix.altM !== null) {
-    lines.push(
-      `${DETAIL_LABELS.elevation}: ${formatter.formatLength(fix.altM).text}`,
-    );
-  }
-  lines.push(
+  return [
+    ...titleLines,
+    ...listCoordinateLines(fix, coordOrder),
+    formatAccuracyDetail(fix, formatter),
+    ...listElevationLines(fix.altM, formatter),
     `${DETAIL_LABELS.time}: ${dayjs(fix.timeMs).format('D MMM YYYY HH:mm [UTC]Z')}`,
-    `${DETAIL_LABELS.datum}: WGS 84`,
-  );
-  return lines.join('\n');
+    DATUM_LINE,
+  ].join('\n');
 }

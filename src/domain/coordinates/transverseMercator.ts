@@ -1,9 +1,9 @@
 // The series and symbols are those of Snyder, "Map Projections: A Working
 // Manual" (USGS, 1987), with the meridian arc expanded in the third flattening.
 // The inverse adds a seventh-order term for the wide zones of Svalbard.
+import { RADIANS_PER_DEGREE } from '../geodesy/angles';
 import type { LatLon } from '../geodesy/LatLon';
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 const FLATTENING = 1 / 298.257223563;
 /** The WGS 84 semi-major axis times UTM's central scale factor. */
 const SCALED_AXIS_M = 6_378_137 * 0.9996;

@@ -42,10 +42,7 @@ export function convertToUtm(position: LatLon): UtmCoordinate | null {
   if (lat < MIN_LAT || lat >= MAX_LAT) {
     return null;
   }
-  const lon =
-    position.lon >= -180 && position.lon < 180
-      ? position.lon
-      : normalizeSignedAngle(position.lon);
+  const lon = normalizeSignedAngle(position.lon);
   const zone = getZone(lat, lon);
   const { xM, yM } = projectPosition(lat, lon - getCentralMeridianDeg(zone));
   const bandIndex = Math.floor((Math.floor(lat) - MIN_LAT) / BAND_HEIGHT_DEG);

@@ -13,7 +13,7 @@ export interface Entitlement {
 export type AccessState = 'free' | 'active' | 'grace' | 'ended';
 
 export const OFFLINE_GRACE_DAYS = 7;
-export const OFFLINE_GRACE_MS = OFFLINE_GRACE_DAYS * MS_PER_DAY;
+const OFFLINE_GRACE_MS = OFFLINE_GRACE_DAYS * MS_PER_DAY;
 
 /** Returns Infinity when `expiresAt` is null. */
 export function getExpiryMs({ expiresAt }: Entitlement): number {

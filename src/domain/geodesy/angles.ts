@@ -1,6 +1,9 @@
+/** For inner loops, where a call to `toRadians` is a large part of the cost. */
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
 export function toRadians(angleDeg: number): number {
   'worklet';
-  return (angleDeg * Math.PI) / 180;
+  return angleDeg * RADIANS_PER_DEGREE;
 }
 
 export function toDegrees(angleRad: number): number {
@@ -17,7 +20,15 @@ export function normalizeBearing(angleDeg: number): number {
 /** Wraps a longitude or a difference of bearings into [-180, 180). */
 export function normalizeSignedAngle(angleDeg: number): number {
   'worklet';
-  return normalizeBearing(angleDeg + 180) - 180;
+  // Wrapping would round an angle that is already in range.
+  return angleDeg >= -180 && angleDeg < 180
+    ? angleDeg
+    : normalizeBearing(angleDeg + 180) - 180;
+}
+
+/** The side of a clockwise-positive angle. */
+export function describeSide(angleDeg: number): string {
+  return angleDeg > 0 ? 'right' : 'left';
 }
 
 /** Whole degrees from `0°` to `359°`. The caller labels it true or magnetic. */

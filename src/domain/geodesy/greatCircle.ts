@@ -1,22 +1,23 @@
 import {
   normalizeBearing,
   normalizeSignedAngle,
+  RADIANS_PER_DEGREE,
   toDegrees,
   toRadians,
 } from './angles';
 import type { LatLon } from './LatLon';
 
 export const EARTH_RADIUS_M = 6_371_000;
-export const METRES_PER_DEGREE_LATITUDE = (EARTH_RADIUS_M * Math.PI) / 180;
+export const METRES_PER_DEGREE_LATITUDE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 /** Haversine distance. */
 export function computeDistanceM(from: LatLon, to: LatLon): number {
-  const sinHalfLat = Math.sin(toRadians(to.lat - from.lat) / 2);
-  const sinHalfLon = Math.sin(toRadians(to.lon - from.lon) / 2);
+  const sinHalfLat = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
+  const sinHalfLon = Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2);
   const haversine =
     sinHalfLat * sinHalfLat +
-    Math.cos(toRadians(from.lat)) *
-      Math.cos(toRadians(to.lat)) *
+    Math.cos(from.lat * RADIANS_PER_DEGREE) *
+      Math.cos(to.lat * RADIANS_PER_DEGREE) *
       sinHalfLon *
       sinHalfLon;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));

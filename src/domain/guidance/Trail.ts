@@ -1,7 +1,7 @@
-import { getElement } from '../../utils/arrays';
+import { findMinBy, getElement } from '../../utils/arrays';
 import { clamp } from '../../utils/numbers';
-import { normalizeSignedAngle } from '../geodesy/angles';
 import { computeDistanceM } from '../geodesy/greatCircle';
+import { interpolatePosition } from '../geodesy/interpolatePosition';
 import type { LatLon } from '../geodesy/LatLon';
 import { createPlaneProjection } from '../track/planeProjection';
 
@@ -40,9 +40,7 @@ function isLocalMinimum(
 }
 
 export function selectNearestMatch(matches: readonly TrailMatch[]): TrailMatch {
-  return matches.reduce((nearest, match) =>
-    match.distanceM < nearest.distanceM ? match : nearest,
-  );
+  return findMinBy(matches, (match) => match.distanceM);
 }
 
 /** A polyline in the direction of travel. Edge `i` joins vertices `i` and `i + 1`. */
@@ -141,11 +139,10 @@ export class Trail {
       return to;
     }
     const fraction = (alongM - from.alongM) / (to.alongM - from.alongM);
+    const { lat, lon } = interpolatePosition(from, to, fraction);
     return {
-      lat: from.lat + fraction * (to.lat - from.lat),
-      lon: normalizeSignedAngle(
-        from.lon + fraction * normalizeSignedAngle(to.lon - from.lon),
-      ),
+      lat,
+      lon,
       alongM,
       climbM: from.climbM + fraction * (to.climbM - from.climbM),
       isInGap: to.isInGap,

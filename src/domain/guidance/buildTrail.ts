@@ -3,6 +3,7 @@ import { TimeSlicer } from '../../utils/TimeSlicer';
 import { computeDistanceM } from '../geodesy/greatCircle';
 import { Hysteresis } from '../track/filter/Hysteresis';
 import type { PathPoint } from '../track/PathPoint';
+import { ELEVATION_HYSTERESIS_M } from '../track/summarizeTrack';
 import { Trail, type TrailPoint } from './Trail';
 
 /** Drops the jitter that an imported track records at rest. */
@@ -10,7 +11,6 @@ const MIN_EDGE_LENGTH_M = 2;
 
 /** A shorter break between two segments is within sight, and needs no warning. */
 const MIN_GAP_LENGTH_M = 50;
-const CLIMB_HYSTERESIS_M = 3;
 const BATCH_POINT_COUNT = 500;
 
 /** `points` is in the direction of travel and must not be empty. Straight lines join its segments. */
@@ -38,7 +38,7 @@ export async function buildTrail(
         hasElevation = true;
         climbM += Math.max(
           0,
-          hysteresis.addAltitude(point.altM, CLIMB_HYSTERESIS_M),
+          hysteresis.addAltitude(point.altM, ELEVATION_HYSTERESIS_M),
         );
       }
       const lengthM = computeDistanceM(previous, point);

@@ -1,4 +1,4 @@
-import { normalizeSignedAngle } from '../geodesy/angles';
+import { describeSide, normalizeSignedAngle } from '../geodesy/angles';
 
 /** About the error of a calibrated phone compass. */
 const MAX_STRAIGHT_AHEAD_DEG = 5;
@@ -16,5 +16,5 @@ export function describeTurn(headingDeg: number, bearingDeg: number): string {
   if (magnitudeDeg >= MIN_TURN_AROUND_DEG) {
     return 'Turn around';
   }
-  return `Turn ${turnDeg > 0 ? 'right' : 'left'} ${magnitudeDeg}°`;
+  return `Turn ${describeSide(turnDeg)} ${magnitudeDeg}°`;
 }

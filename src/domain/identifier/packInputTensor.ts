@@ -1,4 +1,4 @@
-export const INPUT_SIDE_PX = 224;
+const INPUT_SIDE_PX = 224;
 export const INPUT_SHAPE = [1, INPUT_SIDE_PX, INPUT_SIDE_PX, 3];
 
 /** At this size the input tensor is an 87.5 % centre crop. */

@@ -11,9 +11,7 @@ interface StrokeStyle
     Pick<Stroke, 'shade' | 'isRounded' | 'opacity'>,
     Pick<PathSource, 'shape' | 'overlapCount' | 'tipSampleCount'> {
   fragmentName: keyof Fragments;
-
   widthRatio: number;
-
   material?: Material;
 }
 

@@ -2,7 +2,7 @@ import { clamp } from '../../utils/numbers';
 import { normalizeSignedAngle, toDegrees, toRadians } from '../geodesy/angles';
 import { EARTH_RADIUS_M } from '../geodesy/greatCircle';
 import type { LatLon } from '../geodesy/LatLon';
-import type { PlanePoint } from '../track/planeProjection';
+import type { PlanePoint, PlaneSize } from '../track/planeProjection';
 import type { Bounds } from './bounds';
 
 export const TILE_SIZE_PX = 512;
@@ -72,7 +72,7 @@ export function computeMetresPerPixel(lat: number, zoom: number): number {
 /** The north-up camera at which `bounds` fills a centred area of the given size. */
 export function fitCamera(
   bounds: Bounds,
-  { width, height }: { width: number; height: number },
+  { width, height }: PlaneSize,
 ): Camera {
   const topLeft = projectToPixel({ lat: bounds.maxLat, lon: bounds.minLon }, 0);
   const bottomRight = projectToPixel(

@@ -4,7 +4,7 @@ export const BLOOD_TYPES = ['A+', 'A−', 'B+', 'B−', 'AB+', 'AB−', 'O+', 'O
 export const MAX_CONTACT_COUNT = 4;
 
 /** Android truncates notification text at 1,024 characters, which would drop the contacts. */
-export const MAX_SUMMARY_VALUE_LENGTH = 180;
+const MAX_SUMMARY_VALUE_LENGTH = 180;
 
 export interface EmergencyContact {
   name: string;

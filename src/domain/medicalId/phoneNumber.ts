@@ -1,5 +1,5 @@
-/** Contacts apps add these direction and zero-width marks to a copied number. */
-const FORMAT_CHARACTERS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
+import { removeFormatCharacters } from '../../utils/removeFormatCharacters';
+
 const SEPARATORS = /[\s().\-\u2010-\u2015\u2212]/g;
 
 /** "+44 (0)20 …": the trunk prefix is not dialled after a country code. */
@@ -14,9 +14,7 @@ const NUMBER_WITH_EXTENSION =
 /** Returns the `tel:` URL of `phone`, or null unless it is exactly one number. */
 export function createDialUrl(phone: string): string | null {
   const [, number, extension] =
-    phone
-      .normalize('NFKC')
-      .replace(FORMAT_CHARACTERS, '')
+    removeFormatCharacters(phone.normalize('NFKC'))
       .trim()
       .replace(TRUNK_PREFIX, '$1')
       .replace(SEPARATORS, '')

@@ -1,4 +1,5 @@
 import {
+  describeSide,
   formatBearing,
   normalizeSignedAngle,
   toRadians,
@@ -30,7 +31,7 @@ export function describeNorthOffset({
   if (Math.abs(offsetDeg) === 180) {
     return 'Facing true south';
   }
-  return `${Math.abs(offsetDeg)}° ${offsetDeg > 0 ? 'right' : 'left'} of true north`;
+  return `${Math.abs(offsetDeg)}° ${describeSide(offsetDeg)} of true north`;
 }
 
 /** Says how to move the camera onto `target`. */
@@ -45,7 +46,7 @@ export function describeAim(camera: SkyDirection, target: SkyTarget): string {
     Math.abs(turnDeg) * Math.cos(toRadians(target.altitudeDeg)) >
       ON_TARGET_TOLERANCE_DEG
   ) {
-    moves.push(`turn ${turnDeg > 0 ? 'right' : 'left'} ${Math.abs(turnDeg)}°`);
+    moves.push(`turn ${describeSide(turnDeg)} ${Math.abs(turnDeg)}°`);
   }
   if (Math.abs(tiltDeg) > ON_TARGET_TOLERANCE_DEG) {
     moves.push(`tilt ${tiltDeg > 0 ? 'up' : 'down'} ${Math.abs(tiltDeg)}°`);
@@ -75,5 +76,5 @@ export function describeReference({
     return `The ${bodyName} is almost overhead, so it gives no direction now.`;
   }
   const turnDeg = Math.round(normalizeSignedAngle(-azimuthDeg));
-  return `The ${bodyName} is at ${formatBearing(azimuthDeg)} true. Face it, and north is ${Math.abs(turnDeg)}° to your ${turnDeg > 0 ? 'right' : 'left'}.`;
+  return `The ${bodyName} is at ${formatBearing(azimuthDeg)} true. Face it, and north is ${Math.abs(turnDeg)}° to your ${describeSide(turnDeg)}.`;
 }

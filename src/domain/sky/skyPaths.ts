@@ -1,8 +1,8 @@
 import { clamp } from '../../utils/numbers';
+import type { PlanePoint } from '../track/planeProjection';
 import {
   projectVector,
   projectVisibleVector,
-  type ScreenPoint,
   type SkyCamera,
 } from './skyProjection';
 import type { SceneLine, SceneStar } from './skyScene';
@@ -10,7 +10,7 @@ import type { SceneLine, SceneStar } from './skyScene';
 const ZERO_MAGNITUDE_RADIUS_PX = 3;
 const RADIUS_PX_PER_MAGNITUDE = 0.55;
 
-function formatPoint({ x, y }: ScreenPoint): string {
+function formatPoint({ x, y }: PlanePoint): string {
   'worklet';
   return `${x.toFixed(1)} ${y.toFixed(1)}`;
 }

@@ -12,6 +12,7 @@ import {
   type Vector3,
 } from '../compass/vector';
 import { normalizeSignedAngle, toDegrees, toRadians } from '../geodesy/angles';
+import type { PlanePoint, PlaneSize } from '../track/planeProjection';
 
 /** Along the long side of a typical main camera's 4:3 image (26 mm equivalent). */
 export const CAMERA_FIELD_OF_VIEW_DEG = 67;
@@ -25,18 +26,8 @@ const MIN_DEPTH = 0.1;
 
 const MAX_ARROW_TURN_DEG = 45;
 
-interface ViewSize {
-  width: number;
-  height: number;
-}
-
-export interface ScreenPoint {
-  x: number;
-  y: number;
-}
-
 /** A pinhole camera. Its axes are unit vectors in the axes east, true north, up. */
-export interface SkyCamera extends ViewSize {
+export interface SkyCamera extends PlaneSize {
   right: Vector3;
   up: Vector3;
   /** Out of the screen, opposite to the direction of view. */
@@ -47,7 +38,7 @@ export interface SkyCamera extends ViewSize {
 /** Matches a portrait camera image that is cropped to cover the view. */
 export function createSkyCamera(
   trueAttitude: Quaternion,
-  { width, height }: ViewSize,
+  { width, height }: PlaneSize,
   fieldOfViewDeg: number,
 ): SkyCamera {
   'worklet';
@@ -66,7 +57,7 @@ export function createSkyCamera(
 export function projectVector(
   camera: SkyCamera,
   vector: Vector3,
-): ScreenPoint | null {
+): PlanePoint | null {
   'worklet';
   const depth = -computeDotProduct(vector, camera.backward);
   if (depth < MIN_DEPTH) {
@@ -83,7 +74,7 @@ export function projectVector(
 export function projectVisibleVector(
   camera: SkyCamera,
   vector: Vector3,
-): ScreenPoint | null {
+): PlanePoint | null {
   'worklet';
   const point = projectVector(camera, vector);
   const isVisible =
@@ -116,7 +107,7 @@ export function computeEdgeArrow(
   camera: SkyCamera,
   vector: Vector3,
   insetPx: number,
-): (ScreenPoint & { angleDeg: number }) | null {
+): (PlanePoint & { angleDeg: number }) | null {
   'worklet';
   if (projectVisibleVector(camera, vector) !== null) {
     return null;

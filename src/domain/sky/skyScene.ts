@@ -5,7 +5,7 @@ import {
   type Star,
   type StarName,
 } from '../../data/sky/namedStars';
-import { getElement } from '../../utils/arrays';
+import { findMinBy, getElement } from '../../utils/arrays';
 import { computeMagnitude, type Vector3 } from '../compass/vector';
 import type { LatLon } from '../geodesy/LatLon';
 import { toWorldVector } from './skyDirection';
@@ -83,9 +83,7 @@ export function buildSkyScene(position: LatLon, timeMs: number): SkyScene {
     labels: CONSTELLATIONS.filter(({ isLabelHidden }) => !isLabelHidden)
       .map(({ name, lines }) => ({
         name,
-        vector: toVectors(lines.flat()).reduce((highest, star) =>
-          star.z > highest.z ? star : highest,
-        ),
+        vector: findMinBy(toVectors(lines.flat()), (star) => -star.z),
       }))
       .filter(({ vector }) => vector.z > 0),
   };

@@ -1,4 +1,4 @@
-import { splitIntoBatches } from '../../utils/arrays';
+import { findMinBy, splitIntoBatches } from '../../utils/arrays';
 import { TimeSlicer } from '../../utils/TimeSlicer';
 import { computeDistanceM } from '../geodesy/greatCircle';
 import type { LatLon } from '../geodesy/LatLon';
@@ -17,18 +17,14 @@ export interface ProfileSample {
 export function findHighestSample(
   samples: readonly ProfileSample[],
 ): ProfileSample {
-  return samples.reduce((best, sample) =>
-    sample.altM > best.altM ? sample : best,
-  );
+  return findMinBy(samples, (sample) => -sample.altM);
 }
 
 /** `samples` must not be empty. */
 export function findLowestSample(
   samples: readonly ProfileSample[],
 ): ProfileSample {
-  return samples.reduce((best, sample) =>
-    sample.altM < best.altM ? sample : best,
-  );
+  return findMinBy(samples, (sample) => sample.altM);
 }
 
 /** `samples` must not be empty. */
@@ -36,11 +32,7 @@ export function findNearestSample(
   samples: readonly ProfileSample[],
   distanceM: number,
 ): ProfileSample {
-  const getOffsetM = (sample: ProfileSample) =>
-    Math.abs(sample.distanceM - distanceM);
-  return samples.reduce((best, sample) =>
-    getOffsetM(sample) < getOffsetM(best) ? sample : best,
-  );
+  return findMinBy(samples, (sample) => Math.abs(sample.distanceM - distanceM));
 }
 
 /** Keeps both ends and both extremes, so that no summit or valley is cut off. */

@@ -7,6 +7,11 @@ export interface PlanePoint {
   y: number;
 }
 
+export interface PlaneSize {
+  width: number;
+  height: number;
+}
+
 /** Projects to metres east (`x`) and north (`y`) of `origin`, also across 180°. */
 export function createPlaneProjection(
   origin: LatLon,

@@ -5,7 +5,7 @@ import { Hysteresis } from './filter/Hysteresis';
 import { computeMovingTimeMs } from './movingTime';
 import type { PathPoint } from './PathPoint';
 
-const ELEVATION_HYSTERESIS_M = 3;
+export const ELEVATION_HYSTERESIS_M = 3;
 const BATCH_POINT_COUNT = 500;
 
 export interface TrackSummary {

@@ -1,6 +1,10 @@
 import { getElement } from '../../utils/arrays';
 import type { LatLon } from '../geodesy/LatLon';
-import { createPlaneProjection, type PlanePoint } from './planeProjection';
+import {
+  createPlaneProjection,
+  type PlanePoint,
+  type PlaneSize,
+} from './planeProjection';
 import type { Polyline } from './simplifyTrack';
 
 /** Keeps the first steps of a trip from filling the whole drawing. */
@@ -19,7 +23,7 @@ export interface Viewport {
 /** Centres `positions`, which must not be empty, in a drawing of the given size. */
 export function fitViewport(
   positions: readonly LatLon[],
-  { width, height }: { width: number; height: number },
+  { width, height }: PlaneSize,
   paddingPx: number,
 ): Viewport {
   const project = createPlaneProjection(getElement(positions, 0));

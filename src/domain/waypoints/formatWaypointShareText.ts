@@ -1,9 +1,9 @@
 import type { Formatter } from '../../utils/Formatter';
 import type { CoordinateFormat } from '../coordinates/CoordinateFormat';
-import { formatAllCoordinates } from '../coordinates/notations';
 import {
-  DETAIL_LABELS,
-  formatQualifiedValue,
+  DATUM_LINE,
+  listCoordinateLines,
+  listElevationLines,
 } from '../coordinates/positionText';
 import type { LatLon } from '../geodesy/LatLon';
 
@@ -13,14 +13,10 @@ export function formatWaypointShareText(
   coordOrder: readonly CoordinateFormat[],
   formatter: Formatter,
 ): string {
-  const lines = [`Waypoint: ${waypoint.name}`];
-  for (const coordinate of formatAllCoordinates(waypoint, coordOrder)) {
-    lines.push(`${coordinate.name}: ${formatQualifiedValue(coordinate)}`);
-  }
-  if (waypoint.elevationM !== null) {
-    const elevation = formatter.formatLength(waypoint.elevationM);
-    lines.push(`${DETAIL_LABELS.elevation}: ${elevation.text}`);
-  }
-  lines.push(`${DETAIL_LABELS.datum}: WGS 84`);
-  return lines.join('\n');
+  return [
+    `Waypoint: ${waypoint.name}`,
+    ...listCoordinateLines(waypoint, coordOrder),
+    ...listElevationLines(waypoint.elevationM, formatter),
+    DATUM_LINE,
+  ].join('\n');
 }

@@ -1,7 +1,7 @@
 import { KNOT_STEPS } from '../../../src/data/knots/knotSteps';
-import { findCrossings } from '../../../src/domain/knots/crossings';
 import { SAMPLES_PER_WIDTH } from '../../../src/domain/knots/drawOrder';
 import { sampleSpline } from '../../../src/domain/knots/spline';
+import { findCrossings } from './crossings';
 
 export function sampleRope({ points, width }) {
   return sampleSpline(points, width / SAMPLES_PER_WIDTH).samples;

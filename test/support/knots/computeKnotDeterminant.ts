@@ -1,4 +1,4 @@
-import { findCrossings } from '../../../src/domain/knots/crossings';
+import { findCrossings } from './crossings';
 
 const CLOSURE_DEPTH = 1000;
 

@@ -1,3 +1,4 @@
+import { removeFormatCharacters } from '../../../utils/removeFormatCharacters';
 import { CoordinateParseError } from '../CoordinateParseError';
 import { NOTATION_NAMES } from '../notations';
 import { DETAIL_LABELS } from '../positionText';
@@ -14,13 +15,10 @@ const WARNING_PATTERN = new RegExp(`\\((?:${DETAIL_LABEL}):[^()]*\\)`, 'g');
 const OTHER_DATUM_PATTERN = /DATUM:(?!\s*WGS[ -]?84)/;
 const FORMAT_PREFIX_PATTERN = /^(?:MGRS|USNG|UTM|PLUS CODE):? ?/;
 const DATUM_SUFFIX_PATTERN = /,? \(?WGS[ -]?84\)?$/;
-/** Zero-width and text direction marks, which messaging apps insert. */
-const INVISIBLE_PATTERN = /[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g;
 const DASH_PATTERN = /[\u2010-\u2015\u2212]/g;
 
 function normalizeValue(text: string): string {
-  return text
-    .replace(INVISIBLE_PATTERN, '')
+  return removeFormatCharacters(text)
     .replace(DASH_PATTERN, '-')
     .replace(/\s+/g, ' ')
     .trim()

@@ -1,5 +1,5 @@
 import type { Feature } from 'geojson';
-import { getElement } from '../../../utils/arrays';
+import { findMinBy, getElement } from '../../../utils/arrays';
 import { computeDistanceM } from '../../geodesy/greatCircle';
 import type { LatLon } from '../../geodesy/LatLon';
 
@@ -8,20 +8,16 @@ export function findNearestFeatureId(
   features: readonly Feature[],
   position: LatLon,
 ): string | null {
-  let nearestId: string | null = null;
-  let nearestDistanceM = Infinity;
-  for (const { geometry, properties } of features) {
-    if (geometry.type !== 'Point' || typeof properties?.id !== 'string') {
-      continue;
-    }
-    const distanceM = computeDistanceM(position, {
-      lon: getElement(geometry.coordinates, 0),
-      lat: getElement(geometry.coordinates, 1),
-    });
-    if (distanceM < nearestDistanceM) {
-      nearestId = properties.id;
-      nearestDistanceM = distanceM;
-    }
-  }
-  return nearestId;
+  const points = features.flatMap(({ geometry, properties }) =>
+    geometry.type === 'Point' && typeof properties?.id === 'string'
+      ? {
+          id: properties.id,
+          lon: getElement(geometry.coordinates, 0),
+          lat: getElement(geometry.coordinates, 1),
+        }
+      : [],
+  );
+  return points.length === 0
+    ? null
+    : findMinBy(points, (point) => computeDistanceM(position, point)).id;
 }

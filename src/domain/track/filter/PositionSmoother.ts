@@ -1,6 +1,6 @@
 import { MS_PER_SECOND } from '../../../utils/timeConstants';
-import { normalizeSignedAngle } from '../../geodesy/angles';
 import { computeDestination } from '../../geodesy/greatCircle';
+import { interpolatePosition } from '../../geodesy/interpolatePosition';
 import type { LatLon } from '../../geodesy/LatLon';
 import type { LocationFix } from '../../geodesy/LocationFix';
 import { computeSampleWeight } from './ExponentialAverage';
@@ -32,16 +32,13 @@ export class PositionSmoother {
       ? PREDICTED_TIME_CONSTANT_MS
       : TIME_CONSTANT_MS_PER_ACCURACY_M * fix.accuracyM;
     const weight = computeSampleWeight(intervalMs, timeConstantMs);
-    const { lat, lon } = prediction ?? this.position;
-    const position = {
-      lat: lat + weight * (fix.lat - lat),
-      lon: normalizeSignedAngle(
-        lon + weight * normalizeSignedAngle(fix.lon - lon),
-      ),
-    };
-    this.position = position;
+    this.position = interpolatePosition(
+      prediction ?? this.position,
+      fix,
+      weight,
+    );
     this.timeMs = fix.timeMs;
-    return position;
+    return this.position;
   }
 }
 

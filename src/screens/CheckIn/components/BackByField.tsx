@@ -6,15 +6,15 @@ import { Gradient } from '../../../components/Gradient';
 import { Icon } from '../../../components/Icon';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Touchable } from '../../../components/Touchable';
-import {
-  truncateToMinute,
-  validateBackBy,
-} from '../../../domain/checkIn/checkIn';
+import { validateBackBy } from '../../../domain/checkIn/checkIn';
 import { formatMinutesLeft } from '../../../domain/checkIn/checkInText';
 import { useStores } from '../../../hooks/useStores';
 import { RADIUS, SPACING } from '../../../theme/metrics';
 import { MS_PER_HOUR } from '../../../utils/timeConstants';
-import { formatRelativeDate } from '../../../utils/timeFormat';
+import {
+  formatRelativeDate,
+  truncateToMinute,
+} from '../../../utils/timeFormat';
 import { BackByPicker } from './BackByPicker';
 
 const PRESET_HOURS = [1, 2, 4, 8];

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
-import { truncateToMinute } from '../../../domain/checkIn/checkIn';
 import { useStores } from '../../../hooks/useStores';
 import { useTheme } from '../../../theme/theme';
+import { truncateToMinute } from '../../../utils/timeFormat';
 
 interface BackByPickerProps {
   /** Null hides the picker. */

@@ -1,5 +1,5 @@
-import { getElement } from '../../utils/arrays';
-import type { RopePoint } from './KnotDiagram';
+import type { RopePoint } from '../../../src/domain/knots/KnotDiagram';
+import { getElement } from '../../../src/utils/arrays';
 
 /** One of the two passes of a line through a crossing. */
 export interface CrossingPass {
