@@ -1,85 +1,15 @@
 // Runs the steps of a release build that need no platform SDK: codegen, Metro and hermesc.
-import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
-import { join } from 'node:path';
+import { buildBundle, runReactNativeCommand } from './bundles/buildBundle';
 import { checkBundle } from './bundles/checkBundle';
-
-const PLATFORMS = ['android', 'ios'];
-const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
-  darwin: 'osx-bin/hermesc',
-  linux: 'linux64-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
-};
-
-function runReactNativeCommand(
-  command: string,
-  options: Record<string, string>,
-): void {
-  const args = Object.entries(options).flatMap(([name, value]) => [
-    `--${name}`,
-    value,
-  ]);
-  execFileSync(
-    process.execPath,
-    ['node_modules/react-native/cli.js', command, ...args],
-    { stdio: 'inherit' },
-  );
-}
-
-function compileBytecode(bundlePath: string, bytecodePath: string): void {
-  const hermescPath = HERMESC_PATHS[process.platform];
-  if (!hermescPath) {
-    throw new Error(
-      `hermes-compiler has no binary for platform ${process.platform}`,
-    );
-  }
-  execFileSync(
-    join('node_modules/hermes-compiler/hermesc', hermescPath),
-    [
-      '-O',
-      '-w',
-      '-emit-binary',
-      '-output-source-map',
-      '-out',
-      bytecodePath,
-      bundlePath,
-    ],
-    { stdio: 'inherit' },
-  );
-}
-
-function buildBundle(platform: string): void {
-  const outputDirectory = join('build/bundles', platform);
-  const bundlePath = join(outputDirectory, 'index.bundle');
-  const sourceMapPath = `${bundlePath}.map`;
-  const bytecodePath = join(outputDirectory, 'index.hbc');
-  rmSync(outputDirectory, { recursive: true, force: true });
-  mkdirSync(outputDirectory, { recursive: true });
-
-  runReactNativeCommand('bundle', {
-    platform,
-    'entry-file': 'index.js',
-    dev: 'false',
-    // Gradle and Xcode leave minification to hermesc.
-    minify: 'false',
-    'bundle-output': bundlePath,
-    'sourcemap-output': sourceMapPath,
-    'assets-dest': outputDirectory,
-  });
-  compileBytecode(bundlePath, bytecodePath);
-
-  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as {
-    sources: string[];
-  };
-  const bytecodeBytes = statSync(bytecodePath).size;
-  checkBundle({ sourcePaths: sources, bytecodeBytes }, process.cwd());
-  console.log(
-    `${bytecodePath}: ${(bytecodeBytes / 1e6).toFixed(2)} MB, ${sources.length} modules`,
-  );
-}
 
 runReactNativeCommand('codegen', {
   platform: 'all',
   outputPath: 'build/codegen',
 });
-PLATFORMS.forEach(buildBundle);
+for (const platform of ['android', 'ios']) {
+  const bundle = buildBundle(platform);
+  checkBundle(bundle, process.cwd());
+  console.log(
+    `${platform}: ${(bundle.bytecodeBytes / 1e6).toFixed(2)} MB of bytecode, ${bundle.sourcePaths.length} modules`,
+  );
+}

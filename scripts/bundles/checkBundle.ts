@@ -1,6 +1,6 @@
 import { relative, sep } from 'node:path';
 
-const MAX_BYTECODE_BYTES = 8_000_000;
+export const MAX_BYTECODE_BYTES = 8_000_000;
 const DEVELOPMENT_DIRECTORIES = ['dev', 'test', 'bench', 'scripts'];
 
 export interface BundleSummary {
