@@ -49,7 +49,8 @@ export type RouteParams = {
   RouteDetail: { routeId: string };
   GpxImport: undefined;
   /** `target` is offered as a new anchor. */
-  AnchorCompass: { target: NamedPosition } | undefined;
+  /** Opens the new anchor form, which is empty for a null `target`. */
+  AnchorCompass: { target: NamedPosition | null } | undefined;
   Odometer: undefined;
   /** Follows the recording or a saved trip back to its start. */
   Retrace: { tripId: string };

@@ -4,6 +4,7 @@ import { useTheme } from './theme';
 const SKY_COLORS = {
   nightSky: '#101B30',
   daySky: '#1F4A73',
+  horizonGlow: '#7FA8D9',
   /** Darkens the camera image, so that the overlay is legible against a bright sky. */
   cameraScrim: '#0A1220A6',
   ground: '#14120ED9',
@@ -15,6 +16,7 @@ const SKY_COLORS = {
 const NIGHT_VISION_SKY_COLORS: typeof SKY_COLORS = {
   nightSky: THEME_COLORS.night.backgroundTop,
   daySky: THEME_COLORS.night.backgroundTop,
+  horizonGlow: THEME_COLORS.night.border,
   cameraScrim: '#170202CC',
   ground: '#170202E6',
   star: THEME_COLORS.night.text,

@@ -8,6 +8,8 @@ import { ScreenScrollView } from './ScreenScrollView';
 
 export interface ScreenFrameProps {
   header: ReactNode;
+  /** One button above `actions` that stays pinned at every text size. */
+  primaryAction?: ReactNode;
   /** Pinned within thumb reach. At large text sizes they scroll with the content. */
   actions?: ReactNode;
   /** Set it to false, which also removes the padding, for a `ScreenList` or a camera. */
@@ -18,6 +20,7 @@ export interface ScreenFrameProps {
 /** Background, safe area and scrolling. Most screens use it through `Screen`. */
 export function ScreenFrame({
   header,
+  primaryAction,
   actions,
   isScrollable = true,
   children,
@@ -38,8 +41,11 @@ export function ScreenFrame({
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {areActionsPinned && actions ? (
-        <View style={styles.actions}>{actions}</View>
+      {primaryAction || (areActionsPinned && actions) ? (
+        <View style={styles.actions}>
+          {primaryAction}
+          {areActionsPinned && actions}
+        </View>
       ) : null}
     </View>
   );

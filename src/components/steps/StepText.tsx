@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../AppText';
 
@@ -5,7 +6,7 @@ interface StepTextProps {
   stepIndex: number;
   stepCount: number;
   title: string;
-  text: string;
+  text: ReactNode;
 }
 
 export function StepText({ stepIndex, stepCount, title, text }: StepTextProps) {

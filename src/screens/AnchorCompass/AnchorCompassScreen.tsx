@@ -46,7 +46,7 @@ export const AnchorCompassScreen = observer(function AnchorCompassScreen({
 
   useEffect(() => {
     if (target !== undefined) {
-      setSheet({ name: 'coordinates', target });
+      setSheet({ name: 'coordinates', target: target ?? undefined });
     }
   }, [target]);
 
