@@ -1,5 +1,6 @@
 import type { ColorName } from '../theme/colors';
 import { createThemedStyles } from '../theme/createThemedStyles';
+import { getFloatingShadow } from '../theme/getFloatingShadow';
 import { ICON_SIZE, MIN_TOUCH_SIZE, RADIUS } from '../theme/metrics';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -45,6 +46,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   floating: {
     backgroundColor: colors.surface,
-    boxShadow: `0 2px 6px ${colors.shadow}`,
+    boxShadow: getFloatingShadow(colors),
   },
 }));

@@ -14,6 +14,7 @@ const LIGHT_PALETTE: MapPalette = {
   position: '#1C6BD9',
   stalePosition: light.textMuted,
   waypoint: light.successText,
+  dangerWaypoint: light.danger,
   onWaypoint: light.surface,
   marker: light.danger,
   label: light.text,
@@ -23,7 +24,19 @@ const LIGHT_PALETTE: MapPalette = {
 
 export const MAP_PALETTES: Record<ThemeName, MapPalette> = {
   light: LIGHT_PALETTE,
-  dark: { ...LIGHT_PALETTE, blank: dark.backgroundTop, dimmerOpacity: 0.35 },
+  dark: {
+    ...LIGHT_PALETTE,
+    blank: dark.backgroundTop,
+    dimmerOpacity: 0.55,
+    casing: dark.backgroundTop,
+    track: dark.accent,
+    route: '#E3A9F7',
+    position: '#6FB1FF',
+    stalePosition: dark.text,
+    marker: dark.dangerText,
+    label: dark.text,
+    labelHalo: dark.backgroundTop,
+  },
   night: {
     ...LIGHT_PALETTE,
     blank: night.backgroundTop,
@@ -35,6 +48,7 @@ export const MAP_PALETTES: Record<ThemeName, MapPalette> = {
     position: night.text,
     stalePosition: night.textMuted,
     waypoint: night.surface,
+    dangerWaypoint: night.danger,
     onWaypoint: night.text,
     marker: night.text,
     label: night.text,

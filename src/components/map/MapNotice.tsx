@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { getFloatingShadow } from '../../theme/getFloatingShadow';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/metrics';
 import { AppText } from '../AppText';
 import type { Notice } from '../Banner';
@@ -58,7 +59,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: SPACING.md,
     borderRadius: RADIUS.card,
     backgroundColor: colors.warningSurface,
-    boxShadow: `0 2px 6px ${colors.shadow}`,
+    boxShadow: getFloatingShadow(colors),
   },
   title: { flexShrink: 1 },
 }));

@@ -9,7 +9,7 @@ import { AppText } from '../AppText';
 import { computeScaleBar } from '../trips/computeScaleBar';
 import type { MapController } from './MapController';
 
-const MAX_LENGTH_PX = 110;
+const MAX_LENGTH_PX = 96;
 
 export const ScaleBar = observer(function ScaleBar({
   controller,

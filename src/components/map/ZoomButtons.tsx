@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { getFloatingShadow } from '../../theme/getFloatingShadow';
 import { RADIUS } from '../../theme/metrics';
 import { Divider } from '../Divider';
 import { IconButton } from '../IconButton';
@@ -28,6 +29,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   group: {
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
-    boxShadow: `0 2px 6px ${colors.shadow}`,
+    boxShadow: getFloatingShadow(colors),
   },
 }));

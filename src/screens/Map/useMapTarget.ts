@@ -12,7 +12,7 @@ import type { AppStores } from '../../stores/AppStores';
 export type MapTarget = RouteParams['Map'];
 
 /** The parts of the window's width and height that the controls leave clear. */
-const FIT_FRACTIONS = { width: 0.75, height: 0.45 };
+const FIT_FRACTIONS = { width: 0.62, height: 0.45 };
 
 async function loadTargetBounds(
   { regions, routes }: AppStores,

@@ -64,6 +64,7 @@ export interface MapPalette {
   position: string;
   stalePosition: string;
   waypoint: string;
+  dangerWaypoint: string;
   onWaypoint: string;
   marker: string;
   label: string;

@@ -1,11 +1,34 @@
 import type { LatLon } from '../../geodesy/LatLon';
-import { createCollection, createPointFeature } from './features';
-import type { MapOverlay, MapPalette } from './MapOverlay';
+import {
+  createCollection,
+  createKindFilter,
+  createPointFeature,
+} from './features';
+import type { MapLayer, MapOverlay, MapPalette } from './MapOverlay';
 
 /** Below this zoom a waypoint is a small dot with no icon or name. */
 const ICON_MIN_ZOOM = 11;
 
-export function buildWaypointOverlay<Waypoint extends LatLon & { id: string }>(
+function createDiscLayer(
+  id: string,
+  color: string,
+  palette: MapPalette,
+): MapLayer {
+  return {
+    id,
+    type: 'circle',
+    style: {
+      circleRadius: ['step', ['zoom'], 4, ICON_MIN_ZOOM, 15],
+      circleColor: color,
+      circleStrokeColor: palette.onWaypoint,
+      circleStrokeWidth: ['step', ['zoom'], 1, ICON_MIN_ZOOM, 2],
+    },
+  };
+}
+
+export function buildWaypointOverlay<
+  Waypoint extends LatLon & { id: string; icon: string },
+>(
   waypoints: readonly Waypoint[],
   getIconName: (waypoint: Waypoint) => string,
   palette: MapPalette,
@@ -17,20 +40,16 @@ export function buildWaypointOverlay<Waypoint extends LatLon & { id: string }>(
       waypoints.map((waypoint) =>
         createPointFeature(waypoint, {
           id: waypoint.id,
+          kind: waypoint.icon,
           icon: getIconName(waypoint),
         }),
       ),
     ),
     layers: [
+      createDiscLayer('waypointDisc', palette.waypoint, palette),
       {
-        id: 'waypointDisc',
-        type: 'circle',
-        style: {
-          circleRadius: ['step', ['zoom'], 4, ICON_MIN_ZOOM, 15],
-          circleColor: palette.waypoint,
-          circleStrokeColor: palette.onWaypoint,
-          circleStrokeWidth: ['step', ['zoom'], 1, ICON_MIN_ZOOM, 2],
-        },
+        ...createDiscLayer('dangerDisc', palette.dangerWaypoint, palette),
+        filter: createKindFilter('danger'),
       },
       {
         id: 'waypointIcon',
@@ -105,6 +124,29 @@ export function buildMarkerOverlay(
           circleColor: palette.marker,
           circleStrokeColor: palette.casing,
           circleStrokeWidth: 2,
+        },
+      },
+    ],
+  };
+}
+
+/** The point of a track that its elevation chart has selected. */
+export function buildHighlightOverlay(
+  position: LatLon | undefined,
+  palette: MapPalette,
+): MapOverlay {
+  return {
+    id: 'highlight',
+    data: createCollection(position ? [createPointFeature(position, {})] : []),
+    layers: [
+      {
+        id: 'highlightDot',
+        type: 'circle',
+        style: {
+          circleRadius: 7,
+          circleColor: palette.track,
+          circleStrokeColor: palette.casing,
+          circleStrokeWidth: 3,
         },
       },
     ],

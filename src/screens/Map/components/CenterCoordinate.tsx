@@ -10,6 +10,7 @@ import {
 import { useStores } from '../../../hooks/useStores';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { FontScaleLimit } from '../../../theme/FontScaleLimit';
+import { getFloatingShadow } from '../../../theme/getFloatingShadow';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../theme/metrics';
 
 /** The window width at which the longest coordinate fits at the default text size. */
@@ -71,6 +72,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
-    boxShadow: `0 2px 6px ${colors.shadow}`,
+    boxShadow: getFloatingShadow(colors),
   },
 }));

@@ -5,6 +5,7 @@ import { Icon } from '../../../components/Icon';
 import type { MapController } from '../../../components/map/MapController';
 import { Touchable } from '../../../components/Touchable';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { getFloatingShadow } from '../../../theme/getFloatingShadow';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../../theme/metrics';
 
 /** Its arrow always points to true north on the map. */
@@ -38,7 +39,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.round,
     backgroundColor: colors.surface,
-    boxShadow: `0 2px 6px ${colors.shadow}`,
+    boxShadow: getFloatingShadow(colors),
   },
   headingUpButton: { borderWidth: 3, borderColor: colors.accent },
   needle: { alignItems: 'center' },

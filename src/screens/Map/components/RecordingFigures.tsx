@@ -9,6 +9,7 @@ import { useObservedWhileActive } from '../../../hooks/useObservedWhileActive';
 import { useStores } from '../../../hooks/useStores';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { FontScaleLimit } from '../../../theme/FontScaleLimit';
+import { getFloatingShadow } from '../../../theme/getFloatingShadow';
 import {
   BUTTON_HEIGHT,
   ICON_SIZE,
@@ -67,7 +68,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.md,
-    boxShadow: `0 2px 6px ${colors.shadow}`,
+    borderWidth: 0,
+    boxShadow: getFloatingShadow(colors),
   },
   figures: {
     flex: 1,
