@@ -51,6 +51,11 @@ h2 {
   min-height: 27px;
 }
 
+.row:has(output) {
+  flex-wrap: wrap;
+  row-gap: 0;
+}
+
 .row label {
   flex: none;
 }
@@ -85,7 +90,6 @@ output {
   overflow-y: auto;
   overflow-wrap: anywhere;
   white-space: pre-wrap;
-  text-align: right;
   font-variant-numeric: tabular-nums;
   font-weight: 600;
 }

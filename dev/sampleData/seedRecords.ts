@@ -1,12 +1,19 @@
 import { COORDINATE_FORMATS } from '../../src/domain/coordinates/CoordinateFormat';
 import type { Entitlement } from '../../src/domain/entitlement/entitlement';
 import { PRODUCT_IDS } from '../../src/domain/entitlement/products';
+import type { PathPoint } from '../../src/domain/track/PathPoint';
 import type { RecordsByKey } from '../../src/storage/Database';
 import { ENTITLEMENT_RECORD } from '../../src/storage/records/entitlement';
+import {
+  CHUNK_POINT_COUNT,
+  encodeChunk,
+  getChunkKey,
+} from '../../src/storage/records/pointChunk';
 import {
   SETTINGS_RECORD,
   type Settings,
 } from '../../src/storage/records/settings';
+import { splitIntoBatches } from '../../src/utils/arrays';
 import { MS_PER_DAY } from '../../src/utils/timeConstants';
 import { toIsoString } from '../../src/utils/timeFormat';
 import type { FakeServices } from '../fakes/createFakeServices';
@@ -19,6 +26,21 @@ export function seedRecords(
   for (const [key, record] of Object.entries(records)) {
     storage.entries.set(key, JSON.stringify(record));
   }
+}
+
+/** Seeds the points of a trip or a route, and returns the number of chunks. */
+export function seedPointChunks(
+  services: FakeServices,
+  parentKey: string,
+  points: readonly PathPoint[],
+): number {
+  const batches = splitIntoBatches(points, CHUNK_POINT_COUNT);
+  batches.forEach((batch, chunkIndex) =>
+    seedRecords(services, {
+      [getChunkKey(parentKey, chunkIndex)]: encodeChunk(batch),
+    }),
+  );
+  return batches.length;
 }
 
 export function seedSettings(

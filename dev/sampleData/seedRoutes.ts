@@ -1,15 +1,9 @@
 import type { PathPoint } from '../../src/domain/track/PathPoint';
-import {
-  CHUNK_POINT_COUNT,
-  encodeChunk,
-  getChunkKey,
-} from '../../src/storage/records/pointChunk';
 import { getRouteKey, type Route } from '../../src/storage/records/route';
 import { createRoute } from '../../src/stores/routes/createRoute';
-import { splitIntoBatches } from '../../src/utils/arrays';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { APPROACH_TRAIL, createTrailPoints, type Trail } from './sampleTrails';
-import { seedRecords } from './seedRecords';
+import { seedPointChunks, seedRecords } from './seedRecords';
 
 /** Passes through `DEFAULT_POSITION`, a little after its midpoint. */
 export const SAMPLE_ROUTE_ID = 'fire-tower';
@@ -51,11 +45,7 @@ export async function seedRoute(
     points,
     services.clock.getNowMs(),
   );
-  splitIntoBatches(points, CHUNK_POINT_COUNT).forEach((batch, chunkIndex) =>
-    seedRecords(services, {
-      [getChunkKey(routeKey, chunkIndex)]: encodeChunk(batch),
-    }),
-  );
+  seedPointChunks(services, routeKey, points);
   seedRecords(services, { [routeKey]: route });
   return route;
 }

@@ -1,16 +1,10 @@
 import type { PathPoint } from '../../src/domain/track/PathPoint';
 import {
-  CHUNK_POINT_COUNT,
-  encodeChunk,
-  getChunkKey,
-} from '../../src/storage/records/pointChunk';
-import {
   ACTIVE_TRIP_ID_RECORD,
   getTripKey,
   type Trip,
 } from '../../src/storage/records/trip';
 import { createSavedTrip } from '../../src/stores/trips/createTrip';
-import { splitIntoBatches } from '../../src/utils/arrays';
 import { MS_PER_DAY } from '../../src/utils/timeConstants';
 import type { FakeServices } from '../fakes/createFakeServices';
 import {
@@ -21,7 +15,7 @@ import {
   RIDGE_TRAIL,
   TRAVERSE_TRAIL,
 } from './sampleTrails';
-import { seedRecords } from './seedRecords';
+import { seedPointChunks, seedRecords } from './seedRecords';
 
 /** The newest of the sample trips. */
 export const SAMPLE_TRIP_ID = 'cross-mountain';
@@ -61,18 +55,13 @@ export async function seedTrip(
   points: readonly PathPoint[],
 ): Promise<Trip> {
   const tripKey = getTripKey(fields.id);
-  const batches = splitIntoBatches(points, CHUNK_POINT_COUNT);
+  const chunkCount = seedPointChunks(services, tripKey, points);
   const savedTrip = await createSavedTrip(
-    { ...fields, chunkCount: batches.length },
+    { ...fields, chunkCount },
     points,
     services.clock.getNowMs(),
   );
   const trip = { ...savedTrip, ...fields };
-  batches.forEach((batch, chunkIndex) =>
-    seedRecords(services, {
-      [getChunkKey(tripKey, chunkIndex)]: encodeChunk(batch),
-    }),
-  );
   seedRecords(services, { [tripKey]: trip });
   return trip;
 }
