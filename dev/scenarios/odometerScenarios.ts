@@ -1,3 +1,4 @@
+import { MAINTENANCE_DELAY_MS } from '../../src/stores/AppStores';
 import { MS_PER_MINUTE } from '../../src/utils/timeConstants';
 import { seedSettings } from '../sampleData/seedRecords';
 import { seedRecording } from '../sampleData/seedTrips';
@@ -16,7 +17,7 @@ export const ODOMETER_SCENARIOS: Scenario[] = [
     name: 'odometer/recording',
     async run({ services }) {
       services.location.emitFix(RECORDING.fix);
-      await services.clock.advanceBy(1000);
+      await services.clock.advanceBy(MAINTENANCE_DELAY_MS);
     },
   },
   {

@@ -60,7 +60,7 @@ export const REGION_SCENARIOS: Scenario[] = [
   {
     ...EDITOR,
     name: 'regionDownload/tooLarge',
-    params: { view: { center: DEFAULT_POSITION, zoom: 7.7 } },
+    params: { view: { center: DEFAULT_POSITION, zoom: 7.5 } },
   },
   {
     ...EDITOR,
@@ -92,7 +92,7 @@ export const REGION_SCENARIOS: Scenario[] = [
   {
     ...EDITOR,
     name: 'regionDownload/packLimit',
-    params: { view: { center: { lat: 36.59, lon: -84.245 }, zoom: 10 } },
+    params: { view: { center: { lat: 36.59, lon: -84.245 }, zoom: 9.7 } },
     steps: [...START_DOWNLOAD, { waitForText: 'Over the Mapbox limit' }],
   },
 ];

@@ -78,7 +78,7 @@ test('a five-day trip is planned online, recorded offline and exported whole', a
     await phone.getByRole('textbox', { name: 'Name' }).fill('Walnut Ridge');
     await pressButton(phone, 'Start download');
     await expect(phone.getByText('Ready offline')).toBeVisible();
-    await pressButton(phone, 'Get its forecast');
+    await pressButton(phone, 'Get forecast');
     await expect(phone.getByText('Updated just now')).toBeVisible();
   });
 

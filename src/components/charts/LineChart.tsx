@@ -1,5 +1,10 @@
 import { Fragment } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  type AccessibilityActionEvent,
+  type GestureResponderEvent,
+} from 'react-native';
 import Svg, { Circle, Line, Path, Rect, Text } from 'react-native-svg';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { ColorName } from '../../theme/colors';
@@ -9,6 +14,8 @@ import { getElement } from '../../utils/arrays';
 import { clamp } from '../../utils/numbers';
 
 const PLOT_MARGIN = { top: 10, right: 48, bottom: 24, left: 6 };
+const SCRUB_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const SCRUB_STEP_COUNT = 10;
 const { fontFamily, fontSize } = getTextStyle('label', 1);
 
 export interface ChartPoint {
@@ -31,10 +38,13 @@ interface LineChartProps {
   /** Ascending. The first and last set the vertical range. */
   yTicks: readonly AxisTick[];
   color: ColorName;
-  height?: number;
+  height: number;
   /** An interval of x to shade as a warning. */
   highlightedRange?: readonly [number, number];
-  marker?: ChartPoint | null;
+  marker: ChartPoint;
+  markerColor?: ColorName;
+  /** What a screen reader says of the marker of a chart with `onScrub`. */
+  markerText?: string;
   onScrub?(x: number): void;
 }
 
@@ -45,9 +55,11 @@ export function LineChart({
   xTicks,
   yTicks,
   color,
-  height = 170,
+  height,
   highlightedRange,
   marker,
+  markerColor = color,
+  markerText,
   onScrub,
 }: LineChartProps) {
   const { colors } = useTheme();
@@ -71,6 +83,19 @@ export function LineChart({
       1,
     );
     onScrub?.(minX + fraction * (maxX - minX));
+  }
+
+  function handleAccessibilityAction({
+    nativeEvent,
+  }: AccessibilityActionEvent): void {
+    const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
+    onScrub?.(
+      clamp(
+        marker.x + (direction * (maxX - minX)) / SCRUB_STEP_COUNT,
+        minX,
+        maxX,
+      ),
+    );
   }
 
   function renderSegment(points: readonly ChartPoint[], index: number) {
@@ -102,8 +127,11 @@ export function LineChart({
   return (
     <View
       accessible
-      role="img"
+      role={onScrub ? 'slider' : 'img'}
       aria-label={label}
+      aria-valuetext={markerText}
+      accessibilityActions={onScrub && SCRUB_ACTIONS}
+      onAccessibilityAction={handleAccessibilityAction}
       style={{ height }}
       onLayout={handleLayout}
       onStartShouldSetResponder={() => onScrub !== undefined}
@@ -153,7 +181,7 @@ export function LineChart({
               </Text>
             ))}
             {segments.map(renderSegment)}
-            {marker && onScrub && (
+            {onScrub && (
               <Line
                 x1={scaleX(marker.x)}
                 x2={scaleX(marker.x)}
@@ -162,16 +190,14 @@ export function LineChart({
                 stroke={colors.text}
               />
             )}
-            {marker && (
-              <Circle
-                cx={scaleX(marker.x)}
-                cy={scaleY(marker.y)}
-                r={5}
-                fill={colors[color]}
-                stroke={colors.surface}
-                strokeWidth={2}
-              />
-            )}
+            <Circle
+              cx={scaleX(marker.x)}
+              cy={scaleY(marker.y)}
+              r={5}
+              fill={colors[markerColor]}
+              stroke={colors.surface}
+              strokeWidth={2}
+            />
           </Svg>
         </View>
       )}

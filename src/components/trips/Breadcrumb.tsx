@@ -18,6 +18,8 @@ import { BreadcrumbMarker, type MarkerKind } from './BreadcrumbMarker';
 
 const MAX_VERTEX_COUNT = 1200;
 const PADDING_PX = 32;
+/** Added to the bottom padding. */
+const SCALE_BAR_CLEARANCE_PX = 10;
 
 interface BreadcrumbProps {
   lines: readonly Polyline[];
@@ -57,7 +59,11 @@ export function Breadcrumb({
     if (visiblePositions.length === 0) {
       return null;
     }
-    const viewport = fitViewport(visiblePositions, size, PADDING_PX);
+    const viewport = fitViewport(
+      visiblePositions,
+      { ...size, height: size.height - SCALE_BAR_CLEARANCE_PX },
+      PADDING_PX,
+    );
     return {
       viewport,
       path: toSvgPath(drawnLines, viewport, 1),

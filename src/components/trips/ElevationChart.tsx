@@ -1,5 +1,4 @@
 import { observer } from 'mobx-react-lite';
-import { StyleSheet, View } from 'react-native';
 import {
   findHighestSample,
   findLowestSample,
@@ -12,12 +11,13 @@ import type { UnitSystem } from '../../utils/Formatter';
 import { formatNumber } from '../../utils/numbers';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { CardHeader } from '../CardHeader';
 import { computeAxisTicks } from '../charts/computeAxisTicks';
 import { LineChart, type AxisTick, type ChartPoint } from '../charts/LineChart';
 import { SectionLabel } from '../SectionLabel';
 import { LENGTH_UNITS, selectLengthUnit } from './lengthUnits';
 
-const CHART_HEIGHT = 140;
+const CHART_HEIGHT = 128;
 
 interface ElevationChartProps {
   profile: readonly ProfileSample[];
@@ -63,14 +63,13 @@ export const ElevationChart = observer(function ElevationChart({
   const { distanceM } = getElement(profile, profile.length - 1);
   const minAltM = findLowestSample(profile).altM;
   const maxAltM = findHighestSample(profile).altM;
+  const selectionText = `${formatter.formatLength(selectedSample.altM).text} at ${formatter.formatDistance(selectedSample.distanceM).text}`;
   return (
     <Card>
-      <View style={styles.header}>
+      <CardHeader>
         <SectionLabel>Elevation</SectionLabel>
-        <AppText variant="captionStrong">
-          {`${formatter.formatLength(selectedSample.altM).text} at ${formatter.formatDistance(selectedSample.distanceM).text}`}
-        </AppText>
-      </View>
+        <AppText variant="captionStrong">{selectionText}</AppText>
+      </CardHeader>
       <LineChart
         label={`Elevation chart, between ${formatter.formatLength(minAltM).text} and ${formatter.formatLength(maxAltM).text}`}
         segments={[profile.map(toChartPoint)]}
@@ -80,19 +79,11 @@ export const ElevationChart = observer(function ElevationChart({
         color="accent"
         height={CHART_HEIGHT}
         marker={toChartPoint(selectedSample)}
+        markerText={selectionText}
         onScrub={(scrubbedDistanceM) =>
           onSelect(findNearestSample(profile, scrubbedDistanceM))
         }
       />
     </Card>
   );
-});
-
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
 });

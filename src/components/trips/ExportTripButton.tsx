@@ -1,3 +1,4 @@
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useStores } from '../../hooks/useStores';
 import { Button } from '../Button';
 import { runExport } from '../runExport';
@@ -9,9 +10,10 @@ interface ExportTripButtonProps {
 
 export function ExportTripButton({ tripId, variant }: ExportTripButtonProps) {
   const { trips } = useStores();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <Button
-      label="Export GPX"
+      label={isNarrowWindow ? 'Export' : 'Export GPX'}
       icon="export-variant"
       variant={variant}
       onPress={() => runExport('trip', () => trips.exportTrip(tripId))}

@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { ICON_SIZE, SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Icon, type IconName } from '../Icon';
@@ -17,37 +19,46 @@ interface TrackCardProps {
   statistics: readonly TrackStatistic[];
 }
 
+function StatisticRow({ statistics }: Pick<TrackCardProps, 'statistics'>) {
+  const { fontScale } = useTheme();
+  return (
+    <View style={styles.statistics}>
+      {statistics.map(({ icon, text }) => (
+        <View key={icon} style={styles.statistic}>
+          <Icon
+            name={icon}
+            size={ICON_SIZE.small * fontScale}
+            color="textMuted"
+          />
+          <AppText variant="captionStrong">{text}</AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 export function TrackCard({ track, caption, statistics }: TrackCardProps) {
+  const isCompact = useIsCompactLayout();
   return (
     <Card style={styles.card}>
-      <TrackThumbnail track={track} />
-      <View style={styles.text}>
-        <AppText variant="heading" numberOfLines={2}>
-          {track.name}
-        </AppText>
-        <AppText variant="caption" color="textMuted">
-          {caption}
-        </AppText>
-        <View style={styles.statistics}>
-          {statistics.map(({ icon, text }) => (
-            <View key={icon} style={styles.statistic}>
-              <Icon name={icon} size={ICON_SIZE.small} color="textMuted" />
-              <AppText variant="captionStrong">{text}</AppText>
-            </View>
-          ))}
+      <View style={styles.summary}>
+        <TrackThumbnail track={track} sizePx={isCompact ? 52 : 72} />
+        <View style={styles.text}>
+          <AppText variant="heading">{track.name}</AppText>
+          <AppText variant="caption" color="textMuted">
+            {caption}
+          </AppText>
+          {!isCompact && <StatisticRow statistics={statistics} />}
         </View>
       </View>
+      {isCompact && <StatisticRow statistics={statistics} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.md,
-  },
+  card: { gap: SPACING.xs, paddingHorizontal: SPACING.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1 },
   statistics: {
     flexDirection: 'row',

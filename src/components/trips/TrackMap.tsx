@@ -9,7 +9,7 @@ import {
   buildRouteOverlay,
   buildTrackOverlay,
 } from '../../domain/map/overlays/lineOverlays';
-import { buildMarkerOverlay } from '../../domain/map/overlays/pointOverlays';
+import { buildHighlightOverlay } from '../../domain/map/overlays/pointOverlays';
 import type { Polyline } from '../../domain/track/simplifyTrack';
 import type { TrackOverview } from '../../domain/track/trackOverview';
 import { useStores } from '../../hooks/useStores';
@@ -23,8 +23,8 @@ import { useMapController } from '../map/useMapController';
 import { useMapPalette } from '../map/useMapPalette';
 import { SavedBreadcrumb } from './SavedBreadcrumb';
 
-const MIN_HEIGHT_PX = 200;
-const TRACK_PADDING_PX = 30;
+const MIN_HEIGHT_PX = 176;
+const TRACK_PADDING_PX = 24;
 
 export type TrackKind = 'trip' | 'route';
 
@@ -55,8 +55,8 @@ function FramedMap({ kind, lines, highlightedPosition }: FramedMapProps) {
     ],
     [kind, lines, palette],
   );
-  const markerOverlay = useMemo(
-    () => buildMarkerOverlay(highlightedPosition, palette),
+  const highlightOverlay = useMemo(
+    () => buildHighlightOverlay(highlightedPosition, palette),
     [highlightedPosition, palette],
   );
 
@@ -65,13 +65,14 @@ function FramedMap({ kind, lines, highlightedPosition }: FramedMapProps) {
       <MapFrame style={styles.frame}>
         <TopoMap
           controller={controller}
-          overlays={[...trackOverlays, markerOverlay]}
+          overlays={[...trackOverlays, highlightOverlay]}
         />
         <View style={styles.scaleBar}>
           <ScaleBar controller={controller} />
         </View>
       </MapFrame>
-      <CoverageNotice controller={controller} />
+      {/* A route's screen reports the coverage of its whole line. */}
+      {kind === 'trip' && <CoverageNotice controller={controller} />}
     </>
   );
 }

@@ -6,24 +6,23 @@ import { RADIUS } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { Icon } from '../Icon';
 
-const SIZE_PX = 72;
-
 interface TrackThumbnailProps {
   /** A trip or a route. */
   track: { thumbnailPath: string; distanceM: number };
+  sizePx: number;
 }
 
-export function TrackThumbnail({ track }: TrackThumbnailProps) {
+export function TrackThumbnail({ track, sizePx }: TrackThumbnailProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={[styles.frame, { width: sizePx, height: sizePx }]}>
       {track.thumbnailPath === '' || track.distanceM === 0 ? (
         <Icon name="map-marker-path" color="accentText" />
       ) : (
         <Svg
-          width={SIZE_PX}
-          height={SIZE_PX}
+          width={sizePx}
+          height={sizePx}
           viewBox={`0 0 ${THUMBNAIL_SIZE} ${THUMBNAIL_SIZE}`}
         >
           <Path
@@ -42,8 +41,6 @@ export function TrackThumbnail({ track }: TrackThumbnailProps) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
-    width: SIZE_PX,
-    height: SIZE_PX,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.small,

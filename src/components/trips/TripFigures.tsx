@@ -3,9 +3,8 @@ import { useStores } from '../../hooks/useStores';
 import type { Trip } from '../../storage/records/trip';
 import { MS_PER_SECOND } from '../../utils/timeConstants';
 import { Card } from '../Card';
-import { Columns } from '../Columns';
-import { Divider } from '../Divider';
 import { Figure } from '../Figure';
+import { FigureGrid } from '../FigureGrid';
 import { formatDurationFigure, UNKNOWN_FIGURE } from './tripFormat';
 
 /** The totals of a saved trip. */
@@ -23,13 +22,10 @@ export const TripFigures = observer(function TripFigures({
       : UNKNOWN_FIGURE;
   return (
     <Card>
-      <Columns>
+      <FigureGrid>
         <Figure label="Distance" {...formatter.formatDistance(distanceM)} />
         <Figure label="Gain" {...formatter.formatLength(trip.gainM)} />
         <Figure label="Loss" {...formatter.formatLength(trip.lossM)} />
-      </Columns>
-      <Divider />
-      <Columns>
         <Figure
           label="Duration"
           {...(hasTimes ? formatDurationFigure(durationMs) : UNKNOWN_FIGURE)}
@@ -39,7 +35,7 @@ export const TripFigures = observer(function TripFigures({
           {...(hasTimes ? formatDurationFigure(movingTimeMs) : UNKNOWN_FIGURE)}
         />
         <Figure label="Speed" {...speed} />
-      </Columns>
+      </FigureGrid>
     </Card>
   );
 });

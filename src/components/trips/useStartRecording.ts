@@ -1,7 +1,7 @@
 import { useStores } from '../../hooks/useStores';
 
 /** On iOS the barometer needs motion access. Storm and turn-around alerts are notifications. */
-const OPTIONAL_PERMISSIONS = ['motion', 'notifications'] as const;
+export const OPTIONAL_PERMISSIONS = ['motion', 'notifications'] as const;
 
 /** Returns a function that starts a trip. Only a refused location permission prevents it. */
 export function useStartRecording(): () => Promise<void> {

@@ -10,9 +10,9 @@ import type { Waypoint } from '../../storage/records/waypoint';
 import { SPACING } from '../../theme/metrics';
 import { Card } from '../Card';
 import { Chip, ChipRow } from '../Chip';
-import { Columns } from '../Columns';
 import { Divider } from '../Divider';
 import { Figure } from '../Figure';
+import { FigureGrid } from '../FigureGrid';
 import { CoordinateText } from '../position/CoordinateText';
 import { SectionLabel } from '../SectionLabel';
 import { UNKNOWN_FIGURE } from '../trips/tripFormat';
@@ -52,11 +52,11 @@ export const WaypointSummary = observer(function WaypointSummary({
         <CoordinateText>{coordinate.value}</CoordinateText>
       </View>
       <Divider />
-      <Columns>
+      <FigureGrid>
         <Figure label="Distance" {...distance} />
         <Figure label="Bearing" {...bearing} />
         <Figure label="Elevation" {...elevation} />
-      </Columns>
+      </FigureGrid>
       {fix && location.status !== 'live' && (
         <ChipRow>
           <Chip

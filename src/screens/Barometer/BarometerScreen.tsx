@@ -1,18 +1,19 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { usePressureNotice } from '../../components/conditions/usePressureNotice';
 import { EmptyState } from '../../components/EmptyState';
 import type { HelpTopic } from '../../components/layout/HelpButton';
 import { Screen } from '../../components/layout/Screen';
-import { describeStorm, STORM_TITLE } from '../../domain/alerts/stormAlert';
 import { useLocationWatch } from '../../hooks/useLocationWatch';
 import { useSharedResource } from '../../hooks/useSharedResource';
 import { useStores } from '../../hooks/useStores';
 import { AltimeterCalibrationSheet } from './components/AltimeterCalibrationSheet';
 import { AltitudeCard } from './components/AltitudeCard';
+import { GpsAltitudeFigure } from './components/GpsAltitudeFigure';
 import { PressureCard } from './components/PressureCard';
+import { StormBanner } from './components/StormBanner';
 import { StormWatchStatus } from './components/StormWatchStatus';
 
 const HELP_TOPICS: HelpTopic[] = [
@@ -39,12 +40,11 @@ const HELP_TOPICS: HelpTopic[] = [
 ];
 
 export const BarometerScreen = observer(function BarometerScreen() {
-  const { preferences, pressure } = useStores();
+  const { pressure } = useStores();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   useSharedResource(pressure.watch.resource);
   useLocationWatch('instrument');
   const notice = usePressureNotice();
-  const { storm } = pressure.assessment;
 
   return (
     <Screen
@@ -61,17 +61,21 @@ export const BarometerScreen = observer(function BarometerScreen() {
         )
       }
     >
-      {storm && (
-        <Banner
-          tone="danger"
-          icon="weather-lightning-rainy"
-          title={STORM_TITLE}
-          message={describeStorm(storm, preferences.formatter)}
-        />
+      <StormBanner />
+      {notice ? (
+        <>
+          <Card>
+            <GpsAltitudeFigure isLarge />
+          </Card>
+          <EmptyState {...notice} />
+        </>
+      ) : (
+        <>
+          <PressureCard />
+          <AltitudeCard />
+          <StormWatchStatus />
+        </>
       )}
-      {notice ? <EmptyState {...notice} /> : <PressureCard />}
-      <AltitudeCard hasBarometer={notice === null} />
-      {notice === null && <StormWatchStatus />}
       <AltimeterCalibrationSheet
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}

@@ -2,9 +2,11 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { CollectionLoader } from '../../components/CollectionLoader';
 import { EmptyState } from '../../components/EmptyState';
+import { Hint } from '../../components/Hint';
 import type { HelpTopic } from '../../components/layout/HelpButton';
 import { Screen } from '../../components/layout/Screen';
 import { StopTripSheet } from '../../components/trips/StopTripSheet';
+import { OPTIONAL_PERMISSIONS } from '../../components/trips/useStartRecording';
 import { useLocationWatch } from '../../hooks/useLocationWatch';
 import { useStores } from '../../hooks/useStores';
 import { LastTripSummary } from './components/LastTripSummary';
@@ -12,6 +14,7 @@ import { LiveFigures } from './components/LiveFigures';
 import { LiveTrack } from './components/LiveTrack';
 import { OdometerStatus } from './components/OdometerStatus';
 import { RecordingButtons } from './components/RecordingButtons';
+import { StartButton } from './components/StartButton';
 import { TurnAroundCard } from './components/TurnAroundCard';
 
 const HELP_TOPICS: HelpTopic[] = [
@@ -35,22 +38,36 @@ const HELP_TOPICS: HelpTopic[] = [
     title: 'No need to pause for a rest',
     text: 'Standing still adds no distance or moving time. Pause stops the clock and leaves a gap in the trail.',
   },
+  {
+    icon: 'tent',
+    title: 'Out for several days',
+    text: 'Pause at camp and switch the phone off. Resume in the morning, and it stays one trip that you can retrace to its start.',
+  },
 ];
 
 export const OdometerScreen = observer(function OdometerScreen() {
-  const { device, recording, trips } = useStores();
+  const { device, permissions, recording, trips } = useStores();
   const [isStopSheetVisible, setIsStopSheetVisible] = useState(false);
   const [lastTrip] = trips.savedTrips;
+  const isIdle = recording.tripId === null;
+  const willPrompt = OPTIONAL_PERMISSIONS.some(
+    (kind) => permissions.getStatus(kind) === 'notAsked',
+  );
   useLocationWatch('instrument');
 
   return (
     <Screen
       title="Odometer"
       helpTopics={HELP_TOPICS}
-      actions={<RecordingButtons onStop={() => setIsStopSheetVisible(true)} />}
+      primaryAction={isIdle && <StartButton />}
+      actions={
+        !isIdle && (
+          <RecordingButtons onStop={() => setIsStopSheetVisible(true)} />
+        )
+      }
     >
       <OdometerStatus />
-      {recording.tripId === null ? (
+      {isIdle ? (
         <CollectionLoader repository={trips.repository} itemsName="trips">
           {lastTrip ? (
             <LastTripSummary trip={lastTrip} />
@@ -60,6 +77,12 @@ export const OdometerScreen = observer(function OdometerScreen() {
               title="Leave a trail"
               message="Start at the trailhead to track distance and climb, and to retrace your steps. It needs no signal."
             />
+          )}
+          {willPrompt && (
+            <Hint icon="bell-outline">
+              Your phone may ask for motion access, to measure your climb, and
+              notifications, to warn you before dark.
+            </Hint>
           )}
         </CollectionLoader>
       ) : (

@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { DEFAULT_POSITION } from '../../../dev/fakes/FakeLocationSource';
 import { FAKE_DOWNLOAD_DURATION_MS } from '../../../dev/fakes/FakeTileStore';
 import { seedRegion } from '../../../dev/sampleData/seedRegions';
@@ -23,9 +23,7 @@ async function renderEditor({
     params: { view: { center: DEFAULT_POSITION, zoom: 16 } },
   });
   await screen.findByLabelText('Area 20 km²');
-  for (let step = 0; step < zoomOutCount; step++) {
-    await pressButton('Zoom out');
-  }
+  await pressRepeatedly('Zoom out', zoomOutCount);
   return app;
 }
 
@@ -34,9 +32,10 @@ async function startDownload() {
   await pressButton('Start download');
 }
 
-async function selectZoom(groupLabel, name) {
-  const group = await screen.findByLabelText(groupLabel);
-  fireEvent.press(within(group).getByRole('radio', { name }));
+async function pressRepeatedly(name, pressCount) {
+  for (let index = 0; index < pressCount; index++) {
+    await pressButton(name);
+  }
 }
 
 describe('RegionDownloadScreen', () => {
@@ -71,9 +70,9 @@ describe('RegionDownloadScreen', () => {
   it('lowers the minimum zoom to a maximum that is chosen below it', async () => {
     const { stores } = await renderEditor();
     await pressButton(/^Zoom 10–16/);
-    await selectZoom('Widest view', '15');
+    await pressRepeatedly('Widest view: zoom in', 5);
 
-    await selectZoom('Closest view', '13');
+    await pressRepeatedly('Closest view: zoom out', 3);
     await pressButton('Done');
     await startDownload();
 
@@ -99,7 +98,7 @@ describe('RegionDownloadScreen', () => {
     await renderEditor();
     await startDownload();
 
-    await pressButton('Get its forecast');
+    await pressButton('Get forecast');
 
     expect(
       await screen.findByRole('button', { name: 'Change place: Area 1' }),

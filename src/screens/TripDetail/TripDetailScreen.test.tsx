@@ -5,10 +5,10 @@ import { pressButton, renderApp } from '../../../test/support/renderApp';
 import { createWalkPoints } from '../../../test/support/trips/createWalkPoints';
 
 /** A climb from 800 m to 860 m over 600 m. */
-async function renderTripDetail(services = createTestServices()) {
+async function renderTripDetail(services = createTestServices(), fields = {}) {
   await seedTrip(
     services,
-    { id: 'ridge', name: 'Ridge' },
+    { id: 'ridge', name: 'Ridge', ...fields },
     createWalkPoints(601, (index) => ({ altM: 800 + index / 10 })),
   );
   const app = await renderApp({
@@ -38,6 +38,16 @@ describe('TripDetailScreen', () => {
     expect(screen.getByText('830 m at 300 m')).toBeVisible();
   });
 
+  it('steps back by a tenth of the trip for a screen reader', async () => {
+    const { chart } = await renderTripDetail();
+
+    fireEvent(chart, 'accessibilityAction', {
+      nativeEvent: { actionName: 'decrement' },
+    });
+
+    expect(chart).toHaveAccessibilityValue({ text: '854 m at 540 m' });
+  });
+
   it('draws the track on the map', async () => {
     const { services } = await renderTripDetail();
 
@@ -52,6 +62,22 @@ describe('TripDetailScreen', () => {
 
     expect(screen.getByLabelText(/^Breadcrumb trail/)).toBeVisible();
   });
+
+  it.each([
+    ['2027-10-08', '2027-10-12', '8–12 October'],
+    ['2027-09-28', '2027-10-02', '28 September–2 October'],
+    ['2026-12-30', '2027-01-03', '30 December 2026–3 January'],
+  ])(
+    'dates a trip from %s to %s as %s',
+    async (startDate, endDate, expected) => {
+      await renderTripDetail(createTestServices(), {
+        startedAt: `${startDate}T12:00:00Z`,
+        endedAt: `${endDate}T12:00:00Z`,
+      });
+
+      expect(screen.getByText(expected)).toBeVisible();
+    },
+  );
 
   it('renames the trip', async () => {
     const { services } = await renderTripDetail();

@@ -1,13 +1,13 @@
 import { observer } from 'mobx-react-lite';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { CardHeader } from '../../../components/CardHeader';
 import { Chip } from '../../../components/Chip';
 import { PRESSURE_TRENDS } from '../../../components/conditions/pressureTrends';
 import { Figure } from '../../../components/Figure';
 import { UNKNOWN_FIGURE } from '../../../components/trips/tripFormat';
 import { useStores } from '../../../hooks/useStores';
-import { SPACING } from '../../../theme/metrics';
 import { PressureChart } from './PressureChart';
 
 export const PressureCard = observer(function PressureCard() {
@@ -17,7 +17,7 @@ export const PressureCard = observer(function PressureCard() {
   const { trend } = pressure.assessment;
   return (
     <Card>
-      <View style={styles.header}>
+      <CardHeader>
         <View>
           <Figure
             isLarge
@@ -37,18 +37,8 @@ export const PressureCard = observer(function PressureCard() {
         ) : (
           <Chip label="No trend yet" />
         )}
-      </View>
+      </CardHeader>
       <PressureChart />
     </Card>
   );
-});
-
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.xs,
-  },
 });

@@ -14,7 +14,7 @@ import { ICON_SIZE, RADIUS, SPACING } from '../../../theme/metrics';
 import { MS_PER_HOUR } from '../../../utils/timeConstants';
 
 const CHART_DURATION_H = 48;
-const CHART_HEIGHT = 170;
+const CHART_HEIGHT = 190;
 
 /** Keeps sensor noise from filling the chart's height. */
 const AXIS_PADDING_HPA = 1;
@@ -81,6 +81,7 @@ export const PressureChart = observer(function PressureChart() {
         storm ? [getOffsetH(storm.startMs), getOffsetH(storm.endMs)] : undefined
       }
       marker={toChartPoint(latestSample)}
+      markerColor={storm ? 'dangerText' : undefined}
     />
   );
 });

@@ -29,7 +29,7 @@ const COVERAGE_NOTICES: Record<PressureAssessment['coverage'], Notice> = {
 
 /** What the absence of a storm banner means, and what limits the warning. */
 export const StormWatchStatus = observer(function StormWatchStatus() {
-  const { preferences, pressure, time } = useStores();
+  const { pressure, time } = useStores();
   const { storm, coverage } = pressure.assessment;
   const { icon, title, message } = COVERAGE_NOTICES[coverage];
   const lastStormMs = pressure.getLastStormMs(time.coarseNowMs);
@@ -43,13 +43,6 @@ export const StormWatchStatus = observer(function StormWatchStatus() {
   );
   return (
     <>
-      {storm === null && lastStormMs !== null && (
-        <Banner
-          icon="weather-lightning-rainy"
-          title={`Pressure was falling fast at ${preferences.formatter.formatTime(lastStormMs)}`}
-          message="The storm may still be on its way."
-        />
-      )}
       {storm === null && lastStormMs === null && (
         <ListCard>
           <ListRow

@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Columns } from '../../../components/Columns';
@@ -9,18 +9,20 @@ import { ExportTripButton } from '../../../components/trips/ExportTripButton';
 import { RetraceButton } from '../../../components/trips/RetraceButton';
 import { SavedBreadcrumb } from '../../../components/trips/SavedBreadcrumb';
 import { TripFigures } from '../../../components/trips/TripFigures';
-import { formatTripStart } from '../../../components/trips/tripFormat';
+import { formatTripDates } from '../../../components/trips/tripFormat';
 import { useTrackOverview } from '../../../components/trips/useTrackOverview';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStores } from '../../../hooks/useStores';
 import { openRoute } from '../../../navigation/openRoute';
 import type { Trip } from '../../../storage/records/trip';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
 
 export const LastTripSummary = observer(function LastTripSummary({
   trip,
 }: {
   trip: Trip;
 }) {
+  const styles = useStyles();
   const { entitlement, preferences, time, trips } = useStores();
   const navigation = useAppNavigation();
   const overview = useTrackOverview(trips, trip.id);
@@ -31,7 +33,7 @@ export const LastTripSummary = observer(function LastTripSummary({
           <SectionLabel>Last trip</SectionLabel>
           <AppText variant="heading">{trip.name}</AppText>
           <AppText variant="caption" color="textMuted">
-            {formatTripStart(trip, preferences.formatter, time.coarseNowMs)}
+            {formatTripDates(trip, preferences.formatter, time.coarseNowMs)}
           </AppText>
         </View>
         <View style={styles.link}>
@@ -53,8 +55,8 @@ export const LastTripSummary = observer(function LastTripSummary({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ fontScale }) => ({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  title: { flexGrow: 1, flexBasis: 160 },
+  title: { flexGrow: 1, flexBasis: 160 * fontScale },
   link: { flexDirection: 'row', alignItems: 'center' },
-});
+}));

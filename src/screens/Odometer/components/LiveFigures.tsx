@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { Card } from '../../../components/Card';
-import { Columns } from '../../../components/Columns';
 import { Divider } from '../../../components/Divider';
 import { Figure } from '../../../components/Figure';
+import { FigureGrid } from '../../../components/FigureGrid';
 import { UNKNOWN_FIGURE } from '../../../components/trips/tripFormat';
 import { useStores } from '../../../hooks/useStores';
 import { formatTimer } from '../../../utils/timeFormat';
@@ -22,11 +22,9 @@ export const LiveFigures = observer(function LiveFigures() {
         {...formatter.formatDistance(trip.distanceM)}
       />
       <Divider />
-      <Columns>
+      <FigureGrid columnCount={2}>
         <Figure label="Elapsed" value={formatTimer(recording.elapsedMs)} />
         <Figure label="Gain" {...formatter.formatLength(trip.gainM)} />
-      </Columns>
-      <Columns>
         <Figure label="Moving" value={formatTimer(trip.movingTimeMs)} />
         <Figure
           label="Speed"
@@ -34,7 +32,7 @@ export const LiveFigures = observer(function LiveFigures() {
             ? UNKNOWN_FIGURE
             : formatter.formatSpeed(speedMps))}
         />
-      </Columns>
+      </FigureGrid>
     </Card>
   );
 });

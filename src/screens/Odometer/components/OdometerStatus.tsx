@@ -3,6 +3,7 @@ import { Banner } from '../../../components/Banner';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { useLocationNotice } from '../../../components/permissions/useLocationNotice';
 import { MAX_ACCURACY_M } from '../../../domain/geodesy/LocationFix';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useStores } from '../../../hooks/useStores';
 import { hasUsableFix } from '../../../stores/trips/recordingStatus';
 
@@ -10,6 +11,7 @@ import { hasUsableFix } from '../../../stores/trips/recordingStatus';
 export const OdometerStatus = observer(function OdometerStatus() {
   const { foregroundService, location, preferences, recording } = useStores();
   const { formatter } = preferences;
+  const isNarrowWindow = useIsNarrowWindow();
   const locationNotice = useLocationNotice(
     'The odometer uses your location to measure distance and draw your trail.',
   );
@@ -32,7 +34,7 @@ export const OdometerStatus = observer(function OdometerStatus() {
           {liveFix && (
             <Chip
               icon="crosshairs-gps"
-              label={`GPS ${formatter.formatAccuracy(liveFix.accuracyM)}`}
+              label={`${isNarrowWindow ? '' : 'GPS '}${formatter.formatAccuracy(liveFix.accuracyM)}`}
               tone={isFixUsable ? 'success' : 'warning'}
             />
           )}

@@ -1,9 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { Button } from '../../../components/Button';
 import { Columns } from '../../../components/Columns';
-import { Hint } from '../../../components/Hint';
 import { RetraceButton } from '../../../components/trips/RetraceButton';
-import { useStartRecording } from '../../../components/trips/useStartRecording';
 import { useStores } from '../../../hooks/useStores';
 
 export const RecordingButtons = observer(function RecordingButtons({
@@ -11,27 +9,9 @@ export const RecordingButtons = observer(function RecordingButtons({
 }: {
   onStop(): void;
 }) {
-  const { permissions, recording } = useStores();
-  const permission = permissions.getStatus('location');
-  const startRecording = useStartRecording();
-
+  const { recording } = useStores();
   if (recording.trip === null) {
-    return (
-      <>
-        {permissions.getStatus('motion') === 'notAsked' && (
-          <Hint icon="motion-sensor">
-            Starting asks for motion access, so that the barometer can measure
-            your climb.
-          </Hint>
-        )}
-        <Button
-          label="Start"
-          icon="play"
-          isDisabled={permission !== 'granted' && permission !== 'notAsked'}
-          onPress={startRecording}
-        />
-      </>
-    );
+    return null;
   }
   // Pause is not in the row where Start was, so that a double tap on Start cannot pause the trip.
   return (

@@ -5,7 +5,7 @@ import { Chip } from '../../../components/Chip';
 import { drawBox, type PixelBox } from '../../../domain/map/selectionBox';
 import type { PlanePoint } from '../../../domain/track/planeProjection';
 import type { Size } from '../../../hooks/useLayoutSize';
-import { SPACING } from '../../../theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
 
 interface DrawingSurfaceProps {
   size: Size;
@@ -47,5 +47,9 @@ export function DrawingSurface({
 }
 
 const styles = StyleSheet.create({
-  surface: { alignItems: 'flex-start', padding: SPACING.sm },
+  surface: {
+    alignItems: 'flex-start',
+    padding: SPACING.sm,
+    paddingRight: MIN_TOUCH_SIZE + SPACING.lg,
+  },
 });

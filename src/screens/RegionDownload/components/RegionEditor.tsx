@@ -1,7 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/Button';
+import { Columns } from '../../../components/Columns';
 import type { HelpTopic } from '../../../components/layout/HelpButton';
 import { Screen } from '../../../components/layout/Screen';
 import { getDefaultCamera } from '../../../components/map/getDefaultCamera';
@@ -19,6 +21,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStores } from '../../../hooks/useStores';
 import type { RouteParams } from '../../../navigation/routes';
 import { SPACING } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/theme';
 import { RegionSelection } from '../RegionSelection';
 import { DownloadButton } from './DownloadButton';
 import { SelectionMap } from './SelectionMap';
@@ -27,8 +30,8 @@ import { SelectionSummary } from './SelectionSummary';
 export const SCREEN_TITLE = 'Download area';
 
 const MIN_MAP_HEIGHT_PX = 200;
-/** The height of everything on the screen except the map. */
-const RESERVED_HEIGHT_PX = 440;
+/** The height of everything in the safe area except the map. */
+const RESERVED_HEIGHT_PX = { regular: 360, largeText: 470 };
 const INITIAL_BOX_FRACTION = 0.58;
 
 const HELP_TOPICS: HelpTopic[] = [
@@ -73,10 +76,18 @@ export const RegionEditor = observer(function RegionEditor({
   const navigation = useAppNavigation();
   const openRegionForecast = useOpenRegionForecast();
   const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const { isLargeText } = useTheme();
   // A fixed size, so that a banner cannot resize the map and change the selection.
   const [mapSize] = useState({
     width: width - 2 * SPACING.lg,
-    height: Math.max(MIN_MAP_HEIGHT_PX, height - RESERVED_HEIGHT_PX),
+    height: Math.max(
+      MIN_MAP_HEIGHT_PX,
+      height -
+        insets.top -
+        insets.bottom -
+        RESERVED_HEIGHT_PX[isLargeText ? 'largeText' : 'regular'],
+    ),
   });
   const boxSizePx =
     INITIAL_BOX_FRACTION * Math.min(mapSize.width, mapSize.height);
@@ -102,29 +113,31 @@ export const RegionEditor = observer(function RegionEditor({
     <Screen
       title={SCREEN_TITLE}
       helpTopics={HELP_TOPICS}
-      actions={
-        region ? (
-          <>
-            {region.state !== 'failed' && (
-              <Button
-                label="Get its forecast"
-                icon="weather-partly-cloudy"
-                onPress={() => openRegionForecast(region)}
-              />
-            )}
-            <Button
-              label="See offline maps"
-              variant="secondary"
-              onPress={() => navigation.popTo('Regions')}
-            />
-          </>
-        ) : (
+      primaryAction={
+        !region && (
           <DownloadButton
             initialName={name ?? `Area ${regions.sortedRegions.length + 1}`}
             selection={selection}
             availableBytes={availableBytes}
             onQueued={setRegionId}
           />
+        )
+      }
+      actions={
+        region && (
+          <Columns>
+            <Button
+              label="All maps"
+              variant="secondary"
+              onPress={() => navigation.popTo('Regions')}
+            />
+            {region.state !== 'failed' && (
+              <Button
+                label="Get forecast"
+                onPress={() => openRegionForecast(region)}
+              />
+            )}
+          </Columns>
         )
       }
     >

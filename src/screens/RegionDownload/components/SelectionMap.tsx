@@ -38,7 +38,7 @@ export const SelectionMap = observer(function SelectionMap({
   useLocationWatch('status');
 
   return (
-    <MapFrame style={[{ height: size.height }, isLocked && styles.locked]}>
+    <MapFrame style={isLocked ? styles.locked : { height: size.height }}>
       <TopoMap
         controller={controller}
         overlays={[regions, routes, waypointLabels, waypoints, position]}
@@ -72,7 +72,7 @@ export const SelectionMap = observer(function SelectionMap({
 });
 
 const styles = StyleSheet.create({
-  locked: { pointerEvents: 'none' },
+  locked: { flexGrow: 1, minHeight: 130, pointerEvents: 'none' },
   buttons: {
     position: 'absolute',
     top: SPACING.sm,

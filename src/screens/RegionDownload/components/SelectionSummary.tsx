@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { Figure } from '../../../components/Figure';
+import { FigureGrid } from '../../../components/FigureGrid';
 import { ListCard } from '../../../components/ListCard';
 import { ByteFigure } from '../../../components/regions/ByteFigure';
 import { computeAreaKm2 } from '../../../domain/map/bounds';
@@ -24,12 +25,14 @@ export const SelectionSummary = observer(function SelectionSummary({
   return (
     <ListCard>
       <View style={styles.figures}>
-        <Figure
-          label="Area"
-          {...formatter.formatArea(computeAreaKm2(extent.bounds))}
-        />
-        <ByteFigure label="Est. size" byteCount={estimateSizeBytes(extent)} />
-        <ByteFigure label="Storage left" byteCount={availableBytes} />
+        <FigureGrid>
+          <Figure
+            label="Area"
+            {...formatter.formatArea(computeAreaKm2(extent.bounds))}
+          />
+          <ByteFigure label="Est. size" byteCount={estimateSizeBytes(extent)} />
+          <ByteFigure label="Free space" byteCount={availableBytes} />
+        </FigureGrid>
       </View>
       <ZoomRangeRow selection={selection} />
     </ListCard>
@@ -37,11 +40,5 @@ export const SelectionSummary = observer(function SelectionSummary({
 });
 
 const styles = StyleSheet.create({
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-    paddingVertical: SPACING.md,
-  },
+  figures: { paddingVertical: SPACING.md },
 });

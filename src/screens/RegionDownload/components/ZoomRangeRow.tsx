@@ -3,22 +3,13 @@ import { useState } from 'react';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
+import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { formatZoomRange } from '../../../components/regions/formatZoomRange';
-import { SectionLabel } from '../../../components/SectionLabel';
-import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/sheets/Sheet';
-import {
-  MAX_REGION_ZOOM,
-  MIN_REGION_ZOOM,
-  REDUCED_MAX_ZOOM,
-} from '../../../domain/map/regionRules';
+import { REDUCED_MAX_ZOOM } from '../../../domain/map/regionRules';
 import type { RegionSelection } from '../RegionSelection';
-
-const ZOOM_OPTIONS = Array.from(
-  { length: MAX_REGION_ZOOM - MIN_REGION_ZOOM + 1 },
-  (_, index) => MIN_REGION_ZOOM + index,
-).map((zoom) => ({ value: zoom, label: String(zoom) }));
+import { ZoomStepper } from './ZoomStepper';
 
 function describeDetail(maxZoom: number): string {
   if (maxZoom > REDUCED_MAX_ZOOM) {
@@ -49,20 +40,18 @@ export const ZoomRangeRow = observer(function ZoomRangeRow({
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
       >
-        <SectionLabel>Widest view</SectionLabel>
-        <SegmentedControl
-          label="Widest view"
-          options={ZOOM_OPTIONS}
-          selectedValue={selection.minZoom}
-          onChange={(zoom) => selection.setMinZoom(zoom)}
-        />
-        <SectionLabel>Closest view</SectionLabel>
-        <SegmentedControl
-          label="Closest view"
-          options={ZOOM_OPTIONS}
-          selectedValue={selection.maxZoom}
-          onChange={(zoom) => selection.setMaxZoom(zoom)}
-        />
+        <ListCard>
+          <ZoomStepper
+            label="Widest view"
+            zoom={selection.minZoom}
+            onChange={(zoom) => selection.setMinZoom(zoom)}
+          />
+          <ZoomStepper
+            label="Closest view"
+            zoom={selection.maxZoom}
+            onChange={(zoom) => selection.setMaxZoom(zoom)}
+          />
+        </ListCard>
         <AppText color="textMuted" aria-live="polite">{`${detail}.`}</AppText>
         <Button label="Done" onPress={() => setIsSheetVisible(false)} />
       </Sheet>

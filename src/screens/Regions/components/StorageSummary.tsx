@@ -12,7 +12,7 @@ export const StorageSummary = observer(function StorageSummary() {
     <Card>
       <Columns>
         <ByteFigure label="Maps" byteCount={regions.totalSizeBytes} />
-        <ByteFigure label="Storage left" byteCount={freeSpaceBytes} />
+        <ByteFigure label="Free space" byteCount={freeSpaceBytes} />
       </Columns>
     </Card>
   );

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { Card } from '../../../components/Card';
-import { Columns } from '../../../components/Columns';
 import { Figure } from '../../../components/Figure';
+import { FigureGrid } from '../../../components/FigureGrid';
 import { UNKNOWN_FIGURE } from '../../../components/trips/tripFormat';
 import { useStores } from '../../../hooks/useStores';
 import type { Route } from '../../../storage/records/route';
@@ -16,14 +16,14 @@ export const RouteFigures = observer(function RouteFigures({
     heightM === null ? UNKNOWN_FIGURE : formatter.formatLength(heightM);
   return (
     <Card>
-      <Columns>
+      <FigureGrid>
         <Figure
           label="Distance"
           {...formatter.formatDistance(route.distanceM)}
         />
         <Figure label="Gain" {...formatHeight(route.gainM)} />
         <Figure label="Loss" {...formatHeight(route.lossM)} />
-      </Columns>
+      </FigureGrid>
     </Card>
   );
 });

@@ -24,7 +24,7 @@ export const DateSelector = observer(function DateSelector({
   onChange,
 }: DateSelectorProps) {
   const styles = useStyles();
-  const { isDark } = useTheme();
+  const { isDark, isLargeText } = useTheme();
   const { preferences, services } = useStores();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const date = dayjs(dateMs);
@@ -46,7 +46,7 @@ export const DateSelector = observer(function DateSelector({
         style={styles.date}
       >
         <AppText variant="bodyStrong" align="center">
-          {label}
+          {isLargeText ? label.replace(', ', '\n') : label}
         </AppText>
       </Touchable>
       {!isToday && (

@@ -1,7 +1,10 @@
-import { View } from 'react-native';
+import { observer } from 'mobx-react-lite';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
+import { useStores } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/theme';
 import type { Formatter } from '../../../utils/Formatter';
 
 interface LabelledEvent {
@@ -19,8 +22,15 @@ export function createTimeEvent(
   return { label, values: values.length > 0 ? values : ['None'] };
 }
 
-export function EventRow({ events }: { events: LabelledEvent[] }) {
-  const styles = useStyles();
+export const EventRow = observer(function EventRow({
+  events,
+}: {
+  events: LabelledEvent[];
+}) {
+  const { isLargeText } = useTheme();
+  const isNarrowWindow = useIsNarrowWindow();
+  const { uses24HourClock } = useStores().preferences.formatter;
+  const hasTwoColumns = isLargeText || (isNarrowWindow && !uses24HourClock);
   return (
     <View style={styles.row}>
       {events.map(({ label, values }) => (
@@ -29,7 +39,7 @@ export function EventRow({ events }: { events: LabelledEvent[] }) {
           accessible
           role="group"
           aria-label={`${label} ${values.join(' and ')}`}
-          style={styles.event}
+          style={hasTwoColumns && styles.halfWidth}
         >
           <AppText variant="caption" color="textMuted">
             {label}
@@ -39,9 +49,9 @@ export function EventRow({ events }: { events: LabelledEvent[] }) {
       ))}
     </View>
   );
-}
+});
 
-const useStyles = createThemedStyles(({ isLargeText }) => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -49,5 +59,5 @@ const useStyles = createThemedStyles(({ isLargeText }) => ({
     columnGap: SPACING.xs,
     rowGap: SPACING.sm,
   },
-  event: isLargeText ? { minWidth: '48%' } : {},
-}));
+  halfWidth: { minWidth: '48%' },
+});

@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { CardHeader } from '../../../components/CardHeader';
 import { Columns } from '../../../components/Columns';
 import { Icon } from '../../../components/Icon';
 import { SectionLabel } from '../../../components/SectionLabel';
@@ -58,7 +59,7 @@ const PeriodList = observer(function PeriodList({
           )}
         </AppText>
         {note !== null && (
-          <AppText variant="caption" color="textMuted">
+          <AppText variant="caption" color="textMuted" style={styles.note}>
             {note}
           </AppText>
         )}
@@ -81,7 +82,7 @@ export function SolunarCard({ almanac, nowMs }: AlmanacProps) {
   const ratingText = `${almanac.solunarRating} of ${MAX_SOLUNAR_RATING}`;
   return (
     <Card>
-      <View style={styles.header}>
+      <CardHeader>
         <SectionLabel>Fishing and hunting</SectionLabel>
         <View
           accessible
@@ -101,7 +102,7 @@ export function SolunarCard({ almanac, nowMs }: AlmanacProps) {
             {ratingText}
           </AppText>
         </View>
-      </View>
+      </CardHeader>
       <SolunarTimeline almanac={almanac} nowMs={nowMs} />
       <Columns>
         <PeriodList almanac={almanac} kind="major" />
@@ -112,12 +113,7 @@ export function SolunarCard({ almanac, nowMs }: AlmanacProps) {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
+  note: { marginTop: -2, marginBottom: SPACING.sm },
   rating: { flexDirection: 'row', alignItems: 'center' },
   ratingText: { marginLeft: SPACING.sm },
 });

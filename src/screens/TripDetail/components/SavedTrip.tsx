@@ -9,7 +9,7 @@ import { ExportTripButton } from '../../../components/trips/ExportTripButton';
 import { RetraceButton } from '../../../components/trips/RetraceButton';
 import { TrackDetails } from '../../../components/trips/TrackDetails';
 import { TripFigures } from '../../../components/trips/TripFigures';
-import { formatTripStart } from '../../../components/trips/tripFormat';
+import { formatTripDates } from '../../../components/trips/tripFormat';
 import { useTrackOverview } from '../../../components/trips/useTrackOverview';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStores } from '../../../hooks/useStores';
@@ -34,7 +34,7 @@ export const SavedTrip = observer(function SavedTrip({ trip }: { trip: Trip }) {
           label="Trip options"
           recordName={trip.name}
           typeName="trip"
-          deleteWarning="Its track cannot be brought back."
+          deleteWarning="This cannot be undone."
           onRename={(name) => trips.renameTrip(trip, name)}
           onDelete={handleDelete}
         />
@@ -49,7 +49,7 @@ export const SavedTrip = observer(function SavedTrip({ trip }: { trip: Trip }) {
       <ChipRow>
         <Chip
           icon="calendar-blank-outline"
-          label={formatTripStart(trip, preferences.formatter, time.coarseNowMs)}
+          label={formatTripDates(trip, preferences.formatter, time.coarseNowMs)}
         />
       </ChipRow>
       {overview && overview.pointCount < trip.pointCount && (

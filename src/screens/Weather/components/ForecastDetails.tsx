@@ -70,7 +70,7 @@ export const ForecastDetails = observer(function ForecastDetails({
         style={styles.attribution}
       >
         <AppText variant="caption" color="textMuted" align="center">
-          Weather data by Open-Meteo.com (CC BY 4.0)
+          Weather data by Open-Meteo.com (CC&nbsp;BY&nbsp;4.0)
         </AppText>
       </Touchable>
     </>

@@ -6,6 +6,7 @@ import { getWeatherCondition } from '../../../components/conditions/weatherCondi
 import { Gradient } from '../../../components/Gradient';
 import { Icon } from '../../../components/Icon';
 import type { ForecastDay } from '../../../domain/forecast/Forecast';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useStores } from '../../../hooks/useStores';
 import { RADIUS, SPACING } from '../../../theme/metrics';
 
@@ -17,6 +18,7 @@ export const TodayCard = observer(function TodayCard({
   day: ForecastDay;
 }) {
   const { formatter } = useStores().preferences;
+  const isCompact = useIsCompactLayout();
   const { high, low, wind } = formatForecastDay(day, formatter);
   const { label, icon } = getWeatherCondition(day.code);
   return (
@@ -33,7 +35,9 @@ export const TodayCard = observer(function TodayCard({
           <AppText variant="figure">{`  / ${low}`}</AppText>
         </AppText>
         <AppText>
-          {day.windKph === null ? label : `${label} · wind to ${wind}`}
+          {day.windKph === null
+            ? label
+            : `${label}${isCompact ? '\nWind' : ' · wind'} to ${wind}`}
         </AppText>
       </View>
       <Icon name={icon} size={CONDITION_ICON_SIZE} />
