@@ -1,4 +1,3 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import Config from 'react-native-config';
 import type { Services } from '../services/Services';
 import { PhoneCameraView } from './camera/PhoneCameraView';
@@ -25,6 +24,7 @@ import { phoneDevice } from './phoneDevice';
 import { phoneDocumentPicker } from './phoneDocumentPicker';
 import { phoneKeychain } from './phoneKeychain';
 import { phoneLifecycle } from './phoneLifecycle';
+import { PhoneSheetTextInput } from './PhoneSheetTextInput';
 import { phoneWidgets } from './phoneWidgets';
 import { createOrientationSensor } from './sensors/createOrientationSensor';
 import { NativePressureSensor } from './sensors/NativePressureSensor';
@@ -65,6 +65,6 @@ export function createNativeServices(): Services {
     CameraView: PhoneCameraView,
     DateTimePicker: PhoneDateTimePicker,
     MapView: MapboxMapView,
-    SheetTextInput: BottomSheetTextInput,
+    SheetTextInput: PhoneSheetTextInput,
   };
 }
