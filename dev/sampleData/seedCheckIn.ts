@@ -25,8 +25,7 @@ export function seedCheckIn(
     note: SAMPLE_NOTE,
   };
   const checkIn: CheckIn = {
-    // Ids sort by creation time, so this one precedes every generated id.
-    ...createCheckIn('0-sample', plan, nowMs - 5 * MS_PER_HOUR),
+    ...createCheckIn('sample', plan, nowMs - 5 * MS_PER_HOUR),
     lastFix: toCheckInFix(createFix({ timeMs: nowMs - 4 * MS_PER_MINUTE })),
     ...overrides,
   };

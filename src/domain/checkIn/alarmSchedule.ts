@@ -14,8 +14,8 @@ export const REMINDER_LEAD_MS = 15 * MS_PER_MINUTE;
 /** With two reminders, this stays below the iOS limit of 64 pending notifications. */
 export const SCHEDULED_ALARM_COUNT = 60;
 
-/** `checkIn:ID:BACK_BY_MS:GRACE_MIN:TIME_MS`. */
-const NOTIFICATION_ID_PATTERN = /^checkIn:([\w-]+):(\d+):(\d+):\d+$/;
+/** `checkIn:ID:REVISION:BACK_BY_MS:GRACE_MIN:TIME_MS`. */
+const NOTIFICATION_ID_PATTERN = /^checkIn:([\w-]+):(\d+):(\d+):(\d+):\d+$/;
 
 export interface CheckInNotification {
   id: string;
@@ -27,7 +27,7 @@ export interface CheckInNotification {
 
 /** Changes with the deadline, so that an earlier schedule has other ids. */
 export function getNotificationIdPrefix(checkIn: CheckIn): string {
-  return `checkIn:${checkIn.id}:${getBackByMs(checkIn)}:${checkIn.graceMin}:`;
+  return `checkIn:${checkIn.id}:${checkIn.revision}:${getBackByMs(checkIn)}:${checkIn.graceMin}:`;
 }
 
 function getNextAlarmMs(checkIn: CheckIn, nowMs: number): number {
@@ -100,23 +100,30 @@ export function isCheckInNotificationId(notificationId: string): boolean {
   return NOTIFICATION_ID_PATTERN.test(notificationId);
 }
 
-/** Rebuilds the newest check-in in `notificationIds`, without its note. */
+function parseNotificationId(
+  notificationId: string,
+  nowMs: number,
+): CheckIn | null {
+  const [, id, revision, backByMs, graceMin] =
+    notificationId.match(NOTIFICATION_ID_PATTERN) ?? [];
+  if (id === undefined) {
+    return null;
+  }
+  const plan = {
+    backByMs: Number(backByMs),
+    graceMin: Number(graceMin),
+    note: '',
+  };
+  return { ...createCheckIn(id, plan, nowMs), revision: Number(revision) };
+}
+
+/** Rebuilds the check-in with the highest revision in `notificationIds`, without its note. */
 export function recoverCheckIn(
   notificationIds: readonly string[],
   nowMs: number,
 ): CheckIn | null {
-  const newestId = notificationIds
-    .filter(isCheckInNotificationId)
-    .sort()
-    .at(-1);
-  const [, id, backByMs, graceMin] =
-    newestId?.match(NOTIFICATION_ID_PATTERN) ?? [];
-  if (id === undefined) {
-    return null;
-  }
-  return createCheckIn(
-    id,
-    { backByMs: Number(backByMs), graceMin: Number(graceMin), note: '' },
-    nowMs,
-  );
+  const [newestCheckIn] = notificationIds
+    .flatMap((id) => parseNotificationId(id, nowMs) ?? [])
+    .sort((first, second) => second.revision - first.revision);
+  return newestCheckIn ?? null;
 }

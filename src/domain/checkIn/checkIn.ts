@@ -24,6 +24,8 @@ export interface CheckInFix extends LatLon {
 
 export interface CheckIn {
   id: string;
+  /** Increases with each new deadline, also from one check-in to the next, whatever the clock does. */
+  revision: number;
   startedAt: string;
   backBy: string;
   graceMin: number;
@@ -54,6 +56,7 @@ export function createCheckIn(
   }
   return {
     id,
+    revision: 0,
     startedAt: toIsoString(nowMs),
     backBy: toIsoString(backByMs),
     graceMin,

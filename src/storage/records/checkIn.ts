@@ -16,6 +16,7 @@ export const CHECK_IN_RECORD: RecordDefinition<CheckIn> = {
   key: 'checkIn',
   schema: z.object({
     id: idSchema,
+    revision: z.int().nonnegative().default(0),
     startedAt: timestampSchema,
     backBy: timestampSchema,
     graceMin: z.int().min(0).max(MAX_GRACE_MIN),

@@ -1,9 +1,4 @@
-import {
-  compareStructural,
-  makeObservable,
-  observable,
-  runInAction,
-} from 'mobx';
+import { makeObservable, observable, runInAction } from 'mobx';
 import {
   ALARM_TITLE,
   getNotificationIdPrefix,
@@ -26,8 +21,7 @@ export class AlarmScheduler {
    * What this process has scheduled. The OS's list is no substitute, because it
    * still includes the alarms that a force stop on Android has cleared.
    */
-  private readonly scheduledIds = new Set<string>();
-  private appliedIds: string[] | null = null;
+  private scheduledIds = new Set<string>();
 
   constructor(
     private readonly stores: Pick<AppStores, 'services' | 'permissions'>,
@@ -38,17 +32,12 @@ export class AlarmScheduler {
   /** Makes the next `synchronize` schedule every notification again. */
   invalidateSchedule(): void {
     this.scheduledIds.clear();
-    this.appliedIds = null;
   }
 
   /** A null `checkIn` cancels every alarm. */
   async synchronize(checkIn: CheckIn | null): Promise<void> {
     const nowMs = this.stores.services.clock.getNowMs();
     const notifications = checkIn ? listNotifications(checkIn, nowMs) : [];
-    const ids = notifications.map(({ id }) => id);
-    if (compareStructural(ids, this.appliedIds)) {
-      return;
-    }
     const alarmTimesMs = notifications
       .slice(0, SYSTEM_ALARM_COUNT)
       .map(({ timeMs }) => timeMs);
@@ -59,11 +48,11 @@ export class AlarmScheduler {
       // The next alarm is first, so that one is pending if the process ends here.
       () => this.scheduleNotifications(notifications.slice(0, 1)),
       () => this.cancelObsoleteNotifications(checkIn),
+      () => this.removeDeliveredIds(),
       () => this.scheduleNotifications(notifications),
       () => canCancel && this.cancelSystemAlarmsExcept(alarmTimesMs),
       () => this.scheduleSystemAlarms(alarmTimesMs),
     ]);
-    this.appliedIds = didSucceed ? ids : null;
     runInAction(() => {
       this.hasFailed = !didSucceed;
     });
@@ -84,6 +73,15 @@ export class AlarmScheduler {
     }
   }
 
+  /** After the clock is set back, a delivered notification is due again. */
+  private async removeDeliveredIds(): Promise<void> {
+    const { notifications } = this.stores.services;
+    const pendingIds = await notifications.getScheduledIds();
+    this.scheduledIds = new Set(
+      pendingIds.filter((id) => this.scheduledIds.has(id)),
+    );
+  }
+
   private async cancelObsoleteNotifications(
     checkIn: CheckIn | null,
   ): Promise<void> {
@@ -96,7 +94,6 @@ export class AlarmScheduler {
         isCheckInNotificationId(id) &&
         (checkIn === null || !id.startsWith(getNotificationIdPrefix(checkIn))),
     );
-    obsoleteIds.forEach((id) => this.scheduledIds.delete(id));
     await notifications.cancel(obsoleteIds);
   }
 

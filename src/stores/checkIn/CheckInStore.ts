@@ -41,7 +41,6 @@ export class CheckInStore {
   private readonly alarmQueue = new SerialQueue();
   private nextRefreshMs = 0;
   private cancelRefresh: Unsubscribe | null = null;
-  private releaseLocation: Unsubscribe | null = null;
 
   constructor(private readonly stores: Dependencies) {
     this.repository = new RecordRepository(stores.database, CHECK_IN_RECORD);
@@ -83,8 +82,9 @@ export class CheckInStore {
       : lastFix;
   }
 
+  /** Queued, so that a read that outlasts the launch cannot cancel the alarms. */
   load(): Promise<void> {
-    return this.repository.load();
+    return this.alarmQueue.enqueue(() => this.repository.load());
   }
 
   start(): void {
@@ -120,6 +120,7 @@ export class CheckInStore {
     const { lastFix } = this.stores.location;
     await this.saveCheckIn({
       ...createCheckIn(createRecordId(nowMs), plan, nowMs),
+      revision: this.getNextRevision(),
       lastFix: lastFix && toCheckInFix(lastFix),
     });
   }
@@ -128,6 +129,7 @@ export class CheckInStore {
   async changeBackBy(backByMs: number): Promise<void> {
     assertFutureBackBy(backByMs, this.getNowMs());
     await this.updateRunning({
+      revision: this.getNextRevision(),
       backBy: toIsoString(backByMs),
       state: 'active',
       acknowledgedAt: null,
@@ -143,11 +145,16 @@ export class CheckInStore {
     }
   }
 
-  resolveCheckIn(): Promise<void> {
-    return this.updateRunning({
+  async resolveCheckIn(): Promise<void> {
+    const { database } = this.stores;
+    await this.updateRunning({
       state: 'resolved',
       resolvedAt: toIsoString(this.getNowMs()),
     });
+    // The stored record would restart the alarm at launch, and a full disk may still accept a removal.
+    if (database.hasFailedWrites && this.state === 'resolved') {
+      await database.removeRecords([CHECK_IN_RECORD.key]);
+    }
   }
 
   /** Applies the current time to the state, and replenishes the repeats. */
@@ -171,6 +178,10 @@ export class CheckInStore {
 
   private getNowMs(): number {
     return this.stores.services.clock.getNowMs();
+  }
+
+  private getNextRevision(): number {
+    return (this.record?.revision ?? 0) + 1;
   }
 
   private getStoredFix(): LocationFix | null {
@@ -212,12 +223,14 @@ export class CheckInStore {
     );
   }
 
-  /** Pending alarms outlive a record that was never written or is unreadable. */
+  /** Pending alarms outlive a change that was never written, and an unreadable record. */
   private async recoverLostRecord(): Promise<void> {
     const ids = await this.stores.services.notifications.getScheduledIds();
     const checkIn = recoverCheckIn(ids, this.getNowMs());
-    if (checkIn !== null && checkIn.id > (this.record?.id ?? '')) {
-      void this.repository.save(checkIn);
+    if (checkIn !== null && checkIn.revision > (this.record?.revision ?? -1)) {
+      const { startedAt, note } =
+        this.record?.id === checkIn.id ? this.record : checkIn;
+      void this.repository.save({ ...checkIn, startedAt, note });
     }
   }
 

@@ -12,7 +12,7 @@ import {
 import { CHECK_IN_RECORD } from '../../storage/records/checkIn';
 import { REFRESH_INTERVAL_MS } from './CheckInStore';
 
-async function relaunch(services) {
+async function relaunchCheckIn(services) {
   const { stores } = await launchStores(services);
   await stores.checkIn.refreshAlarms();
   return stores.checkIn;
@@ -24,7 +24,7 @@ describe('a relaunch', () => {
     const { scheduled } = services.notifications;
     const { timesMs } = services.systemAlarms;
 
-    const relaunched = await relaunch(services);
+    const relaunched = await relaunchCheckIn(services);
 
     expect(relaunched.record).toEqual(checkIn.record);
     expect(services.notifications.scheduled).toEqual(scheduled);
@@ -35,7 +35,7 @@ describe('a relaunch', () => {
     const { services } = await launchWithCheckIn();
     const schedule = jest.spyOn(services.notifications, 'schedule');
 
-    await relaunch(services);
+    await relaunchCheckIn(services);
 
     expect(schedule).toHaveBeenCalledTimes(62);
   });
@@ -46,7 +46,7 @@ describe('a relaunch', () => {
     await advanceToMinute(services, 1001);
     services.notifications.simulateReboot();
 
-    await relaunch(services);
+    await relaunchCheckIn(services);
 
     expect(listMinutes(services.notifications.scheduled)[0]).toBe(1005);
     expect(services.audio.playingSound).toBe('alarm');
@@ -57,7 +57,7 @@ describe('a relaunch', () => {
     await advanceToMinute(services, 90);
     await checkIn.acknowledgeAlarm();
 
-    const relaunched = await relaunch(services);
+    const relaunched = await relaunchCheckIn(services);
 
     expect(relaunched.state).toBe('overdue');
     expect(services.audio.playingSound).toBeNull();
@@ -71,7 +71,7 @@ describe('a relaunch', () => {
     await checkIn.resolveCheckIn();
     cancel.mockRestore();
 
-    await relaunch(services);
+    await relaunchCheckIn(services);
 
     expect(services.notifications.scheduled).toEqual([]);
   });
@@ -81,7 +81,7 @@ describe('a relaunch', () => {
     services.storage.isDiskFull = true;
     await launchWithCheckIn({ services });
 
-    const relaunched = await relaunch(services);
+    const relaunched = await relaunchCheckIn(services);
 
     expect(relaunched.state).toBe('active');
     expect(listMinutes(services.notifications.scheduled)[0]).toBe(90);
@@ -91,7 +91,7 @@ describe('a relaunch', () => {
     const { services, checkIn } = await launchWithCheckIn();
     services.storage.entries.set(CHECK_IN_RECORD.key, '{"id":');
 
-    const relaunched = await relaunch(services);
+    const relaunched = await relaunchCheckIn(services);
 
     expect(relaunched.record.backBy).toBe(checkIn.record.backBy);
   });
@@ -105,6 +105,17 @@ describe('a clock change', () => {
     await services.clock.advanceBy(REFRESH_INTERVAL_MS);
 
     expect(services.audio.playingSound).toBe('alarm');
+  });
+
+  it('past the overdue time and back schedules the alarm again', async () => {
+    const { services, checkIn } = await launchWithCheckIn();
+    services.clock.setWallClock(getTimeAtMinute(200));
+    expect(listMinutes(services.notifications.delivered)).toContain(90);
+
+    services.clock.setWallClock(getTimeAtMinute(1));
+    await checkIn.refreshAlarms();
+
+    expect(listMinutes(services.notifications.scheduled)[0]).toBe(90);
   });
 
   it('to an earlier time does not delay the repeats of an overdue check-in', async () => {
@@ -185,4 +196,30 @@ it('cancels the alarms when all records are erased', async () => {
   await advanceToMinute(services, 1);
 
   expect(services.notifications.scheduled).toEqual([]);
+});
+
+describe('a change that a full disk did not store', () => {
+  async function launchWithFullDisk() {
+    const context = await launchWithCheckIn();
+    context.services.storage.isDiskFull = true;
+    return context;
+  }
+
+  it('keeps the new back-by time and the note after a relaunch', async () => {
+    const { services, checkIn } = await launchWithFullDisk();
+    await checkIn.changeBackBy(getTimeAtMinute(20));
+
+    const relaunched = await relaunchCheckIn(services);
+
+    expect(relaunched.record).toEqual(checkIn.record);
+  });
+
+  it('does not restart a resolved check-in after a relaunch', async () => {
+    const { services, checkIn } = await launchWithFullDisk();
+    await checkIn.resolveCheckIn();
+
+    await relaunchCheckIn(services);
+
+    expect(services.notifications.scheduled).toEqual([]);
+  });
 });
