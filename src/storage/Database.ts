@@ -6,7 +6,7 @@ import { splitIntoBatches } from '../utils/arrays';
 import { logError } from '../utils/logError';
 import { WriteQueue } from './WriteQueue';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 const SCHEMA_VERSION_KEY = 'schemaVersion';
 
 /** Prefix of the copy that is kept when an unreadable record is replaced. */
@@ -31,7 +31,8 @@ function serializeRecords(records: RecordsByKey): Record<string, string> {
 export class Database {
   readonly unreadableKeys = observable.set<string>();
   private readonly writeQueue: WriteQueue;
-  private readonly reloadCallbacks: (() => Promise<void>)[] = [];
+  private readonly reloadCallbacks = [() => this.load()];
+  private hasFailedReads = false;
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -76,11 +77,14 @@ export class Database {
       const entries = await this.readEntries(batch);
       for (const key of batch) {
         const json = entries[key];
-        if (typeof json !== 'string') {
+        // `readEntries` has reported the keys that it omits.
+        if (json === undefined) {
           continue;
         }
         try {
-          records.push(schema.parse(JSON.parse(json)));
+          if (json !== null) {
+            records.push(schema.parse(JSON.parse(json)));
+          }
           this.clearUnreadable([key]);
         } catch (error) {
           this.reportUnreadable(key, error);
@@ -121,13 +125,21 @@ export class Database {
   }
 
   /** Writes all records or rejects with none written and no retry. */
-  async saveRecordsOrThrow(records: RecordsByKey): Promise<void> {
-    await this.writeEntries(serializeRecords(records));
+  saveRecordsOrThrow(records: RecordsByKey): Promise<void> {
+    return this.writeQueue.setOrThrow(serializeRecords(records));
   }
 
   /** Refreshes every repository after an import, a restore or an erase. */
   async reloadRepositories(): Promise<void> {
     await Promise.all(this.reloadCallbacks.map((reload) => reload()));
+  }
+
+  /** A read can fail transiently, as in a background launch before the phone's first unlock. */
+  async retryFailedReads(): Promise<void> {
+    if (this.hasFailedReads) {
+      this.hasFailedReads = false;
+      await this.reloadRepositories();
+    }
   }
 
   registerRepository(reload: () => Promise<void>): void {
@@ -166,6 +178,7 @@ export class Database {
       try {
         Object.assign(entries, await this.storage.getMany([key]));
       } catch (error) {
+        this.hasFailedReads = true;
         this.reportUnreadable(key, error);
       }
     }

@@ -48,6 +48,17 @@ export class WriteQueue {
     return (await this.flush()).didRemove;
   }
 
+  /** Rejects on failure, with no retry. On success it supersedes the earlier changes to its keys. */
+  setOrThrow(entries: Record<string, string>): Promise<void> {
+    const supersededChanges = new Map(
+      [...this.pending].filter(([key]) => key in entries),
+    );
+    return this.flushes.enqueue(async () => {
+      await this.writer.setMany(entries);
+      this.clearPending(supersededChanges);
+    });
+  }
+
   private flush(): Promise<{ didSet: boolean; didRemove: boolean }> {
     return this.flushes.enqueue(async () => {
       this.cancelRetry?.();
@@ -97,12 +108,16 @@ export class WriteQueue {
       logError(`Writing ${changes.size} storage keys`, error);
       return false;
     }
+    this.clearPending(changes);
+    return true;
+  }
+
+  private clearPending(changes: Changes): void {
     for (const [key, value] of changes) {
       // A key that changed again during the write stays pending.
       if (this.pending.get(key) === value) {
         this.pending.delete(key);
       }
     }
-    return true;
   }
 }

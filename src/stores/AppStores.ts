@@ -3,6 +3,7 @@ import type { Services } from '../services/Services';
 import { Database } from '../storage/Database';
 import { PointChunkRepository } from '../storage/PointChunkRepository';
 import { logError } from '../utils/logError';
+import { withTimeout } from '../utils/withTimeout';
 import { AlertStore } from './AlertStore';
 import { AnchorStore } from './AnchorStore';
 import { AudioStore } from './audio/AudioStore';
@@ -38,13 +39,15 @@ import { TurnAroundStore } from './turnAround/TurnAroundStore';
 import { WaypointStore } from './WaypointStore';
 import { WidgetStore } from './WidgetStore';
 
+/** After this time the app opens without the records that are still being read. */
+export const LOAD_TIMEOUT_MS = 5000;
 export const MAINTENANCE_DELAY_MS = 3000;
 
 /** The launch phases, in order. A store implements those that it needs. */
 interface StoreLifecycle {
   /** Reads the few records that Home needs. The splash screen waits for it. */
   load?(): Promise<void>;
-  /** Subscribes and resumes interrupted work, after every store has loaded. */
+  /** Subscribes and resumes interrupted work, after every `load` or its timeout. */
   start?(): void;
   /** Work that grows with the stored data, deferred until Home is visible. */
   runMaintenance?(): Promise<void>;
@@ -136,12 +139,20 @@ export class AppStores {
   }
 
   async initialize(): Promise<void> {
-    await this.runPhase('load');
+    const { clock, lifecycle } = this.services;
+    await withTimeout(this.runPhase('load'), LOAD_TIMEOUT_MS, clock).catch(
+      (error: unknown) => logError('Loading the stores', error),
+    );
     await this.runPhase('start');
+    lifecycle.subscribe((isForeground) => {
+      if (isForeground) {
+        void this.database.retryFailedReads();
+      }
+    });
     runInAction(() => {
       this.isReady = true;
     });
-    this.services.clock.setTimeout(
+    clock.setTimeout(
       () => void this.runPhase('runMaintenance'),
       MAINTENANCE_DELAY_MS,
     );

@@ -35,10 +35,6 @@ export async function restoreBackup(
   }: RestoreSelection & TaskOptions,
 ): Promise<RestorePlan> {
   const { database, medicalId, pointChunks, preferences, sightings } = stores;
-  // A removal that is being retried would delete the record again after the restore.
-  if (database.hasFailedWrites) {
-    throw new Error('hasFailedWrites must be false before a restore');
-  }
   const stagedSightingIds: string[] = [];
   let pendingChunks: RecordsByKey = {};
 

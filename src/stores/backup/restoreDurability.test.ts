@@ -7,6 +7,7 @@ import {
   readPersistedState,
 } from '../../../test/support/backup';
 import { launchStores } from '../../../test/support/launchStores';
+import { WRITE_RETRY_DELAY_MS } from '../../storage/WriteQueue';
 
 let backupText;
 
@@ -103,14 +104,15 @@ it('changes nothing when the keychain rejects the Medical ID', async () => {
   expect(readPersistedState(services)).toEqual(stateBefore);
 });
 
-it('does not start while a removal is being retried', async () => {
+it('is not undone by an earlier removal that is being retried', async () => {
   const { services, stores } = await launchWithPreview();
   jest
     .spyOn(services.storage, 'removeMany')
     .mockRejectedValueOnce(new Error('database is locked'));
   await stores.database.removeRecords(['trip:long']);
 
-  const didRestore = await stores.restore.savePreview();
+  await stores.restore.savePreview();
+  await services.clock.advanceBy(WRITE_RETRY_DELAY_MS);
 
-  expect(didRestore).toBe(false);
+  expect(services.storage.entries.has('trip:long')).toBe(true);
 });

@@ -1,3 +1,4 @@
+import { BACKUP_COLLECTIONS } from '../../storage/backup/backupFormat';
 import { MAP_REGION_COLLECTION } from '../../storage/records/mapRegion';
 import { MEDICAL_ID_MARKER_KEY } from '../../storage/records/medicalId';
 import {
@@ -6,16 +7,24 @@ import {
 } from '../../storage/records/pointChunk';
 import type { AppStores } from '../AppStores';
 
+/** The records that a repository reads only on first use, or that have no repository. */
+const LAZY_COLLECTIONS = [
+  ...Object.values(BACKUP_COLLECTIONS),
+  { keyPrefix: CHUNK_KEY_PREFIX, schema: pointChunkSchema },
+];
+
 /** Reads each unreadable record once more, because a read can fail transiently, and deletes those that still fail. */
 export async function deleteUnreadableRecords({
   database,
   regions,
 }: Pick<AppStores, 'database' | 'regions'>): Promise<void> {
   const { keyPrefix: regionKeyPrefix } = MAP_REGION_COLLECTION;
-  const chunkKeys = [...database.unreadableKeys].filter((key) =>
-    key.startsWith(CHUNK_KEY_PREFIX),
-  );
-  await database.readRecords(chunkKeys, pointChunkSchema);
+  for (const { keyPrefix, schema } of LAZY_COLLECTIONS) {
+    await database.readRecords<unknown>(
+      [...database.unreadableKeys].filter((key) => key.startsWith(keyPrefix)),
+      schema,
+    );
+  }
   await database.reloadRepositories();
 
   for (const key of [...database.unreadableKeys]) {
