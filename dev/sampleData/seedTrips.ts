@@ -4,9 +4,9 @@ import {
   getTripKey,
   type Trip,
 } from '../../src/storage/records/trip';
-import { createSavedTrip } from '../../src/stores/trips/createTrip';
 import { MS_PER_DAY } from '../../src/utils/timeConstants';
 import type { FakeServices } from '../fakes/createFakeServices';
+import { createSavedTrip } from './createSavedTrip';
 import {
   APPROACH_TRAIL,
   CREEK_TRAIL,

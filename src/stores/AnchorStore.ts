@@ -6,6 +6,7 @@ import { nameSchema } from '../storage/records/fields';
 import { createRecordId } from '../utils/createRecordId';
 import { toIsoString } from '../utils/timeFormat';
 import type { AppStores } from './AppStores';
+import { sortNewestFirst } from './sortNewestFirst';
 
 export type AnchorDraft = Omit<Anchor, 'id' | 'active' | 'createdAt'>;
 
@@ -27,10 +28,7 @@ export class AnchorStore {
 
   /** Newest first, once `repository` has loaded. */
   get sortedAnchors(): Anchor[] {
-    return [...this.repository.items].sort(
-      (first, second) =>
-        Date.parse(second.createdAt) - Date.parse(first.createdAt),
-    );
+    return sortNewestFirst(this.repository.items, (anchor) => anchor.createdAt);
   }
 
   /** If a restore leaves several anchors active, the newest applies. */

@@ -6,11 +6,12 @@ import {
 } from 'mobx';
 import type { BatteryState, LocaleSettings } from '../services/Device';
 import type { Services } from '../services/Services';
-import type { Unsubscribe } from '../utils/EventEmitter';
 import { logError } from '../utils/logError';
 import { MS_PER_MINUTE } from '../utils/timeConstants';
 import type { AppStores } from './AppStores';
 import { SharedResource } from './SharedResource';
+import { startPolling } from './startPolling';
+import { subscribeWhile } from './subscribeWhile';
 
 const BATTERY_POLL_INTERVAL_MS = MS_PER_MINUTE;
 const LOW_BATTERY_LEVEL = 0.2;
@@ -25,7 +26,6 @@ export class DeviceStore {
   /** The screen stays on while this is acquired. */
   readonly keepAwake: SharedResource;
   private readonly services: Services;
-  private cancelBatteryPoll: Unsubscribe | null = null;
 
   constructor({ services }: Pick<AppStores, 'services'>) {
     this.services = services;
@@ -54,7 +54,7 @@ export class DeviceStore {
   }
 
   start(): void {
-    const { lifecycle, network } = this.services;
+    const { clock, lifecycle, network } = this.services;
     network.subscribe((isOnline) =>
       runInAction(() => {
         this.isOnline = isOnline;
@@ -64,6 +64,11 @@ export class DeviceStore {
       this.handleLifecycleChange(isForeground),
     );
     this.handleLifecycleChange(lifecycle.isForeground());
+    subscribeWhile(
+      () => this.isForeground,
+      () =>
+        startPolling(clock, BATTERY_POLL_INTERVAL_MS, () => this.readBattery()),
+    );
   }
 
   private handleLifecycleChange(isForeground: boolean): void {
@@ -72,17 +77,9 @@ export class DeviceStore {
       this.locale = this.services.device.getLocaleSettings();
       this.fontScale = this.services.device.getFontScale();
     });
-    this.cancelBatteryPoll?.();
-    if (isForeground) {
-      void this.pollBattery();
-    }
   }
 
-  private async pollBattery(): Promise<void> {
-    this.cancelBatteryPoll = this.services.clock.setTimeout(
-      () => void this.pollBattery(),
-      BATTERY_POLL_INTERVAL_MS,
-    );
+  private async readBattery(): Promise<void> {
     try {
       const battery = await this.services.device.getBatteryState();
       runInAction(() => {

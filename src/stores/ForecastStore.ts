@@ -26,9 +26,9 @@ import { MS_PER_HOUR, MS_PER_MINUTE } from '../utils/timeConstants';
 import { toIsoString } from '../utils/timeFormat';
 import type { AppStores } from './AppStores';
 
-export const MAX_FORECAST_AGE_MS = 6 * MS_PER_HOUR;
+const MAX_FORECAST_AGE_MS = 6 * MS_PER_HOUR;
 export const FORECAST_RETRY_DELAY_MS = 5 * MS_PER_MINUTE;
-export const MAX_FORECAST_CACHE_COUNT = 20;
+const MAX_FORECAST_CACHE_COUNT = 20;
 
 /** Beyond this distance a forecast no longer describes the user's weather. */
 const MAX_NEARBY_DISTANCE_M = 25_000;
@@ -178,7 +178,8 @@ export class ForecastStore {
     const isOutdated = this.isStale || (!cache.destination && this.isFarAway);
     const isRetryDelayed =
       failedRequest !== null &&
-      time.coarseNowMs - failedRequest.timeMs < FORECAST_RETRY_DELAY_MS;
+      Math.abs(time.coarseNowMs - failedRequest.timeMs) <
+        FORECAST_RETRY_DELAY_MS;
     return isOutdated && !isRetryDelayed && entitlement.hasPro
       ? this.getRefreshTarget()
       : null;

@@ -19,10 +19,10 @@ import {
   type SoundName,
 } from '../domain/sounds/sounds';
 import { DEEP_LINKS } from '../navigation/deepLinks';
-import type { Unsubscribe } from '../utils/EventEmitter';
 import { formatTimer } from '../utils/timeFormat';
 import type { AppStores } from './AppStores';
 import { PulseTimer } from './audio/PulseTimer';
+import { subscribeWhile } from './subscribeWhile';
 
 const RATE_TEXT = `${METRONOME_BEATS_PER_MINUTE} a minute`;
 
@@ -44,7 +44,6 @@ export class MetronomeStore {
   cue: MetronomeCue | null = null;
   private startedAtMs: number | null = null;
   private readonly timer: PulseTimer;
-  private releaseKeepAwake: Unsubscribe | null = null;
 
   constructor(private readonly stores: Dependencies) {
     this.timer = new PulseTimer(stores.services.clock, (state) =>
@@ -76,8 +75,12 @@ export class MetronomeStore {
   }
 
   start(): void {
-    const { alerts, audio, foregroundService } = this.stores;
+    const { alerts, audio, device, foregroundService } = this.stores;
     alerts.addSource(() => this.getAlert());
+    subscribeWhile(
+      () => this.isRunning,
+      () => device.keepAwake.acquire(),
+    );
     foregroundService.addTask('metronome', () =>
       this.isRunning ? NOTIFICATION : null,
     );
@@ -96,7 +99,6 @@ export class MetronomeStore {
       return;
     }
     this.startedAtMs = this.stores.services.clock.getNowMs();
-    this.releaseKeepAwake = this.stores.device.keepAwake.acquire();
     this.startCount();
   }
 
@@ -105,7 +107,6 @@ export class MetronomeStore {
     this.cue = null;
     this.timer.stop();
     this.stores.audio.stopSound(this.sound);
-    this.releaseKeepAwake?.();
   }
 
   /** A change restarts the count and keeps the elapsed time. */

@@ -18,7 +18,7 @@ export type WaypointFields = Omit<Waypoint, 'id' | 'createdAt'>;
 
 type Dependencies = Pick<AppStores, 'services' | 'database' | 'preferences'>;
 
-export function toExportedWaypoint(waypoint: Waypoint): ExportedWaypoint {
+function toExportedWaypoint(waypoint: Waypoint): ExportedWaypoint {
   return {
     name: waypoint.name,
     lat: waypoint.lat,

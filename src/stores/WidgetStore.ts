@@ -18,7 +18,7 @@ import { MS_PER_MINUTE } from '../utils/timeConstants';
 import type { AppStores } from './AppStores';
 
 /** iOS limits how often a background app can reload a widget. */
-export const POSITION_PUBLISH_INTERVAL_MS = 5 * MS_PER_MINUTE;
+const POSITION_PUBLISH_INTERVAL_MS = 5 * MS_PER_MINUTE;
 export const PUBLISH_RETRY_DELAY_MS = 10_000;
 
 type Dependencies = Pick<

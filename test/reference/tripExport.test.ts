@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+import { seedTrip } from '../../dev/sampleData/seedTrips';
 import { summarizeTrack } from '../../src/domain/track/summarizeTrack';
 import { createTestServices, launchStores } from '../support/launchStores';
 import { createWalkPoints } from '../support/trips/createWalkPoints';
@@ -44,7 +45,11 @@ describe('GPX 1.1 schema', () => {
     '../../trip\r\n$& %s',
   ])('accepts the export of a trip named %j', async (name) => {
     const { services, stores } = await launchStores();
-    const trip = await stores.trips.importTrip(name, createWalkPoints(3));
+    const trip = await seedTrip(
+      services,
+      { id: 'trip', name },
+      createWalkPoints(3),
+    );
 
     await stores.trips.exportTrip(trip.id);
 

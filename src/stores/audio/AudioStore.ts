@@ -10,6 +10,7 @@ import { logError } from '../../utils/logError';
 import { SerialQueue } from '../../utils/SerialQueue';
 import type { AppStores } from '../AppStores';
 import { SharedResource } from '../SharedResource';
+import { startPolling } from '../startPolling';
 import { SoundLoop } from './SoundLoop';
 
 export const PLAYBACK_RETRY_DELAY_MS = 1000;
@@ -22,17 +23,17 @@ export class AudioStore {
   hasFailed = false;
   /** From 0 to 1. Current only while `volumeMonitor` is acquired. */
   outputVolume: number | null = null;
-  readonly volumeMonitor = new SharedResource(() => {
-    void this.pollVolume();
-    return () => this.cancelVolumePoll?.();
-  });
+  readonly volumeMonitor = new SharedResource(() =>
+    startPolling(this.services.clock, VOLUME_POLL_INTERVAL_MS, () =>
+      this.readVolume(),
+    ),
+  );
   private originMs: number | null = null;
   private readonly services: Services;
   private readonly requestedSounds = observable.set<SoundName>();
   private readonly queue = new SerialQueue();
   private loop: SoundLoop | null = null;
   private cancelRetry: Unsubscribe | null = null;
-  private cancelVolumePoll: Unsubscribe | null = null;
 
   constructor({ services }: Pick<AppStores, 'services'>) {
     this.services = services;
@@ -117,14 +118,9 @@ export class AudioStore {
     });
   }
 
-  private async pollVolume(): Promise<void> {
-    const { audio, clock } = this.services;
-    this.cancelVolumePoll = clock.setTimeout(
-      () => void this.pollVolume(),
-      VOLUME_POLL_INTERVAL_MS,
-    );
+  private async readVolume(): Promise<void> {
     try {
-      const outputVolume = await audio.getOutputVolume();
+      const outputVolume = await this.services.audio.getOutputVolume();
       runInAction(() => {
         this.outputVolume = outputVolume;
       });

@@ -5,10 +5,10 @@ import {
   findAudibilityProblem,
   type AudibilityProblem,
 } from '../../domain/checkIn/alarmAudibility';
-import type { Unsubscribe } from '../../utils/EventEmitter';
 import { logError } from '../../utils/logError';
 import type { AppStores } from '../AppStores';
 import { SharedResource } from '../SharedResource';
+import { startPolling } from '../startPolling';
 
 /** The volume keys and quick settings apply while the app stays in the foreground. */
 export const SETTINGS_POLL_INTERVAL_MS = 1000;
@@ -19,11 +19,11 @@ type Dependencies = Pick<AppStores, 'services' | 'time' | 'alerts' | 'checkIn'>;
 export class AlarmAudibilityStore {
   /** Current only while a check-in is running or `monitor` is acquired. */
   problem: AudibilityProblem | null = null;
-  readonly monitor = new SharedResource(() => {
-    this.pollSettings();
-    return () => this.cancelPoll?.();
-  });
-  private cancelPoll: Unsubscribe | null = null;
+  readonly monitor = new SharedResource(() =>
+    startPolling(this.stores.services.clock, SETTINGS_POLL_INTERVAL_MS, () =>
+      this.readSettings(),
+    ),
+  );
 
   constructor(private readonly stores: Dependencies) {
     makeObservable(this, { problem: observable });
@@ -63,14 +63,6 @@ export class AlarmAudibilityStore {
       title: 'Alarm may be silent',
       detail: AUDIBILITY_PROBLEM_TITLES[this.problem],
     };
-  }
-
-  private pollSettings(): void {
-    this.cancelPoll = this.stores.services.clock.setTimeout(
-      () => this.pollSettings(),
-      SETTINGS_POLL_INTERVAL_MS,
-    );
-    void this.readSettings();
   }
 
   private async readSettings(): Promise<void> {

@@ -3,10 +3,10 @@ import { createCheckInAlert } from '../../domain/alerts/checkInAlert';
 import { getBackByMs, type CheckIn } from '../../domain/checkIn/checkIn';
 import { DEEP_LINKS } from '../../navigation/deepLinks';
 import type { ForegroundNotification } from '../../services/ForegroundService';
-import type { Unsubscribe } from '../../utils/EventEmitter';
 import type { Formatter } from '../../utils/Formatter';
 import { formatDate } from '../../utils/timeFormat';
 import type { AppStores } from '../AppStores';
+import { subscribeWhile } from '../subscribeWhile';
 
 export type EffectDependencies = Pick<
   AppStores,
@@ -25,7 +25,6 @@ export function startCheckInEffects(
   stores: EffectDependencies,
 ): void {
   const { audio, location, preferences, services, time } = stores;
-  let releaseLocation: Unsubscribe | null = null;
 
   stores.alerts.addSource(
     () =>
@@ -46,13 +45,9 @@ export function startCheckInEffects(
         preferences.formatter,
       ),
   );
-  reaction(
+  subscribeWhile(
     () => checkIn.running !== null,
-    (isRunning) => {
-      releaseLocation?.();
-      releaseLocation = isRunning ? location.acquire('periodic') : null;
-    },
-    { fireImmediately: true },
+    () => location.acquire('periodic'),
   );
   reaction(
     () => checkIn.isAlarmSounding,

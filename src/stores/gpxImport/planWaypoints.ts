@@ -10,7 +10,7 @@ import { toIsoString } from '../../utils/timeFormat';
 import type { TimeSlicer } from '../../utils/TimeSlicer';
 import { normalizeName, truncateName, truncateText } from './importNames';
 
-export const MAX_DESCRIPTION_LENGTH = 4000;
+const MAX_DESCRIPTION_LENGTH = 4000;
 const BATCH_SIZE = 50;
 
 export interface WaypointPlan {

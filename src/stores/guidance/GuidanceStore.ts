@@ -1,13 +1,7 @@
-import {
-  action,
-  computed,
-  makeObservable,
-  observableRef,
-  reaction,
-} from 'mobx';
+import { action, computed, makeObservable, observableRef } from 'mobx';
 import type { ForegroundNotification } from '../../services/ForegroundService';
-import type { Unsubscribe } from '../../utils/EventEmitter';
 import type { AppStores } from '../AppStores';
+import { subscribeWhile } from '../subscribeWhile';
 import { GuidanceSession, type SessionDependencies } from './GuidanceSession';
 import type { TrailSource } from './loadTrail';
 import { APP_URL } from './OffTrailWarning';
@@ -17,7 +11,6 @@ type Dependencies = SessionDependencies & Pick<AppStores, 'foregroundService'>;
 /** Holds the one guidance session, and keeps its fixes arriving while the phone is locked. */
 export class GuidanceStore {
   private session: GuidanceSession | null = null;
-  private releaseLocation: Unsubscribe | null = null;
 
   constructor(private readonly stores: Dependencies) {
     makeObservable<this, 'session'>(this, {
@@ -40,12 +33,9 @@ export class GuidanceStore {
   start(): void {
     const { foregroundService, location } = this.stores;
     foregroundService.addTask('guidance', () => this.getNotification());
-    reaction(
+    subscribeWhile(
       () => this.isGuiding,
-      (isGuiding) => {
-        this.releaseLocation?.();
-        this.releaseLocation = isGuiding ? location.acquire('recording') : null;
-      },
+      () => location.acquire('recording'),
     );
   }
 

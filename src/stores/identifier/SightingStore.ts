@@ -7,6 +7,7 @@ import {
 } from '../../storage/records/sighting';
 import { createRecordId } from '../../utils/createRecordId';
 import type { AppStores } from '../AppStores';
+import { sortNewestFirst } from '../sortNewestFirst';
 
 /**
  * Sightings and their photo files. A photo is written before its record and
@@ -29,10 +30,7 @@ export class SightingStore {
 
   /** Newest first. */
   get savedSightings(): Sighting[] {
-    return this.repository.items
-      .map((sighting) => ({ sighting, timeMs: Date.parse(sighting.t) }))
-      .sort((first, second) => second.timeMs - first.timeMs)
-      .map(({ sighting }) => sighting);
+    return sortNewestFirst(this.repository.items, (sighting) => sighting.t);
   }
 
   /** Deletes orphaned photos. It compares keys, so an unreadable record keeps its photo. */

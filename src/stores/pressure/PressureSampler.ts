@@ -10,7 +10,7 @@ import type { Unsubscribe } from '../../utils/EventEmitter';
 import type { AppStores } from '../AppStores';
 
 /** Without a usable fix in this time, the sample's altitude is unknown. */
-export const ALTITUDE_TIMEOUT_MS = 60_000;
+const ALTITUDE_TIMEOUT_MS = 60_000;
 
 /** A car on a mountain road climbs 8 m in this time. */
 const MAX_PAIRED_FIX_AGE_MS = 5000;

@@ -1,14 +1,9 @@
-import {
-  action,
-  makeObservable,
-  observable,
-  observableRef,
-  reaction,
-} from 'mobx';
+import { action, makeObservable, observable, observableRef } from 'mobx';
 import type { PressureError } from '../../services/PressureSensor';
 import type { Unsubscribe } from '../../utils/EventEmitter';
 import type { AppStores } from '../AppStores';
 import { SharedResource } from '../SharedResource';
+import { subscribeWhile } from '../subscribeWhile';
 
 /** The sensor reports every second, so an older reading means that it stalled. */
 const MAX_READING_AGE_MS = 15_000;
@@ -49,24 +44,14 @@ export class PressureWatch {
   }
 
   private openSensor(): Unsubscribe {
-    let stopSensor: Unsubscribe | null = null;
-    const stopReaction = reaction(
+    return subscribeWhile(
       () => this.isAllowed,
-      (isAllowed) => {
-        stopSensor?.();
-        stopSensor = isAllowed
-          ? this.stores.services.pressure.watchPressure(
-              (pressureHpa) => this.handlePressure(pressureHpa),
-              (error) => this.setState(null, error),
-            )
-          : null;
-      },
-      { fireImmediately: true },
+      () =>
+        this.stores.services.pressure.watchPressure(
+          (pressureHpa) => this.handlePressure(pressureHpa),
+          (error) => this.setState(null, error),
+        ),
     );
-    return () => {
-      stopReaction();
-      stopSensor?.();
-    };
   }
 
   private handlePressure(hPa: number): void {

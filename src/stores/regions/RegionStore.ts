@@ -26,6 +26,7 @@ import { logError } from '../../utils/logError';
 import { SerialQueue } from '../../utils/SerialQueue';
 import { toIsoString } from '../../utils/timeFormat';
 import type { AppStores } from '../AppStores';
+import { sortNewestFirst } from '../sortNewestFirst';
 import { createFailureAlert, createProgressAlert } from './downloadAlerts';
 import { reconcileRegions } from './reconcileRegions';
 import { RegionDownload } from './RegionDownload';
@@ -63,10 +64,7 @@ export class RegionStore {
 
   /** Newest first, once `repository` has loaded. */
   get sortedRegions(): MapRegion[] {
-    return [...this.repository.items].sort(
-      (first, second) =>
-        Date.parse(second.createdAt) - Date.parse(first.createdAt),
-    );
+    return sortNewestFirst(this.repository.items, (region) => region.createdAt);
   }
 
   /** Newest first. Empty until `loadRegions` has resolved. */
@@ -158,20 +156,31 @@ export class RegionStore {
     return this.updateRegion(id, { name });
   }
 
-  resumeRegion(id: string): Promise<void> {
-    return this.updateRegion(id, { state: 'queued', failureReason: null });
+  /** Has no effect unless the download has failed. */
+  async resumeRegion(id: string): Promise<void> {
+    if (this.repository.findById(id)?.state === 'failed') {
+      await this.updateRegion(id, { state: 'queued', failureReason: null });
+    }
   }
 
-  /** Starts again at a zoom that needs far fewer of Mapbox's tile packs. */
-  async retryWithReducedZoom({ id, minZoom }: MapRegion): Promise<void> {
-    await this.stores.services.tiles.deletePack(id);
-    await this.updateRegion(id, {
-      minZoom: Math.min(minZoom, REDUCED_MAX_ZOOM),
-      maxZoom: REDUCED_MAX_ZOOM,
-      progress: 0,
-      sizeBytes: 0,
+  /** Starts a failed download again at a zoom that needs far fewer of Mapbox's tile packs. */
+  retryWithReducedZoom({ id }: MapRegion): Promise<void> {
+    return this.writes.enqueue(async () => {
+      const region = this.repository.findById(id);
+      if (region?.state !== 'failed') {
+        return;
+      }
+      await this.stores.services.tiles.deletePack(id);
+      await this.repository.save({
+        ...region,
+        minZoom: Math.min(region.minZoom, REDUCED_MAX_ZOOM),
+        maxZoom: REDUCED_MAX_ZOOM,
+        progress: 0,
+        sizeBytes: 0,
+        state: 'queued',
+        failureReason: null,
+      });
     });
-    await this.resumeRegion(id);
   }
 
   /** Also cancels its download. The record goes last, so that a failure can be retried. */

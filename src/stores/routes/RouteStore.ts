@@ -12,6 +12,7 @@ import {
 import { getElement } from '../../utils/arrays';
 import type { TimeSlicer } from '../../utils/TimeSlicer';
 import type { AppStores } from '../AppStores';
+import { sortNewestFirst } from '../sortNewestFirst';
 
 /** Rounding the points on export changes a length by far less than this. */
 const LENGTH_TOLERANCE_M = 50;
@@ -31,11 +32,10 @@ export class RouteStore {
 
   /** Newest import first, and by name within an import, once `repository` has loaded. */
   get sortedRoutes(): Route[] {
-    return [...this.repository.items].sort(
-      (first, second) =>
-        Date.parse(second.createdAt) - Date.parse(first.createdAt) ||
-        first.name.localeCompare(second.name),
+    const routesByName = [...this.repository.items].sort((first, second) =>
+      first.name.localeCompare(second.name),
     );
+    return sortNewestFirst(routesByName, (route) => route.createdAt);
   }
 
   /** Fewer points than `pointCount` means a damaged chunk. Rejects for an unknown `routeId`. */

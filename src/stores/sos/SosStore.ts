@@ -5,11 +5,11 @@ import { SOS_CYCLE_MS, SOS_PULSES } from '../../domain/sosPattern/sosPattern';
 import type { PulseState } from '../../domain/sounds/pulses';
 import { SOUNDS } from '../../domain/sounds/sounds';
 import { DEEP_LINKS } from '../../navigation/deepLinks';
-import type { Unsubscribe } from '../../utils/EventEmitter';
 import { formatPercentage } from '../../utils/numbers';
 import { formatTimer } from '../../utils/timeFormat';
 import type { AppStores } from '../AppStores';
 import { PulseTimer } from '../audio/PulseTimer';
+import { subscribeWhile } from '../subscribeWhile';
 
 /** The light starts with the sound, or alone after this timeout. */
 export const SOUND_START_TIMEOUT_MS = 1000;
@@ -41,7 +41,6 @@ export class SosStore {
   private startedAtMs: number | null = null;
   private hasTorchFailed = false;
   private readonly timer: PulseTimer;
-  private releaseKeepAwake: Unsubscribe | null = null;
   private isWaitingForSound = false;
 
   constructor(private readonly stores: Dependencies) {
@@ -89,6 +88,10 @@ export class SosStore {
     const { alerts, audio, device, foregroundService, preferences, torch } =
       this.stores;
     alerts.addSource(() => this.getAlert());
+    subscribeWhile(
+      () => this.isRunning,
+      () => device.keepAwake.acquire(),
+    );
     foregroundService.addTask('sos', () =>
       this.isRunning ? NOTIFICATION : null,
     );
@@ -119,14 +122,13 @@ export class SosStore {
     if (this.isRunning) {
       return;
     }
-    const { device, preferences, services, torch } = this.stores;
+    const { preferences, services, torch } = this.stores;
     if (!preferences.settings.strobeOn && !preferences.settings.soundOn) {
       void preferences.updateSettings({ strobeOn: true, soundOn: true });
     }
     this.startedAtMs = services.clock.getNowMs();
     this.isScreenFlashPaused = false;
     this.hasTorchFailed = torch.hasFailed;
-    this.releaseKeepAwake = device.keepAwake.acquire();
     this.startTimeline();
   }
 
@@ -134,7 +136,6 @@ export class SosStore {
     this.startedAtMs = null;
     this.stopTimeline();
     this.stores.audio.stopSound('sos');
-    this.releaseKeepAwake?.();
   }
 
   setScreenFlashPaused(isPaused: boolean): void {

@@ -16,7 +16,8 @@ import {
 } from '../../storage/records/trip';
 import type { Unsubscribe } from '../../utils/EventEmitter';
 import type { AppStores } from '../AppStores';
-import { createRecordingTrip } from './createTrip';
+import { subscribeWhile } from '../subscribeWhile';
+import { createRecordingTrip } from './createRecordingTrip';
 import type { LiveBreadcrumb } from './LiveBreadcrumb';
 import {
   getRecordingAlert,
@@ -25,7 +26,7 @@ import {
 } from './recordingStatus';
 import { TripRecorder } from './TripRecorder';
 
-export const CHECKPOINT_INTERVAL_MS = 8000;
+const CHECKPOINT_INTERVAL_MS = 8000;
 
 /** `retrying` means that the trip is in memory only, and `empty` that it had no point to save. */
 export type StopResult = 'saved' | 'retrying' | 'empty';
@@ -48,7 +49,6 @@ type Dependencies = Pick<
 /** The trip in progress. It records with no screen mounted, and resumes at launch. */
 export class TripRecordingStore {
   private recorder: TripRecorder | null = null;
-  private subscriptions: Unsubscribe[] = [];
   private cancelCheckpointTimer: Unsubscribe | null = null;
   private lastCheckpointMs = 0;
   private stopResult: Promise<StopResult> = Promise.resolve('empty');
@@ -94,21 +94,21 @@ export class TripRecordingStore {
       : null;
   }
 
+  /** Resumes the stored trip. A trip in progress is newer than storage, and is never replaced. */
   async load(): Promise<void> {
     const { database, pointChunks, services } = this.stores;
     const tripId = await database.readRecord(
       ACTIVE_TRIP_ID_RECORD.key,
       ACTIVE_TRIP_ID_RECORD.schema,
     );
-    if (tripId === this.tripId) {
+    if (tripId === null || this.recorder !== null) {
       return;
     }
-    const trip =
-      tripId === null
-        ? null
-        : await database.readRecord(getTripKey(tripId), TRIP_COLLECTION.schema);
-    if (trip === null || trip.state === 'saved') {
-      this.setRecorder(null);
+    const trip = await database.readRecord(
+      getTripKey(tripId),
+      TRIP_COLLECTION.schema,
+    );
+    if (trip === null || trip.state === 'saved' || this.tripId !== null) {
       return;
     }
     const recorder = new TripRecorder(trip, services.clock);
@@ -127,10 +127,9 @@ export class TripRecordingStore {
     alerts.addSource(
       () => this.trip && getRecordingAlert(this.trip, this.stores),
     );
-    reaction(
+    subscribeWhile(
       () => this.isRecording,
-      () => this.updateSubscriptions(),
-      { fireImmediately: true },
+      () => this.subscribeToSensors(),
     );
     reaction(
       () => device.isForeground,
@@ -226,17 +225,15 @@ export class TripRecordingStore {
     }
   }
 
-  private updateSubscriptions(): void {
+  private subscribeToSensors(): Unsubscribe {
     const { location, pressure } = this.stores;
-    this.subscriptions.forEach((unsubscribe) => unsubscribe());
-    this.subscriptions = this.isRecording
-      ? [
-          location.subscribeToFixes((fix) => this.handleFix(fix)),
-          location.acquire('recording'),
-          pressure.watch.resource.acquire(),
-        ]
-      : [];
+    const subscriptions = [
+      location.subscribeToFixes((fix) => this.handleFix(fix)),
+      location.acquire('recording'),
+      pressure.watch.resource.acquire(),
+    ];
     this.scheduleCheckpoint();
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }
 
   private handleFix(fix: LocationFix): void {

@@ -1,19 +1,15 @@
 import { computed, makeObservable } from 'mobx';
 import { GPX_FILE_TYPE, writeGpx } from '../../domain/gpx/writeGpx';
 import type { PathPoint } from '../../domain/track/PathPoint';
-import {
-  CollectionRepository,
-  toRecordsByKey,
-} from '../../storage/CollectionRepository';
+import { CollectionRepository } from '../../storage/CollectionRepository';
 import { nameSchema } from '../../storage/records/fields';
 import {
   getTripKey,
   TRIP_COLLECTION,
   type Trip,
 } from '../../storage/records/trip';
-import { createRecordId } from '../../utils/createRecordId';
 import type { AppStores } from '../AppStores';
-import { createSavedTrip } from './createTrip';
+import { sortNewestFirst } from '../sortNewestFirst';
 
 type Dependencies = Pick<
   AppStores,
@@ -37,12 +33,10 @@ export class TripStore {
    */
   get savedTrips(): Trip[] {
     const activeTripId = this.stores.recording.tripId;
-    return this.repository.items
-      .filter((trip) => trip.id !== activeTripId)
-      .sort(
-        (first, second) =>
-          Date.parse(second.startedAt) - Date.parse(first.startedAt),
-      );
+    return sortNewestFirst(
+      this.repository.items.filter((trip) => trip.id !== activeTripId),
+      (trip) => trip.startedAt,
+    );
   }
 
   /** Finds the recording, or a saved trip once `repository` has loaded. */
@@ -69,34 +63,6 @@ export class TripStore {
       baseName: name,
       chunks: writeGpx({ tracks: [{ name, pointBatches }] }),
     });
-  }
-
-  /** Saves a finished track as a trip, or rejects with nothing saved. */
-  async importTrip(name: string, points: readonly PathPoint[]): Promise<Trip> {
-    const { database, pointChunks } = this.stores;
-    const trip = await pointChunks.runImport(async () => {
-      const stagedTrip = await this.stageTrip(name, points);
-      await database.saveRecordsOrThrow(
-        toRecordsByKey(TRIP_COLLECTION, [stagedTrip]),
-      );
-      return stagedTrip;
-    });
-    await database.reloadRepositories();
-    return trip;
-  }
-
-  /**
-   * Writes the points and returns the trip's record without saving it, so that an
-   * import can save several parents in one transaction. Call it inside `pointChunks.runImport`.
-   */
-  async stageTrip(name: string, points: readonly PathPoint[]): Promise<Trip> {
-    const nowMs = this.stores.services.clock.getNowMs();
-    const id = createRecordId(nowMs);
-    const chunkCount = await this.stores.pointChunks.writePoints(
-      getTripKey(id),
-      points,
-    );
-    return createSavedTrip({ id, name, chunkCount }, points, nowMs);
   }
 
   renameTrip(savedTrip: Trip, name: string): Promise<boolean> {
