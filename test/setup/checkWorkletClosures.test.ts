@@ -1,3 +1,4 @@
+import './checkWorkletClosures';
 import { renderHook } from '@testing-library/react-native';
 import { observable } from 'mobx';
 import { useDerivedValue } from 'react-native-reanimated';
