@@ -1,3 +1,7 @@
+import {
+  DefaultTheme,
+  ThemeProvider as NavigationThemeProvider,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import { ErrorBoundary } from '../components/ErrorBoundary';
@@ -20,31 +24,38 @@ function renderErrorScreen(retry: () => void) {
 }
 
 export function RootNavigator() {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
+  // The native stack shows this background during a transition.
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: colors.backgroundTop },
+  };
   useDeepLinks();
 
   return (
-    <Stack.Navigator
-      initialRouteName="Home"
-      screenOptions={{
-        headerShown: false,
-        // From iOS 26, any rightward drag would otherwise go back and cancel a hold.
-        fullScreenGestureEnabled: false,
-        contentStyle: { backgroundColor: colors.backgroundTop },
-      }}
-      screenLayout={({ route, children }) => (
-        <ErrorBoundary renderFallback={renderErrorScreen}>
-          <ProGate route={route.name}>{children}</ProGate>
-        </ErrorBoundary>
-      )}
-    >
-      {(Object.keys(SCREENS) as RouteName[]).map((name) => (
-        <Stack.Screen
-          key={name}
-          name={name}
-          getComponent={SCREENS[name] as () => ComponentType}
-        />
-      ))}
-    </Stack.Navigator>
+    <NavigationThemeProvider value={navigationTheme}>
+      <Stack.Navigator
+        initialRouteName="Home"
+        screenOptions={{
+          headerShown: false,
+          // From iOS 26, any rightward drag would otherwise go back and cancel a hold.
+          fullScreenGestureEnabled: false,
+        }}
+        screenLayout={({ route, children }) => (
+          <ErrorBoundary renderFallback={renderErrorScreen}>
+            <ProGate route={route.name}>{children}</ProGate>
+          </ErrorBoundary>
+        )}
+      >
+        {(Object.keys(SCREENS) as RouteName[]).map((name) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            getComponent={SCREENS[name] as () => ComponentType}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationThemeProvider>
   );
 }
