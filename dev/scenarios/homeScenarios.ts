@@ -7,7 +7,10 @@ import { seedSettings } from '../sampleData/seedRecords';
 import { seedRecording } from '../sampleData/seedTrips';
 import type { Scenario, ScenarioContext } from './Scenario';
 
-export const DEFAULT_SCENARIO: Scenario = { name: 'home/populated' };
+export const DEFAULT_SCENARIO: Scenario = {
+  name: 'home/populated',
+  run: advanceToMaintenance,
+};
 
 function setLowBattery({ device }: FakeServices): void {
   device.battery = { level: 0.12, isCharging: false };

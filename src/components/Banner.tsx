@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { TONE_COLORS, type Tone } from '../theme/colors';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
+import { getTextStyle } from '../theme/typography';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -24,15 +25,24 @@ export function Banner({
   action,
   tone = 'warning',
 }: BannerProps) {
-  const { colors } = useTheme();
+  const { colors, fontScale, name } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
+  // These fills are too close to the screen's background to show an edge.
+  const hasBorder = tone === 'neutral' || name === 'night';
+  const titleHeight = getTextStyle('bodyStrong', fontScale).lineHeight;
   return (
     <View
       aria-live="polite"
-      style={[styles.banner, { backgroundColor: colors[background] }]}
+      style={[
+        styles.banner,
+        { backgroundColor: colors[background] },
+        hasBorder && { borderWidth: 1, borderColor: colors.border },
+      ]}
     >
       <View style={styles.row}>
-        <Icon name={icon} color={foreground} />
+        <View style={[styles.icon, { minHeight: titleHeight }]}>
+          <Icon name={icon} color={foreground} />
+        </View>
         <View style={styles.text}>
           <AppText variant="bodyStrong" color={foreground}>
             {title}
@@ -48,5 +58,6 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: { gap: SPACING.sm, padding: SPACING.md, borderRadius: RADIUS.card },
   row: { flexDirection: 'row', gap: SPACING.md },
+  icon: { alignSelf: 'flex-start', justifyContent: 'center' },
   text: { flex: 1 },
 });

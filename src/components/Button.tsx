@@ -47,7 +47,7 @@ export function Button({
   isDisabled,
   style,
 }: ButtonProps) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { foreground, background, border }: VariantColors =
     VARIANT_COLORS[variant];
   const { isBusy, handlePress } = useAsyncPress(label, onPress);
@@ -66,7 +66,9 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isBusy && icon && <Icon name={icon} color={foreground} />}
+      {!isBusy && !isLargeText && icon && (
+        <Icon name={icon} color={foreground} />
+      )}
       <AppText
         variant="button"
         color={foreground}
@@ -87,7 +89,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
     borderRadius: RADIUS.card,
   },
   label: { flexShrink: 1 },

@@ -14,7 +14,7 @@ interface ChipProps {
 
 /** A read-only status. */
 export function Chip({ label, icon, tone = 'neutral' }: ChipProps) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const foreground = tone === 'success' ? 'text' : TONE_COLORS[tone].foreground;
   return (
     <View
@@ -23,7 +23,13 @@ export function Chip({ label, icon, tone = 'neutral' }: ChipProps) {
         { backgroundColor: colors[TONE_COLORS[tone].background] },
       ]}
     >
-      {icon && <Icon name={icon} size={ICON_SIZE.small} color={foreground} />}
+      {icon && (
+        <Icon
+          name={icon}
+          size={isLargeText ? ICON_SIZE.medium : ICON_SIZE.small}
+          color={foreground}
+        />
+      )}
       <AppText variant="captionStrong" color={foreground} style={styles.label}>
         {label}
       </AppText>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import type { Tone } from '../theme/colors';
 import { SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
@@ -24,9 +25,13 @@ export function EmptyState({
   tone,
 }: EmptyStateProps) {
   const { colors } = useTheme();
+  const isCompact = useIsCompactLayout();
   return (
     <View style={styles.container}>
-      <View style={styles.illustration} aria-hidden>
+      <View
+        style={[styles.illustration, isCompact && styles.compactIllustration]}
+        aria-hidden
+      >
         <Svg
           style={StyleSheet.absoluteFill}
           width="100%"
@@ -44,7 +49,7 @@ export function EmptyState({
             />
           ))}
         </Svg>
-        <IconBadge icon={icon} tone={tone} size={76} />
+        <IconBadge icon={icon} tone={tone} size={isCompact ? 52 : 76} />
       </View>
       <AppText role="heading" variant="title" align="center">
         {title}
@@ -73,5 +78,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  compactIllustration: { height: 104 },
   action: { marginTop: SPACING.md },
 });

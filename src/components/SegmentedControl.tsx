@@ -2,11 +2,12 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
   label: string;
-  options: readonly { value: Value; label: string }[];
+  options: readonly { value: Value; label: string; icon?: IconName }[];
   selectedValue: Value | null;
   onChange(value: Value): void;
 }
@@ -23,6 +24,8 @@ export function SegmentedControl<Value>({
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
         const isSelected = option.value === selectedValue;
+        const color = isSelected ? 'surface' : 'text';
+        const textVariant = isSelected ? 'bodyStrong' : 'body';
         return (
           <Touchable
             key={option.label}
@@ -30,11 +33,16 @@ export function SegmentedControl<Value>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.option, isSelected && styles.selectedOption]}
+            style={[
+              styles.option,
+              option.icon && styles.iconOption,
+              isSelected && styles.selectedOption,
+            ]}
           >
+            {option.icon && <Icon name={option.icon} color={color} />}
             <AppText
-              variant={isSelected ? 'bodyStrong' : 'body'}
-              color={isSelected ? 'surface' : 'text'}
+              variant={option.icon ? 'captionStrong' : textVariant}
+              color={color}
               align="center"
             >
               {option.label}
@@ -46,7 +54,7 @@ export function SegmentedControl<Value>({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   group: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -64,6 +72,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.card - 3,
+  },
+  iconOption: {
+    flexBasis: isLargeText ? '33%' : 'auto',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm,
   },
   selectedOption: { backgroundColor: colors.successText },
 }));

@@ -43,6 +43,8 @@ export function TextField({
       <Input
         aria-label={label}
         accessibilityHint={message}
+        // A multiline field grows instead, so that iOS scrolls the screen to its cursor.
+        scrollEnabled={false}
         onChangeText={(text) => {
           reportEdit?.();
           onChangeText?.(text);

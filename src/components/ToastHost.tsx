@@ -1,4 +1,5 @@
 import { AccessibilityInfo, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import type { Tone } from '../theme/colors';
@@ -7,6 +8,9 @@ import { RADIUS, SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
+
+/** Keeps a toast under the header, so that the back button stays in reach. */
+const HEADER_CLEARANCE = 60;
 
 const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'information-outline',
@@ -29,7 +33,11 @@ function ToastMessage({ message, tone }: { message: string; tone: Tone }) {
   return (
     <View style={styles.toast}>
       <IconBadge icon={TONE_ICONS[tone]} tone={tone} size={32} />
-      <AppText variant="bodyStrong" style={styles.message}>
+      <AppText
+        variant="bodyStrong"
+        color="backgroundTop"
+        style={styles.message}
+      >
         {message}
       </AppText>
     </View>
@@ -42,11 +50,15 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   return (
     <Toast
       type="message"
       config={TOAST_CONFIG}
-      topOffset={insets.top + SPACING.xs}
+      animationConfig={
+        isMotionReduced ? { type: 'timing', duration: 0 } : undefined
+      }
+      topOffset={insets.top + HEADER_CLEARANCE}
     />
   );
 }
@@ -60,9 +72,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: SPACING.sm,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.text,
     boxShadow: `0 4px 16px ${colors.shadow}`,
   },
   message: { flexShrink: 1 },

@@ -11,6 +11,7 @@ import { ListRow } from './ListRow';
 const THUMB_SIZE = 22;
 const THUMB_TRAVEL = 20;
 const TRACK_PADDING = 3;
+const THUMB_ANIMATION = { duration: 120 };
 
 interface ToggleRowProps {
   title: string;
@@ -31,7 +32,8 @@ export function ToggleRow({
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 120 }) },
+      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, THUMB_ANIMATION) },
+      { scale: withTiming(isOn ? 1 : 0.7, THUMB_ANIMATION) },
     ],
   }));
 

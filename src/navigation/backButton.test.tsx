@@ -1,9 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 import AndroidBackHandler from 'react-native/Libraries/Utilities/BackHandler.android';
+import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { seedCheckIn } from '../../dev/sampleData/seedCheckIn';
 import { seedPopulatedUser } from '../../dev/sampleData/seedPopulatedUser';
 import { createTestServices } from '../../test/support/launchStores';
 import { pressButton, renderApp, runInAct } from '../../test/support/renderApp';
+import { MS_PER_HOUR } from '../utils/timeConstants';
 
 beforeEach(() => {
   // Jest resolves modules for iOS, which has no back button.
@@ -52,6 +55,29 @@ it.each([
 
   expect(screen.getByRole('button', { name: 'Go back' })).toBeVisible();
   expect(navigation.getCurrentRoute().name).toBe(route);
+});
+
+it('returns to the previous page of the introduction', async () => {
+  await renderApp({ services: createFakeServices() });
+  await pressButton('Next');
+
+  await pressBackButton();
+
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 1 });
+});
+
+it('closes a sheet that was open when the overdue alarm started', async () => {
+  const services = createTestServices();
+  seedCheckIn(services, MS_PER_HOUR);
+  await renderApp({ services, route: 'Settings' });
+  await pressButton('About Settings');
+  await runInAct(() => services.clock.skipBy(3 * MS_PER_HOUR));
+
+  await pressBackButton();
+
+  expect(
+    screen.getByRole('heading', { name: 'Check-in overdue' }),
+  ).toBeVisible();
 });
 
 describe.each([

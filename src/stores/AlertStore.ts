@@ -43,7 +43,7 @@ export class AlertStore {
       kind: 'saveFailed',
       severity: 'danger',
       title: 'Changes not saved yet',
-      detail: 'Free some storage and keep the app open. Saving is retried.',
+      detail: 'Free some storage',
     };
   }
 
@@ -71,8 +71,8 @@ export class AlertStore {
     return {
       kind: 'unreadableRecord',
       severity: 'warning',
-      title: `Could not open ${formatCount(recordCount, 'saved item')}`,
-      detail: 'Nothing was deleted, and everything else works.',
+      title: formatCount(recordCount, 'damaged item'),
+      detail: 'Nothing was deleted',
     };
   }
 }

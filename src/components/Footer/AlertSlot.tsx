@@ -2,23 +2,17 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Alert } from '../../domain/alerts/alert';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useStores } from '../../hooks/useStores';
-import { openRoute } from '../../navigation/openRoute';
 import { TONE_COLORS } from '../../theme/colors';
 import { BUTTON_HEIGHT, RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { formatCount } from '../../utils/numbers';
 import { AppText } from '../AppText';
-import { EmptyState } from '../EmptyState';
 import { Icon } from '../Icon';
-import { IconBadge } from '../IconBadge';
-import { ListCard } from '../ListCard';
-import { ListRow } from '../ListRow';
-import { Sheet } from '../sheets/Sheet';
 import { Touchable } from '../Touchable';
 import { ALERT_PRESENTATION, SEVERITY_TONES } from './alertPresentation';
+import { AlertSheet } from './AlertSheet';
 
 function getSecondLine([firstAlert, ...otherAlerts]: readonly Alert[]): string {
   const warningCount = otherAlerts.filter(
@@ -36,19 +30,14 @@ function getSecondLine([firstAlert, ...otherAlerts]: readonly Alert[]): string {
 /** Shows the most urgent alert, and opens the list of all. */
 export const AlertSlot = observer(function AlertSlot() {
   const { colors } = useTheme();
-  const navigation = useAppNavigation();
   const isNarrowWindow = useIsNarrowWindow();
   const { activeAlerts } = useStores().alerts;
   const [isListVisible, setIsListVisible] = useState(false);
   const [firstAlert] = activeAlerts;
   const tone = SEVERITY_TONES[firstAlert?.severity ?? 'info'];
+  const { foreground, background } = TONE_COLORS[tone];
   const title = firstAlert?.title ?? 'No alerts';
   const secondLine = getSecondLine(activeAlerts);
-
-  function openAlert(alert: Alert): void {
-    setIsListVisible(false);
-    openRoute(navigation, ALERT_PRESENTATION[alert.kind].route);
-  }
 
   return (
     <>
@@ -57,7 +46,9 @@ export const AlertSlot = observer(function AlertSlot() {
         onPress={() => setIsListVisible(true)}
         style={[
           styles.slot,
-          { backgroundColor: colors[TONE_COLORS[tone].background] },
+          { backgroundColor: colors[background] },
+          // The night theme has one fill for every tone.
+          { borderColor: colors[tone === 'neutral' ? background : foreground] },
         ]}
       >
         {!isNarrowWindow && (
@@ -67,9 +58,7 @@ export const AlertSlot = observer(function AlertSlot() {
                 ? ALERT_PRESENTATION[firstAlert.kind].icon
                 : 'bell-outline'
             }
-            color={
-              tone === 'neutral' ? 'accentText' : TONE_COLORS[tone].foreground
-            }
+            color={tone === 'neutral' ? 'accentText' : foreground}
           />
         )}
         <View style={styles.text}>
@@ -81,36 +70,10 @@ export const AlertSlot = observer(function AlertSlot() {
           </AppText>
         </View>
       </Touchable>
-      <Sheet
-        title="Alerts"
+      <AlertSheet
         isVisible={isListVisible}
         onClose={() => setIsListVisible(false)}
-      >
-        {activeAlerts.length === 0 ? (
-          <EmptyState
-            icon="bell-outline"
-            title="No alerts"
-            message="Storm, daylight, battery and check-in alerts appear here."
-          />
-        ) : (
-          <ListCard>
-            {activeAlerts.map((alert, index) => (
-              <ListRow
-                key={index}
-                title={alert.title}
-                detail={alert.detail}
-                leading={
-                  <IconBadge
-                    icon={ALERT_PRESENTATION[alert.kind].icon}
-                    tone={SEVERITY_TONES[alert.severity]}
-                  />
-                }
-                onPress={() => openAlert(alert)}
-              />
-            ))}
-          </ListCard>
-        )}
-      </Sheet>
+      />
     </>
   );
 });
@@ -124,6 +87,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.card,
+    borderWidth: 1,
   },
   text: { flex: 1 },
 });

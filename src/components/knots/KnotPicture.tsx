@@ -6,6 +6,9 @@ import { useTheme } from '../../theme/theme';
 import { FONT_FAMILIES } from '../../theme/typography';
 import { KnotStroke } from './KnotStroke';
 
+/** In a smaller picture, labels stay as large as they are at this size. */
+const MIN_LABELLED_SIZE = 240;
+
 interface KnotPictureProps {
   drawing: KnotDrawing;
   size: number;
@@ -41,7 +44,7 @@ export const KnotPicture = memo(function KnotPicture({
           textAnchor="middle"
           fill={colors.textMuted}
           fontFamily={FONT_FAMILIES.bodyStrong}
-          fontSize={labelSize}
+          fontSize={labelSize * Math.max(1, MIN_LABELLED_SIZE / size)}
         >
           {text}
         </Text>

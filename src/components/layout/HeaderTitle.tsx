@@ -3,7 +3,7 @@ import { FontScaleLimit } from '../../theme/FontScaleLimit';
 import { AppText } from '../AppText';
 
 /** A header does not scroll, so it grows less than the content under it. */
-const MAX_HEADER_FONT_SCALE = 1.3;
+const MAX_HEADER_FONT_SCALE = 1.5;
 const MAX_SHORT_TITLE_LENGTH = 22;
 
 /** The title of a screen or sheet. A long one is set smaller and wraps. */

@@ -1,16 +1,9 @@
 import { useState } from 'react';
-import type { IconName } from '../Icon';
-import { IconBadge } from '../IconBadge';
 import { IconButton } from '../IconButton';
-import { ListCard } from '../ListCard';
-import { ListRow } from '../ListRow';
 import { Sheet, type SheetVisibilityProps } from '../sheets/Sheet';
+import { TopicList, type Topic } from '../TopicList';
 
-export interface HelpTopic {
-  icon: IconName;
-  title: string;
-  text: string;
-}
+export type HelpTopic = Topic;
 
 interface HelpButtonProps {
   toolName: string;
@@ -25,16 +18,7 @@ export function HelpSheet({
 }: Omit<HelpButtonProps, 'isFloating'> & SheetVisibilityProps) {
   return (
     <Sheet title={`About ${toolName}`} {...visibilityProps}>
-      <ListCard>
-        {topics.map((topic) => (
-          <ListRow
-            key={topic.title}
-            title={topic.title}
-            detail={topic.text}
-            leading={<IconBadge icon={topic.icon} />}
-          />
-        ))}
-      </ListCard>
+      <TopicList topics={topics} />
     </Sheet>
   );
 }

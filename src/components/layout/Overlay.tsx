@@ -35,6 +35,11 @@ export function OverlayProvider({ children }: PropsWithChildren) {
   );
 }
 
+export function useHasOverlay(): boolean {
+  const [overlayIds] = useContext(OverlayStackContext);
+  return overlayIds.length > 0;
+}
+
 interface OverlayProps extends PropsWithChildren {
   label: string;
   /** Called by Android's back button and by VoiceOver's escape gesture. */

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StatusBar, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStores } from '../../hooks/useStores';
 import { SPACING } from '../../theme/metrics';
@@ -25,6 +25,7 @@ export const ScreenLight = observer(function ScreenLight() {
   }
   return (
     <Overlay label="Screen light" onRequestClose={turnLightOff}>
+      <StatusBar barStyle="dark-content" />
       <Pressable
         role="button"
         style={[styles.light, { paddingBottom: insets.bottom + SPACING.xl }]}

@@ -53,7 +53,7 @@ export function ScrollShadows({ children }: ScrollShadowsProps) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, name }) => ({
   container: { flex: 1, overflow: 'hidden' },
   edge: {
     position: 'absolute',
@@ -61,7 +61,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     right: 0,
     height: 1,
     backgroundColor: colors.border,
-    boxShadow: `0 0 14px 6px ${colors.shadow}`,
+    boxShadow: `0 0 14px 6px ${name === 'night' ? colors.border : colors.shadow}`,
     pointerEvents: 'none',
   },
   topEdge: { top: 0 },

@@ -74,17 +74,23 @@ export function Sheet({
         onClose={onClose}
         style={styles.sheet}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          stickyHeaderIndices={[0]}
+        >
+          {/* A sticky child loses its style to the wrapper that `ScrollView` adds. */}
+          <View>
+            <View style={styles.header}>
+              <HeaderTitle>{title}</HeaderTitle>
+              <IconButton icon="close" label="Close" onPress={requestClose} />
+            </View>
+          </View>
           <View
             style={[
               styles.content,
               { paddingBottom: insets.bottom + SPACING.lg },
             ]}
           >
-            <View style={styles.header}>
-              <HeaderTitle>{title}</HeaderTitle>
-              <IconButton icon="close" label="Close" onPress={requestClose} />
-            </View>
             <IsInSheetContext value>{children}</IsInSheetContext>
           </View>
         </BottomSheetScrollView>
@@ -105,11 +111,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.md,
   },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginRight: -SPACING.sm,
+    padding: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    backgroundColor: colors.backgroundTop,
   },
 }));

@@ -1,29 +1,23 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBackButton } from '../../hooks/useBackButton';
 import { useStores } from '../../hooks/useStores';
 import { SPACING } from '../../theme/metrics';
 import { SCREEN_LIGHT_COLORS } from '../../theme/screenLightColors';
 import { Button } from '../Button';
+import { Overlay } from '../layout/Overlay';
 import { HoldToStopButton } from './HoldToStopButton';
 
-/** Flashes the whole screen when the torch cannot send the signal. */
-export const SosScreenFlash = observer(function SosScreenFlash() {
+const FlashingView = observer(function FlashingView({
+  onPause,
+}: {
+  onPause(): void;
+}) {
   const { sos } = useStores();
   const insets = useSafeAreaInsets();
-  const isVisible = sos.needsScreenFlash && !sos.isScreenFlashPaused;
-  const pauseFlash = () => sos.setScreenFlashPaused(true);
-
-  useBackButton(isVisible, pauseFlash);
-
-  if (!isVisible) {
-    return null;
-  }
   return (
     <View
-      role="dialog"
-      aria-modal
+      role="group"
       aria-label="SOS screen flash"
       style={[
         styles.flash,
@@ -35,17 +29,31 @@ export const SosScreenFlash = observer(function SosScreenFlash() {
         label="Pause the flash to use the app"
         icon="pause"
         variant="secondary"
-        onPress={pauseFlash}
+        onPress={onPause}
       />
       <HoldToStopButton />
     </View>
   );
 });
 
+/** Flashes the whole screen when the torch cannot send the signal. */
+export const SosScreenFlash = observer(function SosScreenFlash() {
+  const { sos } = useStores();
+  const pauseFlash = () => sos.setScreenFlashPaused(true);
+
+  if (!sos.needsScreenFlash || sos.isScreenFlashPaused) {
+    return null;
+  }
+  return (
+    <Overlay label="SOS is flashing" onRequestClose={pauseFlash}>
+      <FlashingView onPause={pauseFlash} />
+    </Overlay>
+  );
+});
+
 const styles = StyleSheet.create({
   flash: {
-    position: 'absolute',
-    inset: 0,
+    flex: 1,
     justifyContent: 'flex-end',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,

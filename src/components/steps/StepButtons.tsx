@@ -1,6 +1,6 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { SPACING } from '../../theme/metrics';
-import { useTheme } from '../../theme/theme';
 import { Button, type ButtonAction } from '../Button';
 
 interface StepButtonsProps {
@@ -17,7 +17,7 @@ export function StepButtons({
   onStepChange,
   finalAction,
 }: StepButtonsProps) {
-  const { isLargeText } = useTheme();
+  const hasRoomForTitle = !useIsCompactLayout();
 
   function showStep(index: number): void {
     const step = steps[index];
@@ -31,7 +31,7 @@ export function StepButtons({
   const nextStep = steps[stepIndex + 1];
   const forwardAction = nextStep
     ? {
-        label: isLargeText ? 'Next' : `Next: ${nextStep.title}`,
+        label: hasRoomForTitle ? `Next: ${nextStep.title}` : 'Next',
         onPress: () => showStep(stepIndex + 1),
       }
     : finalAction;

@@ -38,7 +38,7 @@ describe('searchCatalog', () => {
     'puts a tensioning knot first for "%s"',
     (query) => {
       expect(['tautLine', 'truckersHitch']).toContain(
-        searchCatalog(query)[0].knotId,
+        searchCatalog(query)[0].knot?.id,
       );
     },
   );
@@ -52,4 +52,10 @@ describe('searchFirstAid', () => {
   it('omits the tools that match', () => {
     expect(searchFirstAid('lost')[0]).toBe('distressSignals');
   });
+});
+
+it('does not read "cold" as a misspelling of "cord"', () => {
+  const kinds = searchCatalog('cold').map(({ kind }) => kind);
+
+  expect(new Set(kinds)).toEqual(new Set(['firstAid']));
 });

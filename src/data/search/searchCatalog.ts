@@ -4,7 +4,7 @@ import type { ParameterlessRouteName } from '../../navigation/routes';
 import { getAllSteps } from '../firstAid/FirstAidGuide';
 import type { FirstAidGuideId } from '../firstAid/FirstAidGuideId';
 import { FIRST_AID_GUIDES, GUIDE_CATEGORIES } from '../firstAid/firstAidGuides';
-import type { Knot, KnotId } from '../knots/Knot';
+import type { Knot } from '../knots/Knot';
 import { KNOTS } from '../knots/knots';
 import { TOOLS, type Tool } from '../tools';
 import { SECONDARY_TOOLS } from './secondaryTools';
@@ -12,7 +12,7 @@ import { SECONDARY_TOOLS } from './secondaryTools';
 type Destination =
   | { kind: 'tool'; route: ParameterlessRouteName; icon: IconName }
   | { kind: 'firstAid'; guideId: FirstAidGuideId }
-  | { kind: 'knot'; knotId: KnotId };
+  | { kind: 'knot'; knot: Knot };
 
 export type CatalogEntry = SearchEntry & Destination & { summary: string };
 
@@ -48,16 +48,11 @@ function createGuideEntry(guideId: FirstAidGuideId): CatalogEntry {
   };
 }
 
-function createKnotEntry({
-  id,
-  name,
-  keywords,
-  summary,
-  uses,
-}: Knot): CatalogEntry {
+function createKnotEntry(knot: Knot): CatalogEntry {
+  const { name, keywords, summary, uses } = knot;
   return {
     kind: 'knot',
-    knotId: id,
+    knot,
     title: name,
     keywords,
     summary,

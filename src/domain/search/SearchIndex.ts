@@ -52,14 +52,15 @@ function getMaxEditDistance(term: string): number {
 }
 
 export class SearchIndex<Entry extends SearchEntry> {
-  private readonly index = new MiniSearch({
+  private readonly index: MiniSearch = new MiniSearch({
     fields: ['title', 'keywords', 'text'],
     tokenize: (text, field) =>
       field === 'text' ? splitWords(text) : splitPhrases(text),
     searchOptions: {
       boost: { title: 5, keywords: 5 },
       prefix: true,
-      fuzzy: getMaxEditDistance,
+      fuzzy: (term) =>
+        this.isKnownShortWord(term) ? 0 : getMaxEditDistance(term),
     },
   });
 
@@ -81,5 +82,13 @@ export class SearchIndex<Entry extends SearchEntry> {
     return results
       .filter(({ score }) => score >= minScore)
       .map(({ id }) => getElement(this.entries, id));
+  }
+
+  /** One edit turns a short word into another that is spelled correctly: "cold" into "cord". */
+  private isKnownShortWord(term: string): boolean {
+    return (
+      term.length === 4 &&
+      this.index.search(term, { prefix: false, fuzzy: false }).length > 0
+    );
   }
 }

@@ -1,6 +1,5 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState } from 'react';
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Hint } from '../../components/Hint';
@@ -104,10 +103,12 @@ export const BackupExportScreen = observer(function BackupExportScreen() {
           message={`Backbearing could not open ${describeStorageKeys([...database.unreadableKeys])}. Keep your older backups too.`}
         />
       )}
-      <AppText>
-        Your records exist only on this phone. A backup puts them in one file,
-        with your photos and settings.
-      </AppText>
+      <Banner
+        icon="cellphone-lock"
+        tone="neutral"
+        title="Your records exist only on this phone"
+        message="A backup puts them in one file, with your photos and settings."
+      />
       <SectionLabel>In this backup</SectionLabel>
       {counts && <ItemCountGrid counts={counts} />}
       {medicalId.record !== null && (

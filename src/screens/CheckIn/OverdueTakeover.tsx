@@ -2,6 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, type PropsWithChildren } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '../../components/ErrorBoundary';
+import { useHasOverlay } from '../../components/layout/Overlay';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useCurrentRouteName } from '../../hooks/useCurrentRouteName';
@@ -32,6 +33,7 @@ export const OverdueTakeover = observer(function OverdueTakeover({
   children,
 }: PropsWithChildren) {
   const { alerts, checkIn, device } = useStores();
+  const hasOverlay = useHasOverlay();
   const route = useCurrentRouteName() ?? 'Home';
   // The Check-in screen already shows the same content.
   const record =
@@ -44,7 +46,7 @@ export const OverdueTakeover = observer(function OverdueTakeover({
     );
 
   // The back button would otherwise close the covered screens.
-  useBackButton(isCovering, () => undefined);
+  useBackButton(isCovering && !hasOverlay, () => undefined);
   useEffect(() => {
     if (isCovering) {
       Keyboard.dismiss();

@@ -3,6 +3,8 @@ import type { Subject } from '../../domain/identifier/Identification';
 
 interface SubjectDetails {
   label: string;
+  /** Replaces `label` in a narrow window. */
+  shortLabel?: string;
   /** With its article, for use in a sentence. */
   noun: string;
   icon: IconName;
@@ -37,6 +39,7 @@ export const SUBJECT_DETAILS: Record<Subject, SubjectDetails> = {
   },
   animal: {
     label: 'Other animal',
+    shortLabel: 'Animal',
     noun: 'an animal',
     icon: 'paw-outline',
     tip: 'Never move closer for a photo.',

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -5,6 +6,7 @@ import { Button } from '../../components/Button';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { Logo } from '../../components/Logo';
 import { StepPager } from '../../components/steps/StepPager';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useStores } from '../../hooks/useStores';
 import { FontScaleLimit } from '../../theme/FontScaleLimit';
 import { SPACING } from '../../theme/metrics';
@@ -18,6 +20,8 @@ import { INTRODUCTION_PAGES } from './introductionPages';
 export function Introduction() {
   const { preferences } = useStores();
   const [pageIndex, setPageIndex] = useState(0);
+  const isFocused = useIsFocused();
+  useBackButton(isFocused && pageIndex > 0, () => setPageIndex(pageIndex - 1));
 
   function finishIntroduction(): void {
     void preferences.updateSettings({ hasSeenIntroduction: true });

@@ -13,7 +13,7 @@ it('opens from the list at the first step', async () => {
   ).toBeVisible();
 });
 
-it.each([/Do not climb on it/, /loop that will not shrink/])(
+it.each([/^Do not climb/, /loop that will not shrink/])(
   'shows %s with the first step',
   async (text) => {
     await renderApp(BOWLINE);

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { KNOT_HELP_TOPICS } from '../../components/knots/knotHelpTopics';
+import { KnotRow } from '../../components/knots/KnotRow';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenList } from '../../components/layout/ScreenList';
 import { ListCard } from '../../components/ListCard';
@@ -7,7 +8,6 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { KNOT_CATEGORIES } from '../../data/knots/Knot';
 import { KNOTS } from '../../data/knots/knots';
 import { SPACING } from '../../theme/metrics';
-import { KnotRow } from './components/KnotRow';
 
 export function KnotsScreen() {
   return (

@@ -1,14 +1,12 @@
 import { EmptyState } from '../../components/EmptyState';
 import { Hint } from '../../components/Hint';
-import { IconBadge } from '../../components/IconBadge';
-import type { HelpTopic } from '../../components/layout/HelpButton';
 import { Screen } from '../../components/layout/Screen';
 import { LinkRow } from '../../components/LinkRow';
 import { ListCard } from '../../components/ListCard';
-import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
+import { TopicList, type Topic } from '../../components/TopicList';
 
-const LOCAL_TOPICS: HelpTopic[] = [
+const LOCAL_TOPICS: Topic[] = [
   {
     icon: 'map-marker-path',
     title: 'Positions, trips and waypoints',
@@ -26,7 +24,7 @@ const LOCAL_TOPICS: HelpTopic[] = [
   },
 ];
 
-const NETWORK_TOPICS: HelpTopic[] = [
+const NETWORK_TOPICS: Topic[] = [
   {
     icon: 'map-outline',
     title: 'Mapbox, for maps',
@@ -43,21 +41,6 @@ const NETWORK_TOPICS: HelpTopic[] = [
     text: 'Takes the payment and confirms the subscription. Backbearing never sees your name or card.',
   },
 ];
-
-function TopicList({ topics }: { topics: readonly HelpTopic[] }) {
-  return (
-    <ListCard>
-      {topics.map(({ icon, title, text }) => (
-        <ListRow
-          key={title}
-          title={title}
-          detail={text}
-          leading={<IconBadge icon={icon} />}
-        />
-      ))}
-    </ListCard>
-  );
-}
 
 export function PrivacyScreen() {
   return (

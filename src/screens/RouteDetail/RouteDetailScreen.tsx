@@ -1,14 +1,10 @@
 import { observer } from 'mobx-react-lite';
-import { CollectionLoader } from '../../components/CollectionLoader';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/layout/Screen';
+import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
 import { useStores } from '../../hooks/useStores';
-import { openRoute } from '../../navigation/openRoute';
 import type { ScreenProps } from '../../navigation/routes';
 import { SavedRoute } from './components/SavedRoute';
 
 export const RouteDetailScreen = observer(function RouteDetailScreen({
-  navigation,
   route: { params },
 }: ScreenProps<'RouteDetail'>) {
   const { repository } = useStores().routes;
@@ -16,20 +12,11 @@ export const RouteDetailScreen = observer(function RouteDetailScreen({
 
   if (route === null) {
     return (
-      <Screen title="Route">
-        <CollectionLoader repository={repository} itemsName="routes">
-          <EmptyState
-            icon="map-marker-question-outline"
-            tone="warning"
-            title="Route not found"
-            message="It was deleted, or it could not be opened."
-            action={{
-              label: 'All routes',
-              onPress: () => openRoute(navigation, 'Routes'),
-            }}
-          />
-        </CollectionLoader>
-      </Screen>
+      <MissingRecordScreen
+        recordName="Route"
+        repository={repository}
+        listRoute="Routes"
+      />
     );
   }
   return <SavedRoute key={route.id} route={route} />;

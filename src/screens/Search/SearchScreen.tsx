@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { Screen } from '../../components/layout/Screen';
@@ -19,7 +19,11 @@ const EXAMPLE_QUERIES = [
   'Sunset',
 ];
 
-function SearchResults({ query }: { query: string }) {
+const SearchResults = memo(function SearchResults({
+  query,
+}: {
+  query: string;
+}) {
   const navigation = useAppNavigation();
   const entries = searchCatalog(query).slice(0, MAX_RESULT_COUNT);
 
@@ -43,20 +47,22 @@ function SearchResults({ query }: { query: string }) {
       ))}
     </ListCard>
   );
-}
+});
 
 export function SearchScreen() {
   const [query, setQuery] = useState('');
+  // Drawing the results' pictures must not delay typing.
+  const deferredQuery = useDeferredValue(query);
   return (
     <Screen title="Search">
       <SearchField
         label="Search tools and guides"
-        placeholder="Tools, first aid and knots"
+        placeholder="Tools and guides"
         value={query}
         onChangeText={setQuery}
         autoFocus
       />
-      {query.trim() === '' ? (
+      {deferredQuery.trim() === '' ? (
         <>
           <SectionLabel>Use your own words</SectionLabel>
           <ListCard>
@@ -72,7 +78,7 @@ export function SearchScreen() {
           </ListCard>
         </>
       ) : (
-        <SearchResults query={query} />
+        <SearchResults query={deferredQuery} />
       )}
     </Screen>
   );

@@ -110,7 +110,7 @@ describe('with an unreadable record', () => {
     await pressButton('Repair or delete');
     await pressButton('Delete damaged items');
 
-    expect(screen.queryAllByText(/could not open/i)).toEqual([]);
+    expect(screen.queryAllByText(/could not open|damaged item/)).toEqual([]);
   });
 });
 

@@ -1,13 +1,11 @@
 import { observer } from 'mobx-react-lite';
 import { Button } from '../../components/Button';
-import { CollectionLoader } from '../../components/CollectionLoader';
-import { EmptyState } from '../../components/EmptyState';
 import { ExpandablePhoto } from '../../components/identifier/ExpandablePhoto';
 import { IdentificationDetails } from '../../components/identifier/IdentificationDetails';
 import { formatSightingName } from '../../components/identifier/identifierFormat';
+import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
 import { Screen } from '../../components/layout/Screen';
 import { useStores } from '../../hooks/useStores';
-import { openRoute } from '../../navigation/openRoute';
 import type { NamedPosition, ScreenProps } from '../../navigation/routes';
 import type { Sighting } from '../../storage/records/sighting';
 import { DeleteSightingButton } from './components/DeleteSightingButton';
@@ -29,20 +27,11 @@ export const SightingDetailScreen = observer(function SightingDetailScreen({
 
   if (sighting === null) {
     return (
-      <Screen title="Sighting">
-        <CollectionLoader repository={repository} itemsName="sightings">
-          <EmptyState
-            icon="image-off-outline"
-            tone="warning"
-            title="Sighting not found"
-            message="It was deleted, or it could not be opened."
-            action={{
-              label: 'All sightings',
-              onPress: () => openRoute(navigation, 'Sightings'),
-            }}
-          />
-        </CollectionLoader>
-      </Screen>
+      <MissingRecordScreen
+        recordName="Sighting"
+        repository={repository}
+        listRoute="Sightings"
+      />
     );
   }
   const marker = createMarker(sighting);
@@ -63,8 +52,9 @@ export const SightingDetailScreen = observer(function SightingDetailScreen({
       }
     >
       <ExpandablePhoto sightingId={sighting.id} />
-      <SightingMetadata sighting={sighting} />
-      <IdentificationDetails identification={sighting} />
+      <IdentificationDetails identification={sighting}>
+        <SightingMetadata sighting={sighting} />
+      </IdentificationDetails>
     </Screen>
   );
 });

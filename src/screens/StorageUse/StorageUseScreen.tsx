@@ -20,7 +20,7 @@ import {
 import type { ColorName } from '../../theme/colors';
 import { formatBytes, formatCount } from '../../utils/numbers';
 import { DeleteMapsButton } from './components/DeleteMapsButton';
-import { LegendDot, StorageBar } from './components/StorageBar';
+import { LegendBadge, StorageBar } from './components/StorageBar';
 import { useStorageUse } from './useStorageUse';
 
 const HELP_TOPICS: HelpTopic[] = [
@@ -76,15 +76,17 @@ const StorageDetails = observer(function StorageDetails({
         )}
       </Card>
       <ListCard>
-        {rows.map(({ title, noun, route, color, itemCount, sizeBytes }) => (
-          <ListRow
-            key={title}
-            title={title}
-            detail={`${formatCount(itemCount, noun)} · ${formatSize(sizeBytes)}`}
-            leading={<LegendDot color={color} />}
-            onPress={() => openRoute(navigation, route)}
-          />
-        ))}
+        {rows.map(
+          ({ title, noun, icon, route, color, itemCount, sizeBytes }) => (
+            <ListRow
+              key={title}
+              title={title}
+              detail={`${formatCount(itemCount, noun)} · ${formatSize(sizeBytes)}`}
+              leading={<LegendBadge color={color} icon={icon} />}
+              onPress={() => openRoute(navigation, route)}
+            />
+          ),
+        )}
       </ListCard>
       {storageUse.mapRegion.itemCount > 0 && <DeleteMapsButton />}
     </>

@@ -1,14 +1,10 @@
 import { observer } from 'mobx-react-lite';
-import { CollectionLoader } from '../../components/CollectionLoader';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/layout/Screen';
+import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
 import { useStores } from '../../hooks/useStores';
-import { openRoute } from '../../navigation/openRoute';
 import type { ScreenProps } from '../../navigation/routes';
 import { SavedTrip } from './components/SavedTrip';
 
 export const TripDetailScreen = observer(function TripDetailScreen({
-  navigation,
   route,
 }: ScreenProps<'TripDetail'>) {
   const { trips } = useStores();
@@ -16,20 +12,11 @@ export const TripDetailScreen = observer(function TripDetailScreen({
 
   if (trip === undefined) {
     return (
-      <Screen title="Trip">
-        <CollectionLoader repository={trips.repository} itemsName="trips">
-          <EmptyState
-            icon="map-marker-question-outline"
-            tone="warning"
-            title="Trip not found"
-            message="It was deleted, or it could not be opened."
-            action={{
-              label: 'All trips',
-              onPress: () => openRoute(navigation, 'Trips'),
-            }}
-          />
-        </CollectionLoader>
-      </Screen>
+      <MissingRecordScreen
+        recordName="Trip"
+        repository={trips.repository}
+        listRoute="Trips"
+      />
     );
   }
   return <SavedTrip key={trip.id} trip={trip} />;

@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingTop: SPACING.xs,
+    paddingVertical: 2,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
   },

@@ -1,11 +1,13 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow } from '../../../components/Chip';
-import { Icon } from '../../../components/Icon';
+import { Icon, type IconName } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { MAX_ACCURACY_M } from '../../../domain/geodesy/LocationFix';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useStores } from '../../../hooks/useStores';
+import type { AppStores } from '../../../stores/AppStores';
 import type { LocationStatus } from '../../../stores/location/LocationStore';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
 import { formatPercentage } from '../../../utils/numbers';
@@ -20,9 +22,29 @@ const LOCATION_LABELS: Record<LocationStatus, string> = {
   live: 'GPS',
 };
 
+function getBatteryIcon({
+  battery,
+  isBatteryLow,
+}: AppStores['device']): IconName {
+  if (battery === null) {
+    return 'battery-unknown';
+  }
+  if (battery.isCharging) {
+    return 'battery-charging';
+  }
+  if (isBatteryLow) {
+    return 'battery-alert-variant-outline';
+  }
+  if (battery.level >= 0.9) {
+    return 'battery';
+  }
+  return battery.level >= 0.55 ? 'battery-70' : 'battery-40';
+}
+
 export const StatusStrip = observer(function StatusStrip() {
   const { device, location, preferences } = useStores();
   const navigation = useAppNavigation();
+  const isNarrowWindow = useIsNarrowWindow();
   const liveFix = location.status === 'live' ? location.lastFix : null;
   const gpsLabel = liveFix
     ? `GPS ${preferences.formatter.formatAccuracy(liveFix.accuracyM)}`
@@ -33,6 +55,7 @@ export const StatusStrip = observer(function StatusStrip() {
   const batteryLabel = preferences.settings.batterySaverOn
     ? `${batteryLevel} · Saver`
     : batteryLevel;
+  const networkIcon = device.isOnline ? 'cloud-outline' : 'cloud-off-outline';
   const networkLabel = device.isOnline ? 'Online' : 'Offline';
 
   return (
@@ -53,16 +76,12 @@ export const StatusStrip = observer(function StatusStrip() {
             }
           />
           <Chip
-            icon={
-              device.isBatteryLow
-                ? 'battery-alert-variant-outline'
-                : 'battery-70'
-            }
+            icon={getBatteryIcon(device)}
             label={batteryLabel}
             tone={device.isBatteryLow ? 'danger' : 'neutral'}
           />
           <Chip
-            icon={device.isOnline ? 'cloud-outline' : 'cloud-off-outline'}
+            icon={isNarrowWindow ? undefined : networkIcon}
             label={networkLabel}
           />
         </ChipRow>

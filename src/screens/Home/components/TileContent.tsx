@@ -14,7 +14,7 @@ interface TileContentProps {
   value: TileValue | null;
 }
 
-/** Sets the value beside the name, beside the icon or under the name, as the width allows. */
+/** Arranges the icon, name and value for the tile's width and the text size. */
 export function TileContent({ tool, value }: TileContentProps) {
   const { fontScale, isLargeText } = useTheme();
   const { width } = useWindowDimensions();
@@ -24,7 +24,18 @@ export function TileContent({ tool, value }: TileContentProps) {
   );
   const name = <AppText variant="tile">{tool.name}</AppText>;
 
-  if (tool.isWide || isLargeText) {
+  if (isLargeText) {
+    return (
+      <View style={styles.largeTextRow}>
+        {icon}
+        <View style={styles.largeTextLabel}>
+          {name}
+          {value && <TileReadout value={value} variant="captionStrong" />}
+        </View>
+      </View>
+    );
+  }
+  if (tool.isWide) {
     return (
       <View style={styles.wideRow}>
         <View style={styles.wideLabel}>
@@ -50,10 +61,10 @@ export function TileContent({ tool, value }: TileContentProps) {
         )}
       </View>
       <View>
-        {name}
         {value && !hasRegularWidth && (
           <TileReadout value={value} variant="captionStrong" />
         )}
+        {name}
       </View>
     </View>
   );
@@ -69,6 +80,14 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingRight: SPACING.xs,
   },
+  largeTextRow: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.xs,
+  },
+  largeTextLabel: { flex: 1 },
   wideLabel: {
     maxWidth: '60%',
     alignSelf: 'stretch',

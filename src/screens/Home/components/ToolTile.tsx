@@ -1,6 +1,5 @@
 import { observer } from 'mobx-react-lite';
 import { View } from 'react-native';
-import { ContourBackground } from '../../../components/ContourBackground';
 import { Gradient } from '../../../components/Gradient';
 import { ProBadge } from '../../../components/ProBadge';
 import { Touchable } from '../../../components/Touchable';
@@ -13,6 +12,7 @@ import { PRO_TOOLS } from '../../../navigation/proRoutes';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../../theme/metrics';
 import { getAccessibilityText, getTileValue } from '../tileValues';
+import { TileArtwork } from './TileArtwork';
 import { TileContent } from './TileContent';
 
 export const ToolTile = observer(function ToolTile({ tool }: { tool: Tool }) {
@@ -27,7 +27,9 @@ export const ToolTile = observer(function ToolTile({ tool }: { tool: Tool }) {
   return (
     <Touchable
       aria-label={isLocked ? `${tool.name}, needs Pro` : tool.name}
-      aria-valuetext={value ? getAccessibilityText(value) : undefined}
+      accessibilityValue={
+        value ? { text: getAccessibilityText(value) } : undefined
+      }
       onPress={() => openRoute(navigation, tool.route)}
       style={styles.tile}
     >
@@ -36,11 +38,7 @@ export const ToolTile = observer(function ToolTile({ tool }: { tool: Tool }) {
         bottomColor="tileBottom"
         borderRadius={RADIUS.card}
       />
-      {tool.route === 'Map' && (
-        <View style={[styles.contours, value && styles.fadedContours]}>
-          <ContourBackground />
-        </View>
-      )}
+      <TileArtwork route={tool.route} isFaded={value !== null} />
       <TileContent tool={tool} value={value} />
       {isLocked && (
         <View style={styles.badge}>
@@ -59,7 +57,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.card,
     boxShadow: `0 1px 3px ${colors.shadow}`,
   },
-  contours: { position: 'absolute', inset: 0 },
-  fadedContours: { opacity: 0.45 },
   badge: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
 }));

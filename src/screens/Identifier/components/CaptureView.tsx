@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useCallback, useRef, useState } from 'react';
 import { Banner, type Notice } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
+import { Button, type ButtonAction } from '../../../components/Button';
 import { Columns } from '../../../components/Columns';
 import { EmptyState } from '../../../components/EmptyState';
 import { usePermissionNotice } from '../../../components/permissions/usePermissionNotice';
@@ -54,24 +54,25 @@ export const CaptureView = observer(function CaptureView() {
     }
   }
 
+  const cameraAction: ButtonAction | undefined = notice
+    ? notice.action
+    : {
+        label: 'Take photo',
+        icon: 'camera-outline',
+        onPress: handleShutterPress,
+      };
+
   return (
     <IdentifierFrame
       actions={
         <Columns>
-          {notice?.action && <Button variant="secondary" {...notice.action} />}
           <Button
-            variant={notice ? 'primary' : 'secondary'}
+            variant={cameraAction ? 'secondary' : 'primary'}
             label="Pick photo"
             icon="image-outline"
             onPress={() => identifier.identifyPickedPhoto()}
           />
-          {!notice && (
-            <Button
-              label="Take photo"
-              icon="camera-outline"
-              onPress={handleShutterPress}
-            />
-          )}
+          {cameraAction && <Button {...cameraAction} />}
         </Columns>
       }
     >

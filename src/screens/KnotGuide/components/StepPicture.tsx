@@ -6,10 +6,12 @@ import type { KnotStep } from '../../../data/knots/Knot';
 import { createKnotDrawing } from '../../../domain/knots/knotDrawing';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/theme';
 import { useStepAnimation } from './useStepAnimation';
 
 /** The header, the step's text, the buttons and the footer. */
 const RESERVED_HEIGHT = 390;
+const LARGE_TEXT_RESERVED_HEIGHT = 590;
 const MIN_SIZE = 190;
 const BORDER_WIDTH = 1;
 
@@ -22,9 +24,12 @@ interface StepPictureProps {
 export function StepPicture({ step, isCurrent, isMirrored }: StepPictureProps) {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
+  const reservedHeight = useTheme().isLargeText
+    ? LARGE_TEXT_RESERVED_HEIGHT
+    : RESERVED_HEIGHT;
   const size = Math.min(
     width - 2 * (SPACING.lg + BORDER_WIDTH),
-    Math.max(height - RESERVED_HEIGHT, MIN_SIZE),
+    Math.max(height - reservedHeight, MIN_SIZE),
   );
   const drawing = useMemo(() => createKnotDrawing(step.diagram), [step]);
   const animation = useStepAnimation(drawing.travelRatio, isCurrent);

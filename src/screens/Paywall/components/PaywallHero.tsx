@@ -5,6 +5,7 @@ import { Gradient } from '../../../components/Gradient';
 import { Icon } from '../../../components/Icon';
 import { ProBadge } from '../../../components/ProBadge';
 import type { Tool } from '../../../data/tools';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { PRO_TOOLS } from '../../../navigation/proRoutes';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../../theme/metrics';
@@ -13,6 +14,7 @@ const DISC_SIZE = 72;
 
 export function PaywallHero({ tool }: { tool: Tool | null }) {
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   return (
     <View style={styles.hero}>
       <Gradient
@@ -33,20 +35,21 @@ export function PaywallHero({ tool }: { tool: Tool | null }) {
             `${PRO_TOOLS.length} more tools for where the signal ends`}
         </AppText>
       </View>
-      <View style={styles.disc}>
-        <Icon
-          name={tool?.icon ?? 'image-filter-hdr-outline'}
-          size={DISC_SIZE * 0.55}
-          color="accentText"
-        />
-      </View>
+      {!isCompact && (
+        <View style={styles.disc}>
+          <Icon
+            name={tool?.icon ?? 'image-filter-hdr-outline'}
+            size={DISC_SIZE * 0.55}
+            color="accentText"
+          />
+        </View>
+      )}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   hero: {
-    minHeight: 136,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
@@ -64,7 +67,6 @@ const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   },
   text: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs },
   disc: {
-    display: isLargeText ? 'none' : 'flex',
     width: DISC_SIZE,
     height: DISC_SIZE,
     alignItems: 'center',

@@ -7,6 +7,7 @@ import {
   getBillingPeriod,
   type Product,
 } from '../../../domain/entitlement/products';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../../theme/metrics';
 
@@ -26,6 +27,7 @@ export function PlanOption({
   onPress,
 }: PlanOptionProps) {
   const styles = useStyles();
+  const isNarrowWindow = useIsNarrowWindow();
   const period = getBillingPeriod(product.productId);
   const priceLabel = `${PLAN_NAMES[period]}, ${product.displayPrice} a ${period}`;
   const savingLabel = savingPct === null ? null : `Save ${savingPct} %`;
@@ -45,7 +47,9 @@ export function PlanOption({
           color={isSelected ? 'accentText' : 'textMuted'}
         />
       </View>
-      <AppText variant="figure">{product.displayPrice}</AppText>
+      <AppText variant={isNarrowWindow ? 'heading' : 'figure'}>
+        {product.displayPrice}
+      </AppText>
       <View style={styles.row}>
         <AppText variant="caption" color="textMuted">
           {`a ${period}`}

@@ -5,7 +5,7 @@ import { IconBadge } from '../../../components/IconBadge';
 import { ListRow } from '../../../components/ListRow';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAsyncPress } from '../../../hooks/useAsyncPress';
-import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useStores } from '../../../hooks/useStores';
 import { openRoute } from '../../../navigation/openRoute';
 import type {
@@ -17,7 +17,6 @@ import type {
 import type { Tone } from '../../../theme/colors';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../../theme/metrics';
-import { useTheme } from '../../../theme/theme';
 
 const CHECK_LABELS: Record<CheckId, { title: string; icon: IconName }> = {
   location: { title: 'Precise location', icon: 'crosshairs-gps' },
@@ -40,10 +39,9 @@ const STATUS_TONES: Record<CheckStatus, Tone> = {
 
 export function CheckRow({ id, status, detail, remedy }: ReadinessCheck) {
   const styles = useStyles();
-  const { isLargeText } = useTheme();
   const { alarmAudibility, permissions } = useStores();
   const navigation = useAppNavigation();
-  const hasRoomForLabel = !useIsNarrowWindow() && !isLargeText;
+  const hasRoomForLabel = !useIsCompactLayout();
   const { title, icon } = CHECK_LABELS[id];
   const { handlePress } = useAsyncPress(
     title,

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
+import { Icon, type IconName } from '../../../components/Icon';
 import type { ColorName } from '../../../theme/colors';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { RADIUS } from '../../../theme/metrics';
+import { RADIUS, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/theme';
 
 interface StorageBarProps {
@@ -29,10 +30,20 @@ export function StorageBar({ segments }: StorageBarProps) {
   );
 }
 
-export function LegendDot({ color }: { color: ColorName }) {
+export function LegendBadge({
+  color,
+  icon,
+}: {
+  color: ColorName;
+  icon: IconName;
+}) {
   const { colors } = useTheme();
   const styles = useStyles();
-  return <View style={[styles.dot, { backgroundColor: colors[color] }]} />;
+  return (
+    <View style={[styles.badge, { backgroundColor: colors[color] }]}>
+      <Icon name={icon} color="surface" />
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
@@ -45,5 +56,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surfaceMuted,
   },
   segment: { flexBasis: 4 },
-  dot: { width: 14, height: 14, borderRadius: RADIUS.round },
+  badge: { padding: SPACING.sm, borderRadius: RADIUS.round },
 }));

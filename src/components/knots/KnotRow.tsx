@@ -1,23 +1,26 @@
 import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { KnotPicture } from '../../../components/knots/KnotPicture';
-import { ListRow } from '../../../components/ListRow';
-import type { Knot } from '../../../data/knots/Knot';
-import { KNOT_STEPS } from '../../../data/knots/knotSteps';
-import { createKnotDrawing } from '../../../domain/knots/knotDrawing';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useStores } from '../../../hooks/useStores';
-import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { RADIUS } from '../../../theme/metrics';
-import { getElement } from '../../../utils/arrays';
+import { KnotPicture } from './KnotPicture';
+import { ListRow } from '../ListRow';
+import type { Knot } from '../../data/knots/Knot';
+import { KNOT_STEPS } from '../../data/knots/knotSteps';
+import { createKnotDrawing } from '../../domain/knots/knotDrawing';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useStores } from '../../hooks/useStores';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { RADIUS } from '../../theme/metrics';
+import { getElement } from '../../utils/arrays';
 
 const THUMBNAIL_SIZE = 96;
+const COMPACT_THUMBNAIL_SIZE = 76;
 
 export const KnotRow = observer(function KnotRow({ knot }: { knot: Knot }) {
   const styles = useStyles();
   const { preferences } = useStores();
   const navigation = useAppNavigation();
+  const isCompact = useIsCompactLayout();
   const drawing = useMemo(() => {
     const steps = KNOT_STEPS[knot.id];
     return createKnotDrawing({
@@ -34,7 +37,7 @@ export const KnotRow = observer(function KnotRow({ knot }: { knot: Knot }) {
         <View aria-hidden style={styles.thumbnail}>
           <KnotPicture
             drawing={drawing}
-            size={THUMBNAIL_SIZE}
+            size={isCompact ? COMPACT_THUMBNAIL_SIZE : THUMBNAIL_SIZE}
             isMirrored={preferences.settings.isLeftHanded ?? false}
           />
         </View>
@@ -47,7 +50,7 @@ export const KnotRow = observer(function KnotRow({ knot }: { knot: Knot }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   thumbnail: {
     overflow: 'hidden',
-    borderRadius: RADIUS.card,
+    borderRadius: RADIUS.small,
     backgroundColor: colors.successSurface,
   },
 }));
