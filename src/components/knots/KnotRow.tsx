@@ -1,8 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { KnotPicture } from './KnotPicture';
-import { ListRow } from '../ListRow';
 import type { Knot } from '../../data/knots/Knot';
 import { KNOT_STEPS } from '../../data/knots/knotSteps';
 import { createKnotDrawing } from '../../domain/knots/knotDrawing';
@@ -12,6 +10,8 @@ import { useStores } from '../../hooks/useStores';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS } from '../../theme/metrics';
 import { getElement } from '../../utils/arrays';
+import { ListRow } from '../ListRow';
+import { KnotPicture } from './KnotPicture';
 
 const THUMBNAIL_SIZE = 96;
 const COMPACT_THUMBNAIL_SIZE = 76;
