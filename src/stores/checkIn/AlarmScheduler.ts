@@ -47,6 +47,7 @@ export class AlarmScheduler {
     const didSucceed = await runSteps([
       // The next alarm is first, so that one is pending if the process ends here.
       () => this.scheduleNotifications(notifications.slice(0, 1)),
+      () => this.scheduleSystemAlarms(alarmTimesMs.slice(0, 1)),
       () => this.cancelObsoleteNotifications(checkIn),
       () => this.removeDeliveredIds(),
       () => this.scheduleNotifications(notifications),

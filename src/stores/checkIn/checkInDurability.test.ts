@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { simulateProcessExit } from '../../../dev/fakes/createFakeServices';
 import {
   advanceToMinute,
@@ -222,4 +223,17 @@ describe('a change that a full disk did not store', () => {
 
     expect(services.notifications.scheduled).toEqual([]);
   });
+});
+
+it('schedules the first system alarm before the repeats', async () => {
+  const services = createTestServices();
+  jest
+    .spyOn(services.notifications, 'schedule')
+    .mockResolvedValueOnce()
+    .mockReturnValue(new Promise(() => undefined));
+
+  void launchWithCheckIn({ services });
+  await setImmediate();
+
+  expect(services.systemAlarms.timesMs).toEqual([getTimeAtMinute(90)]);
 });
