@@ -28,6 +28,11 @@ export async function pressButton(name) {
   await runInAct(() => fireEvent.press(button));
 }
 
+export async function selectOption(name) {
+  const option = await screen.findByRole('radio', { name });
+  await runInAct(() => fireEvent.press(option));
+}
+
 /**
  * Launches the whole app. A second call with the same `services` is a kill and
  * relaunch. A null `route` keeps the screen that the launch opens.

@@ -15,6 +15,11 @@ export class ControlPanel {
     return pressButton(this.page.getByRole('complementary'), name);
   }
 
+  async setNumber(label: string, value: number) {
+    await this.getControl(label).fill(String(value));
+    await this.getControl(label).blur();
+  }
+
   /** Without `scenarioName`, the app opens with its stored records. */
   async openPreview(scenarioName?: string) {
     await this.page.goto(scenarioName ? `/?scenario=${scenarioName}` : '/');
