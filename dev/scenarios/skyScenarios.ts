@@ -34,6 +34,11 @@ export const SKY_SCENARIOS: Scenario[] = [
   },
   {
     ...SKY,
+    name: 'sky/flat',
+    setUp: (services) => setUpSky(services, { headingDeg: 40, pitchDeg: 4 }),
+  },
+  {
+    ...SKY,
     name: 'sky/dayCamera',
     setUp: (services) =>
       setUpSky(services, {

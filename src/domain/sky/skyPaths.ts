@@ -54,26 +54,35 @@ export function buildLinePath(
   return path;
 }
 
-/** A rectangle that covers the ground. Its first side is the horizon, and the others are outside the view. */
-export function buildGroundPath(camera: SkyCamera): string {
+/** The horizon's clockwise rotation, and its distance below the centre of the view. */
+export function locateHorizon(camera: SkyCamera): {
+  rollRad: number;
+  dropPx: number;
+} {
   'worklet';
   const { width, height, right, up, backward, focalLengthPx } = camera;
   const extentPx = width + height;
-  const rollRad = Math.atan2(right.z, up.z);
   const altitudeRad = Math.atan2(-backward.z, Math.hypot(right.z, up.z));
-  const horizonDropPx = clamp(
-    focalLengthPx * Math.tan(altitudeRad),
-    -extentPx,
-    extentPx,
-  );
+  return {
+    rollRad: Math.atan2(right.z, up.z),
+    dropPx: clamp(focalLengthPx * Math.tan(altitudeRad), -extentPx, extentPx),
+  };
+}
+
+/** A rectangle that covers the ground. Its first side is the horizon, and the others are outside the view. */
+export function buildGroundPath(camera: SkyCamera): string {
+  'worklet';
+  const { width, height } = camera;
+  const extentPx = width + height;
+  const { rollRad, dropPx } = locateHorizon(camera);
   const formatCorner = (acrossPx: number, downPx: number) =>
     formatPoint({
       x: width / 2 + acrossPx * Math.cos(rollRad) - downPx * Math.sin(rollRad),
       y: height / 2 + acrossPx * Math.sin(rollRad) + downPx * Math.cos(rollRad),
     });
   const corners = [
-    formatCorner(-extentPx, horizonDropPx),
-    formatCorner(extentPx, horizonDropPx),
+    formatCorner(-extentPx, dropPx),
+    formatCorner(extentPx, dropPx),
     formatCorner(extentPx, extentPx),
     formatCorner(-extentPx, extentPx),
   ];

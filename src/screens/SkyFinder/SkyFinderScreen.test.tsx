@@ -70,6 +70,18 @@ describe('the overlay', () => {
     await waitFor(() => expect(getStyle('edgeArrow').opacity).toBe(1));
   });
 
+  it('marks north to the left of a flat phone that points east', async () => {
+    const services = await renderSky();
+
+    await pointPhone(services, { headingDeg: 96, pitchDeg: 0 });
+
+    await waitFor(() => {
+      const [{ translateX }, { translateY }] = getStyle('dialLabelN').transform;
+      expect(translateY).toBeCloseTo(200, -1);
+      expect(translateX).toBeLessThan(110);
+    });
+  });
+
   it('shows the offset from true north', async () => {
     const services = await renderSky();
 

@@ -23,7 +23,7 @@ const HELP_TOPICS: HelpTopic[] = [
   {
     icon: 'white-balance-sunny',
     title: 'By day',
-    text: 'Use the sun or the moon. Never look straight at the sun.',
+    text: 'Use the sun or the moon, and never look straight at the sun. Under cloud, hold the phone flat to see a compass.',
   },
   {
     icon: 'compass-outline',

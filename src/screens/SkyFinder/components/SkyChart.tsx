@@ -10,9 +10,14 @@ import {
   buildStarPath,
 } from '../../../domain/sky/skyPaths';
 import type { SkyCamera } from '../../../domain/sky/skyProjection';
-import type { SkyScene } from '../../../domain/sky/skyScene';
+import type {
+  SceneLine,
+  SceneStar,
+  SkyScene,
+} from '../../../domain/sky/skyScene';
 import type { Size } from '../../../hooks/useLayoutSize';
 import { useSkyColors } from '../../../theme/skyColors';
+import { DIAL_LINES, NORTH_LINES } from '../compassMarks';
 
 const CONSTELLATION_STAR_SCALE = 1.7;
 const CROSSHAIR_PATH = 'M0 -24v14M0 24v-14M-24 0h14M24 0h-14';
@@ -40,6 +45,39 @@ function ProjectedPath({
   return <AnimatedPath animatedProps={animatedProps} {...pathProps} />;
 }
 
+type ShapeProps = Omit<ProjectedPathProps, 'buildPath'>;
+
+function ProjectedLines({
+  lines,
+  ...props
+}: ShapeProps & { lines: SceneLine[] }) {
+  return (
+    <ProjectedPath
+      {...props}
+      buildPath={(camera) => {
+        'worklet';
+        return buildLinePath(camera, lines);
+      }}
+    />
+  );
+}
+
+function ProjectedStars({
+  stars,
+  starScale,
+  ...props
+}: ShapeProps & { stars: SceneStar[]; starScale: number }) {
+  return (
+    <ProjectedPath
+      {...props}
+      buildPath={(camera) => {
+        'worklet';
+        return buildStarPath(camera, stars, starScale);
+      }}
+    />
+  );
+}
+
 interface SkyChartProps {
   camera: DerivedValue<SkyCamera | null>;
   scene: SkyScene;
@@ -49,54 +87,53 @@ interface SkyChartProps {
 
 export function SkyChart({ camera, scene, size, hasCrosshair }: SkyChartProps) {
   const colors = useSkyColors();
-  const { fieldStars, constellationStars, constellationLines, pointerLines } =
-    scene;
   return (
     <Svg style={StyleSheet.absoluteFill} {...size}>
-      <ProjectedPath
+      <ProjectedStars
         camera={camera}
-        buildPath={(currentCamera) => {
-          'worklet';
-          return buildStarPath(currentCamera, fieldStars, 1);
-        }}
+        stars={scene.fieldStars}
+        starScale={1}
         fill={colors.star}
         fillOpacity={0.65}
       />
-      <ProjectedPath
+      <ProjectedLines
         camera={camera}
-        buildPath={(currentCamera) => {
-          'worklet';
-          return buildLinePath(currentCamera, constellationLines);
-        }}
+        lines={scene.constellationLines}
         stroke={colors.line}
         strokeOpacity={0.7}
       />
-      <ProjectedPath
+      <ProjectedLines
         camera={camera}
-        buildPath={(currentCamera) => {
-          'worklet';
-          return buildLinePath(currentCamera, pointerLines);
-        }}
+        lines={scene.pointerLines}
         stroke={colors.target}
         strokeDasharray="3 6"
       />
-      <ProjectedPath
+      <ProjectedStars
         camera={camera}
-        buildPath={(currentCamera) => {
-          'worklet';
-          return buildStarPath(
-            currentCamera,
-            constellationStars,
-            CONSTELLATION_STAR_SCALE,
-          );
-        }}
+        stars={scene.constellationStars}
+        starScale={CONSTELLATION_STAR_SCALE}
         fill={colors.star}
+        stroke={colors.star}
+        strokeWidth={5}
+        strokeOpacity={0.16}
       />
       <ProjectedPath
         camera={camera}
         buildPath={buildGroundPath}
         fill={colors.ground}
         stroke={colors.line}
+      />
+      <ProjectedLines
+        camera={camera}
+        lines={DIAL_LINES}
+        stroke={colors.line}
+        strokeWidth={1.5}
+      />
+      <ProjectedLines
+        camera={camera}
+        lines={NORTH_LINES}
+        stroke={colors.target}
+        strokeWidth={1.5}
       />
       {hasCrosshair && (
         <Path

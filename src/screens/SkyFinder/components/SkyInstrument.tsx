@@ -91,7 +91,7 @@ export const SkyInstrument = observer(function SkyInstrument({
 const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   viewport: {
     flexGrow: 1,
-    minHeight: isLargeText ? 400 : 260,
+    minHeight: isLargeText ? 340 : 208,
     overflow: 'hidden',
     borderRadius: RADIUS.card,
     borderWidth: 1,

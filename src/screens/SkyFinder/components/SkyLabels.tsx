@@ -5,6 +5,7 @@ import { useSkyColors } from '../../../theme/skyColors';
 import { ProjectedView, type ProjectionProps } from './ProjectedView';
 
 const TICK_HEIGHT_PX = 16;
+const DIAL_OFFSET_Y_PX = -12;
 
 /** Above the stars, where it cannot meet a horizon label. */
 const CONSTELLATION_OFFSET_Y_PX = -28;
@@ -19,6 +20,24 @@ export function HorizonLabel({ name, ...projection }: LabelProps) {
     <ProjectedView {...projection} offsetYPx={-TICK_HEIGHT_PX / 2}>
       <View style={[styles.tick, { backgroundColor: colors.line }]} />
       <AppText variant="label" style={{ color: colors.star }}>
+        {name}
+      </AppText>
+    </ProjectedView>
+  );
+}
+
+export function DialLabel({ name, ...projection }: LabelProps) {
+  const colors = useSkyColors();
+  return (
+    <ProjectedView
+      {...projection}
+      testID={`dialLabel${name}`}
+      offsetYPx={DIAL_OFFSET_Y_PX}
+    >
+      <AppText
+        variant="heading"
+        style={{ color: name === 'N' ? colors.target : colors.star }}
+      >
         {name}
       </AppText>
     </ProjectedView>

@@ -8,26 +8,14 @@ import type { SkyTarget } from '../../../domain/sky/skyTargets';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useTrueAttitude } from '../../../hooks/useTrueAttitude';
 import { FontScaleLimit } from '../../../theme/FontScaleLimit';
+import { DIAL_LABELS, HORIZON_LABELS } from '../compassMarks';
 import { EdgeArrow } from './EdgeArrow';
+import { HorizonGlow } from './HorizonGlow';
 import { SkyChart } from './SkyChart';
-import { ConstellationLabel, HorizonLabel } from './SkyLabels';
+import { ConstellationLabel, DialLabel, HorizonLabel } from './SkyLabels';
 import { TargetMarker } from './TargetMarker';
 
 const MAX_LABEL_FONT_SCALE = 1.3;
-
-const HORIZON_LABELS = [
-  'True north',
-  'NE',
-  'East',
-  'SE',
-  'True south',
-  'SW',
-  'West',
-  'NW',
-].map((name, index) => ({
-  name,
-  vector: toWorldVector({ azimuthDeg: 45 * index, altitudeDeg: 0 }),
-}));
 
 interface SkyOverlayProps {
   scene: SkyScene;
@@ -68,6 +56,7 @@ export function SkyOverlay({
       style={StyleSheet.absoluteFill}
       onLayout={handleLayout}
     >
+      <HorizonGlow camera={camera} size={size} />
       <SkyChart
         camera={camera}
         scene={scene}
@@ -77,6 +66,9 @@ export function SkyOverlay({
       <FontScaleLimit maxFontScale={MAX_LABEL_FONT_SCALE}>
         {HORIZON_LABELS.map((label) => (
           <HorizonLabel key={label.name} camera={camera} {...label} />
+        ))}
+        {DIAL_LABELS.map((label) => (
+          <DialLabel key={label.name} camera={camera} {...label} />
         ))}
         {scene.labels.map((label) => (
           <ConstellationLabel key={label.name} camera={camera} {...label} />

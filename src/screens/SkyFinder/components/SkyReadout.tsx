@@ -27,7 +27,7 @@ export const SkyReadout = observer(function SkyReadout({
           <AppText variant="figure">
             {describeNorthOffset(cameraDirection)}
           </AppText>
-          <AppText variant="captionStrong" color="accentText">
+          <AppText variant="bodyStrong" color="accentText">
             {describeAim(cameraDirection, target)}
           </AppText>
         </View>

@@ -1,7 +1,9 @@
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { AppText } from '../../../components/AppText';
 import { toWorldVector } from '../../../domain/sky/skyDirection';
 import type { SkyTarget } from '../../../domain/sky/skyTargets';
+import { RADIUS, SPACING } from '../../../theme/metrics';
 import { useSkyColors } from '../../../theme/skyColors';
 import { ProjectedView, type ProjectionProps } from './ProjectedView';
 
@@ -46,12 +48,18 @@ export function TargetMarker({
           strokeLinejoin="round"
         />
       </Svg>
-      <AppText
-        variant={isSelected ? 'heading' : 'captionStrong'}
-        style={{ color }}
-      >
-        {target.name}
-      </AppText>
+      <View style={[styles.label, { backgroundColor: colors.cameraScrim }]}>
+        <AppText
+          variant={isSelected ? 'heading' : 'captionStrong'}
+          style={{ color }}
+        >
+          {target.name}
+        </AppText>
+      </View>
     </ProjectedView>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { paddingHorizontal: SPACING.sm, borderRadius: RADIUS.small },
+});
