@@ -6,6 +6,7 @@ import { formatBearing } from '../../domain/geodesy/angles';
 import { useHeading } from '../../hooks/useHeading';
 import { useTheme } from '../../theme/theme';
 import { BEZEL_RADIUS, CompassFace } from './CompassFace';
+import { CompassRose } from './CompassRose';
 
 const INACTIVE_FACE_OPACITY = 0.25;
 
@@ -89,6 +90,7 @@ export function CompassDial({
       </DialLayer>
       <DialLayer style={faceStyle}>
         <CompassFace isCompact={isCompact} />
+        {bearingDeg === null && !isArrived && <CompassRose />}
       </DialLayer>
       <DialLayer testID="compassNeedle" style={needleStyle}>
         <G transform={`scale(${isCompact ? 1.15 : 1})`}>

@@ -45,7 +45,7 @@ const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
     flexDirection: isLargeText ? 'column' : 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    padding: SPACING.sm,
+    padding: isLargeText ? SPACING.md : SPACING.sm,
     borderRadius: RADIUS.card,
     backgroundColor: colors.warningSurface,
   },

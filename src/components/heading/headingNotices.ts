@@ -47,7 +47,6 @@ export const CALIBRATION_NOTICES: Record<CalibrationState, Notice> = {
 export const MAGNETIC_NORTH_NOTICE: Notice = {
   icon: 'compass-outline',
   title: 'Showing magnetic north',
-  message: 'True north needs your position.',
 };
 
 export const OLD_POSITION_NOTICE: Notice = {

@@ -19,6 +19,7 @@ import {
   pressButton,
   renderApp,
   runInAct,
+  selectOption,
 } from '../../../test/support/renderApp';
 import { normalizeBearing } from '../../domain/geodesy/angles';
 import { MS_PER_MINUTE } from '../../utils/timeConstants';
@@ -195,7 +196,7 @@ describe('managing anchors', () => {
   it('activates another anchor', async () => {
     await openAnchorList();
 
-    await pressButton(/^Truck/);
+    await selectOption(/^Truck/);
 
     expect(screen.getByLabelText('4.00 km')).toBeOnTheScreen();
   });

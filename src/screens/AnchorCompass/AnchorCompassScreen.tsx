@@ -51,18 +51,7 @@ export const AnchorCompassScreen = observer(function AnchorCompassScreen({
   }, [target]);
 
   return (
-    <Screen
-      title="Anchor Compass"
-      helpTopics={HELP_TOPICS}
-      actions={
-        <Button
-          label="Pin this spot"
-          icon="map-marker-plus-outline"
-          variant={anchor ? 'secondary' : 'primary'}
-          onPress={() => setSheet({ name: 'pin' })}
-        />
-      }
-    >
+    <Screen title="Anchor Compass" helpTopics={HELP_TOPICS}>
       <CollectionLoader repository={anchors.repository} itemsName="anchors">
         <ActiveAnchorCard
           anchor={anchor}
@@ -71,6 +60,12 @@ export const AnchorCompassScreen = observer(function AnchorCompassScreen({
         <GuidanceNotices />
         <AnchorInstrument anchor={anchor} />
       </CollectionLoader>
+      <Button
+        label="Pin this spot"
+        icon="map-marker-plus-outline"
+        variant={anchor ? 'secondary' : 'primary'}
+        onPress={() => setSheet({ name: 'pin' })}
+      />
       {sheet && <AnchorSheets sheet={sheet} onChange={setSheet} />}
     </Screen>
   );

@@ -21,13 +21,13 @@ export const ActiveAnchorCard = observer(function ActiveAnchorCard({
   const { isLargeText } = useTheme();
   const detail = anchor
     ? `Pinned ${preferences.formatter.formatDateTime(Date.parse(anchor.createdAt), time.coarseNowMs)}`
-    : 'Pick where the arrow points';
+    : 'Pick a destination';
 
   return (
     <ListCard>
       <ListRow
         title={anchor?.name ?? 'No anchor'}
-        detail={detail}
+        detail={isLargeText ? undefined : detail}
         leading={
           anchor ? (
             <WaypointBadge iconId={anchor.icon} />

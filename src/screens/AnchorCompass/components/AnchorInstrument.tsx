@@ -36,7 +36,7 @@ export const AnchorInstrument = observer(function AnchorInstrument({
   if (anchor === null || fix === null) {
     return (
       <>
-        <CompassDial bearingDeg={null} style={styles.dial} />
+        <CompassDial bearingDeg={null} style={styles.plainDial} />
         <HeadingFigure />
       </>
     );
@@ -76,16 +76,21 @@ export const AnchorInstrument = observer(function AnchorInstrument({
           <TurnInstruction bearingDeg={bearingDeg} />
         )}
       </View>
-      <BearingCard
-        bearingDeg={bearingDeg}
-        heightM={
-          anchor.elevationM === null || fix.altM === null
-            ? null
-            : anchor.elevationM - fix.altM
-        }
-      />
+      {bearingDeg !== null && (
+        <BearingCard
+          bearingDeg={bearingDeg}
+          heightM={
+            anchor.elevationM === null || fix.altM === null
+              ? null
+              : anchor.elevationM - fix.altM
+          }
+        />
+      )}
     </>
   );
 });
 
-const styles = StyleSheet.create({ dial: { flexGrow: 1, minHeight: 180 } });
+const styles = StyleSheet.create({
+  dial: { flexGrow: 1, minHeight: 236 },
+  plainDial: { flexGrow: 1, minHeight: 168 },
+});

@@ -22,7 +22,9 @@ const CoordinatesForm = observer(function CoordinatesForm({
   onClose,
 }: CoordinatesSheetProps) {
   const { anchors } = useStores();
-  const [name, setName] = useState(target?.name ?? 'Destination');
+  const [name, setName] = useState(
+    () => target?.name ?? anchors.suggestName('Destination'),
+  );
   const input = useCoordinateInput(target);
   const nameResult = nameSchema.safeParse(name);
   const { position } = input;

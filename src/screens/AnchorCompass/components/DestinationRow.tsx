@@ -19,12 +19,13 @@ export const DestinationRow = observer(function DestinationRow({
 }: DestinationRowProps) {
   const offset = useWaypointOffset(destination);
   const details = [
-    isActive && 'Active',
     offset?.distance.text,
     offset?.bearing && `${offset.bearing} true`,
   ];
   return (
     <ListRow
+      role={isActive === undefined ? 'button' : 'radio'}
+      aria-checked={isActive}
       title={destination.name}
       detail={details.filter(Boolean).join(' · ')}
       leading={<WaypointBadge iconId={destination.icon} />}

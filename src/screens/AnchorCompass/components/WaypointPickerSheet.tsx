@@ -64,6 +64,7 @@ const WaypointPicker = observer(function WaypointPicker({
       {items.length > MAX_ROW_COUNT && (
         <TextField
           label="Search"
+          placeholder="Waypoint name"
           value={query}
           autoCorrect={false}
           returnKeyType="search"
