@@ -1,3 +1,4 @@
+import { seedRecording } from '../sampleData/seedTrips';
 import type { Scenario } from './Scenario';
 
 export const GET_HELP_SCENARIOS: Scenario[] = [
@@ -6,7 +7,19 @@ export const GET_HELP_SCENARIOS: Scenario[] = [
     name: 'getHelp/lost',
     route: 'GetHelp',
     isPro: false,
-    steps: [{ scrollToEnd: true }],
+    steps: [{ press: 'Lost' }],
+  },
+  {
+    name: 'getHelp/recording',
+    route: 'GetHelp',
+    setUp: (services) => seedRecording(services),
+    steps: [{ press: 'Lost' }],
+  },
+  {
+    name: 'getHelp/noSignal',
+    route: 'GetHelp',
+    isPro: false,
+    steps: [{ press: 'No signal' }],
   },
   {
     name: 'getHelp/text',
@@ -17,7 +30,7 @@ export const GET_HELP_SCENARIOS: Scenario[] = [
   {
     name: 'getHelp/mayday',
     route: 'GetHelp',
-    steps: [{ press: 'Mayday by radio' }],
+    steps: [{ press: 'No signal' }, { press: 'Mayday by radio' }],
   },
   {
     name: 'getHelp/noFix',

@@ -58,8 +58,8 @@ export const POSITION_SCENARIOS: Scenario[] = [
   { name: 'radioReadout/plusCode', ...READOUT },
   { name: 'radioReadout/mgrs', ...READOUT, steps: [{ press: 'MGRS' }] },
   { name: 'radioReadout/utm', ...READOUT, steps: [{ press: 'UTM' }] },
-  { name: 'radioReadout/degrees', ...READOUT, steps: [{ press: 'Degrees' }] },
-  { name: 'radioReadout/minutes', ...READOUT, steps: [{ press: 'Minutes' }] },
+  { name: 'radioReadout/degrees', ...READOUT, steps: [{ press: 'Deg' }] },
+  { name: 'radioReadout/minutes', ...READOUT, steps: [{ press: 'Deg min' }] },
   { name: 'radioReadout/stale', ...READOUT, ...STALE_FIX },
   {
     name: 'radioReadout/moved',

@@ -57,33 +57,21 @@ const CoordinatePreview = observer(function CoordinatePreview({
   );
 });
 
-interface CoordinateFieldProps {
-  /** From `useCoordinateInput`. */
-  input: CoordinateInput;
-  label?: string;
-  autoFocus?: boolean;
-}
-
 /** One field for every format. It shows how the text was read, or why it was not. */
-export function CoordinateField({
-  input,
-  label = 'Coordinates',
-  autoFocus,
-}: CoordinateFieldProps) {
+export function CoordinateField({ input }: { input: CoordinateInput }) {
   return (
     <View style={styles.field}>
       <TextField
-        label={label}
+        label="Coordinates"
         variant="coordinateSmall"
         value={input.text}
         onChangeText={input.setText}
         hint={
           input.recognized === null
-            ? 'Latitude and longitude, MGRS, UTM, a Plus Code or a shared position.'
+            ? 'Type what you heard or paste a message: latitude and longitude, MGRS, UTM or a Plus Code.'
             : undefined
         }
         errorMessage={input.errorMessage}
-        autoFocus={autoFocus}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

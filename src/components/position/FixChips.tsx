@@ -5,16 +5,18 @@ import {
   MAX_ACCURACY_M,
   type LocationFix,
 } from '../../domain/geodesy/LocationFix';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useStores } from '../../hooks/useStores';
 import { Chip, ChipRow } from '../Chip';
 
-/** The accuracy, age, elevation and datum of `fix`. */
+/** The accuracy, age and elevation of `fix`, and its datum where that fits the line. */
 export const FixChips = observer(function FixChips({
   fix,
 }: {
   fix: LocationFix;
 }) {
   const { preferences, time } = useStores();
+  const isCompact = useIsCompactLayout();
   const { formatter } = preferences;
   const accuracy = formatter.formatAccuracy(fix.accuracyM);
   const age = formatFixAge(fix, time.nowMs);
@@ -50,7 +52,7 @@ export const FixChips = observer(function FixChips({
           label={formatter.formatLength(fix.altM).text}
         />
       )}
-      <Chip label="WGS 84" />
+      {!isCompact && !isStale && <Chip label="WGS 84" />}
     </ChipRow>
   );
 });

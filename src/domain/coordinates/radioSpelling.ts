@@ -80,7 +80,7 @@ function spellLines(
 
 /** Splits `coordinate` into the groups that are read between pauses. */
 export function spellCoordinate(
-  { notation, value }: FormattedCoordinate,
+  { notation, value }: Pick<FormattedCoordinate, 'notation' | 'value'>,
   position: LatLon,
 ): SpokenGroup[] {
   const { groupPattern, groupLabels, words } = SPELLING_RULES[notation];

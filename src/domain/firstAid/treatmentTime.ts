@@ -26,6 +26,33 @@ export function formatTreatmentAge(
   return ageMs < MS_PER_MINUTE ? 'just now' : formatAge(ageMs);
 }
 
+function listRecentTreatments(
+  treatments: readonly TreatmentTime[],
+  nowMs: number,
+): TreatmentTime[] {
+  return treatments.filter(
+    ({ recordedAt }) => nowMs - Date.parse(recordedAt) < MS_PER_DAY,
+  );
+}
+
+function describeTreatment(
+  { kind, recordedAt }: TreatmentTime,
+  formatter: Formatter,
+): string {
+  return `${TREATMENT_LABELS[kind]} at ${formatter.formatTime(Date.parse(recordedAt))}`;
+}
+
+/** `Tourniquet at 16:42`, for each treatment of the last day. */
+export function describeRecentTreatments(
+  treatments: readonly TreatmentTime[],
+  nowMs: number,
+  formatter: Formatter,
+): string[] {
+  return listRecentTreatments(treatments, nowMs).map((treatment) =>
+    describeTreatment(treatment, formatter),
+  );
+}
+
 /**
  * Reports the last adrenaline dose, which times the next one, and the first
  * tourniquet, which times the loss of circulation. `treatments` is in
@@ -36,9 +63,7 @@ export function getTreatmentAlert(
   nowMs: number,
   formatter: Formatter,
 ): Alert | null {
-  const recentTreatments = treatments.filter(
-    ({ recordedAt }) => nowMs - Date.parse(recordedAt) < MS_PER_DAY,
-  );
+  const recentTreatments = listRecentTreatments(treatments, nowMs);
   const lastDose = recentTreatments
     .filter(({ kind }) => kind === 'adrenaline')
     .at(-1);
@@ -50,17 +75,13 @@ export function getTreatmentAlert(
     return null;
   }
 
-  function describeTreatment({ kind, recordedAt }: TreatmentTime): string {
-    return `${TREATMENT_LABELS[kind]} at ${formatter.formatTime(Date.parse(recordedAt))}`;
-  }
-
   return {
     kind: 'treatmentTime',
     severity: 'warning',
-    title: describeTreatment(primaryTreatment),
+    title: describeTreatment(primaryTreatment, formatter),
     detail:
       lastDose && firstTourniquet
-        ? describeTreatment(firstTourniquet)
+        ? describeTreatment(firstTourniquet, formatter)
         : `Recorded ${formatTreatmentAge(primaryTreatment, nowMs)}`,
   };
 }

@@ -2,13 +2,12 @@ import { observer } from 'mobx-react-lite';
 import { AppText } from '../../components/AppText';
 import { BatterySaverSwitch } from '../../components/battery/BatterySaverSwitch';
 import { Card } from '../../components/Card';
-import { IconBadge } from '../../components/IconBadge';
 import type { HelpTopic } from '../../components/layout/HelpButton';
 import { Screen } from '../../components/layout/Screen';
 import { ListCard } from '../../components/ListCard';
-import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
 import { SectionLabel } from '../../components/SectionLabel';
+import { TopicList, type Topic } from '../../components/TopicList';
 import { useStores } from '../../hooks/useStores';
 import { formatPercentage } from '../../utils/numbers';
 
@@ -30,7 +29,7 @@ const HELP_TOPICS: HelpTopic[] = [
   },
 ];
 
-const POWER_TIPS: HelpTopic[] = [
+const POWER_TIPS: Topic[] = [
   {
     icon: 'airplane',
     title: 'Use airplane mode',
@@ -70,16 +69,7 @@ export const BatterySaverScreen = observer(function BatterySaverScreen() {
         <BatterySaverSwitch />
       </ListCard>
       <SectionLabel>Make it last longer</SectionLabel>
-      <ListCard>
-        {POWER_TIPS.map(({ icon, title, text }) => (
-          <ListRow
-            key={title}
-            title={title}
-            detail={text}
-            leading={<IconBadge icon={icon} />}
-          />
-        ))}
-      </ListCard>
+      <TopicList topics={POWER_TIPS} />
     </Screen>
   );
 });

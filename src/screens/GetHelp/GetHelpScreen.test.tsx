@@ -4,6 +4,7 @@ import {
   pressButton,
   renderApp,
   runInAct,
+  selectOption,
 } from '../../../test/support/renderApp';
 import { MS_PER_HOUR } from '../../utils/timeConstants';
 
@@ -24,6 +25,11 @@ async function composeEmergencyText(services) {
   return decodeURIComponent(services.links.openedUrls[0]);
 }
 
+async function openMaydayScript() {
+  await selectOption('No signal');
+  await pressButton(/^Mayday by radio/);
+}
+
 describe('GetHelpScreen', () => {
   it.each([
     ['US', '911'],
@@ -41,7 +47,7 @@ describe('GetHelpScreen', () => {
     await openGetHelp();
 
     await pressButton('Abroad?');
-    await pressButton(/^New Zealand/);
+    await selectOption(/^New Zealand/);
 
     expect(screen.getByRole('button', { name: 'Call 111' })).toBeOnTheScreen();
   });
@@ -78,13 +84,31 @@ describe('GetHelpScreen', () => {
 
   it('holds the position of the Mayday script while new fixes arrive', async () => {
     const services = await openGetHelp();
-    await pressButton(/^Mayday by radio/);
+    await openMaydayScript();
 
     await runInAct(() => services.clock.advanceBy(1000));
     await runInAct(() =>
       services.location.emitFix({ lat: 51.5009, lon: -0.1246 }),
     );
 
-    expect(screen.getByText("51°30.042'N 0°07.476'W")).toBeOnTheScreen();
+    expect(screen.getByText(/Zero Fower Too Minutes North$/)).toBeOnTheScreen();
+  });
+
+  it('adds the first fix to an open Mayday script', async () => {
+    const { services } = await renderApp({ route: 'GetHelp' });
+    await openMaydayScript();
+
+    await runInAct(() => services.location.emitFix());
+
+    expect(screen.getByText(/^Tree Six Degrees/)).toBeOnTheScreen();
+  });
+
+  it('offers no way back without a recording', async () => {
+    await openGetHelp();
+
+    await selectOption('Lost');
+
+    expect(screen.getByText('1. Stop')).toBeOnTheScreen();
+    expect(screen.queryByText('Show the way I came')).toBeNull();
   });
 });

@@ -2,12 +2,9 @@ import { BatterySaverOffer } from '../../components/battery/BatterySaverOffer';
 import type { HelpTopic } from '../../components/layout/HelpButton';
 import { Screen } from '../../components/layout/Screen';
 import { PositionCard } from '../../components/position/PositionCard';
-import { SectionLabel } from '../../components/SectionLabel';
 import { EmergencyContactButtons } from './components/EmergencyContactButtons';
-import { LostSteps } from './components/LostSteps';
 import { ResourceChips } from './components/ResourceChips';
-import { SignalOptions } from './components/SignalOptions';
-import { UrgentGuides } from './components/UrgentGuides';
+import { SituationAdvice } from './components/SituationAdvice';
 
 const HELP_TOPICS: HelpTopic[] = [
   {
@@ -34,13 +31,8 @@ export function GetHelpScreen() {
       <EmergencyContactButtons />
       {/* Every dispatcher can use latitude and longitude. */}
       <PositionCard coordOrder={['latLon']} />
-      <SectionLabel>Someone is hurt</SectionLabel>
-      <UrgentGuides />
+      <SituationAdvice />
       <BatterySaverOffer />
-      <SectionLabel>No phone signal</SectionLabel>
-      <SignalOptions />
-      <SectionLabel>If you are lost</SectionLabel>
-      <LostSteps />
     </Screen>
   );
 }

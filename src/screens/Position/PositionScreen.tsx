@@ -9,6 +9,7 @@ import { CoordinateList } from '../../components/position/CoordinateList';
 import { FixChips } from '../../components/position/FixChips';
 import { useCurrentFix } from '../../components/position/useCurrentFix';
 import { usePositionSharing } from '../../components/position/usePositionSharing';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { ScreenProps } from '../../navigation/routes';
 
 const HELP_TOPICS: HelpTopic[] = [
@@ -39,6 +40,7 @@ export const PositionScreen = observer(function PositionScreen({
 }: ScreenProps<'Position'>) {
   const { fix, notice } = useCurrentFix();
   const { sharePosition } = usePositionSharing();
+  const isNarrow = useIsNarrowWindow();
 
   if (fix === null) {
     return (
@@ -47,29 +49,31 @@ export const PositionScreen = observer(function PositionScreen({
       </Screen>
     );
   }
+  const shareButton = (
+    <Button
+      label="Share as text"
+      icon="share-variant-outline"
+      variant="secondary"
+      onPress={() => sharePosition(fix)}
+    />
+  );
   return (
     <Screen
       title="Position"
       helpTopics={HELP_TOPICS}
-      actions={
-        <>
-          <Button
-            label="Read out over radio"
-            icon="format-size"
-            onPress={() => navigation.navigate('RadioReadout')}
-          />
-          <Button
-            label="Share as text"
-            icon="share-variant-outline"
-            variant="secondary"
-            onPress={() => sharePosition(fix)}
-          />
-        </>
+      primaryAction={
+        <Button
+          label="Read out over radio"
+          icon="format-size"
+          onPress={() => navigation.navigate('RadioReadout')}
+        />
       }
+      actions={!isNarrow && shareButton}
     >
       <FixChips fix={fix} />
       {notice && <Banner {...notice} />}
       <CoordinateList fix={fix} />
+      {isNarrow && shareButton}
       <Hint icon="radio-handheld">
         Say which format you are reading first, then one character at a time.
         Ask them to read it back.

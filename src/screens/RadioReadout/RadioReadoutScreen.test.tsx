@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createFix } from '../../../dev/fakes/FakeLocationSource';
 import {
   pressButton,
   renderApp,
   runInAct,
+  selectOption,
 } from '../../../test/support/renderApp';
 import { MS_PER_MINUTE } from '../../utils/timeConstants';
 
@@ -21,7 +22,7 @@ describe('RadioReadoutScreen', () => {
   it('spells only the selected format', async () => {
     await renderInLondon();
 
-    fireEvent.press(screen.getByRole('radio', { name: 'MGRS' }));
+    await selectOption('MGRS');
 
     expect(
       screen.getByLabelText('Easting: Niner, Niner, Fife, Six, Seven'),
@@ -53,7 +54,17 @@ describe('RadioReadoutScreen', () => {
       services.location.emitFix({ ...LONDON, lat: 51.5052 }),
     );
 
-    expect(screen.getByText(/GPS now puts you 500 m from/)).toBeOnTheScreen();
+    expect(screen.getByText(/GPS now puts you 500 m away/)).toBeOnTheScreen();
+  });
+
+  it('offers no update while new fixes agree', async () => {
+    const { services } = await renderInLondon();
+
+    await runInAct(() =>
+      services.location.emitFix({ ...LONDON, lat: 51.5008 }),
+    );
+
+    expect(screen.queryByText('Update position')).toBeNull();
   });
 
   it('marks the frozen fix stale while new fixes arrive', async () => {

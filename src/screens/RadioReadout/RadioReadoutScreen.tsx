@@ -1,18 +1,18 @@
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import { Hint } from '../../components/Hint';
 import type { HelpTopic } from '../../components/layout/HelpButton';
 import { Screen } from '../../components/layout/Screen';
 import { FixChips } from '../../components/position/FixChips';
+import { FixUpdatePrompt } from '../../components/position/FixUpdatePrompt';
+import { GoToCoordinatesCard } from '../../components/position/GoToCoordinatesCard';
 import { useCurrentFix } from '../../components/position/useCurrentFix';
-import { showToast } from '../../components/ToastHost';
+import { useFrozenFix } from '../../components/position/useFrozenFix';
 import { useSharedResource } from '../../hooks/useSharedResource';
 import { useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/routes';
 import { SpokenCoordinate } from './components/SpokenCoordinate';
-import { UpdatePrompt } from './components/UpdatePrompt';
 
 const HELP_TOPICS: HelpTopic[] = [
   {
@@ -33,23 +33,14 @@ const HELP_TOPICS: HelpTopic[] = [
 ];
 
 export const RadioReadoutScreen = observer(function RadioReadoutScreen({
+  navigation,
   route,
 }: ScreenProps<'RadioReadout'>) {
-  const { fix: currentFix, notice } = useCurrentFix();
+  const { notice } = useCurrentFix();
+  const { fix: frozenFix, update } = useFrozenFix();
+  const fix = route.params?.fix ?? frozenFix;
+  const isFromGps = route.params === undefined;
   useSharedResource(useStores().device.keepAwake);
-
-  // Digits that changed halfway through a reading would mix two positions.
-  const [frozenFix, setFrozenFix] = useState(currentFix);
-  if (frozenFix === null && currentFix !== null) {
-    setFrozenFix(currentFix);
-  }
-  const givenFix = route.params?.fix;
-  const fix = givenFix ?? frozenFix;
-
-  function updateFix(): void {
-    setFrozenFix(currentFix);
-    showToast('Updated. Read it again from the start.');
-  }
 
   if (fix === null) {
     return (
@@ -59,31 +50,24 @@ export const RadioReadoutScreen = observer(function RadioReadoutScreen({
     );
   }
 
-  const newerFix =
-    givenFix === undefined && currentFix !== fix ? currentFix : null;
   return (
     <Screen
       title="Radio read-out"
       helpTopics={HELP_TOPICS}
-      actions={
-        newerFix && (
-          <UpdatePrompt
-            frozenFix={fix}
-            newerFix={newerFix}
-            onUpdate={updateFix}
-          />
-        )
-      }
+      primaryAction={isFromGps && update && <FixUpdatePrompt {...update} />}
     >
       <FixChips fix={fix} />
       <SpokenCoordinate position={fix} />
-      {givenFix === undefined && notice !== null ? (
+      {isFromGps && notice !== null ? (
         <Banner {...notice} />
       ) : (
         <Hint icon="lock-outline">
           This position holds still while you read. Ask them to read it back.
         </Hint>
       )}
+      <GoToCoordinatesCard
+        onPress={() => navigation.navigate('AnchorCompass', { target: null })}
+      />
     </Screen>
   );
 });

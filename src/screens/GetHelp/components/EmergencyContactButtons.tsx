@@ -1,8 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
-import { Columns } from '../../../components/Columns';
 import { Hint } from '../../../components/Hint';
+import { ChoiceSheet } from '../../../components/sheets/ChoiceSheet';
 import { MenuSheet, type MenuItem } from '../../../components/sheets/MenuSheet';
 import { showToast } from '../../../components/ToastHost';
 import { buildSmsUrl } from '../../../domain/emergency/buildSmsUrl';
@@ -12,6 +13,7 @@ import {
   findEmergencyNumber,
 } from '../../../domain/emergency/emergencyNumbers';
 import { useStores } from '../../../hooks/useStores';
+import { SPACING } from '../../../theme/metrics';
 import { logError } from '../../../utils/logError';
 
 export const EmergencyContactButtons = observer(
@@ -70,20 +72,22 @@ export const EmergencyContactButtons = observer(
             openUrl(`tel:${number.digits}`, 'This device cannot make calls.')
           }
         />
-        <Columns>
+        <View style={styles.row}>
           <Button
             label="Text for help"
             icon="message-text-outline"
             variant="secondary"
             onPress={() => setOpenSheet('text')}
+            style={styles.button}
           />
           <Button
             label="Abroad?"
             icon="earth"
             variant="secondary"
             onPress={() => setOpenSheet('number')}
+            style={styles.button}
           />
-        </Columns>
+        </View>
         <MenuSheet
           title="Text your position"
           items={textItems}
@@ -95,14 +99,15 @@ export const EmergencyContactButtons = observer(
             someone replies, assume that it did not arrive.
           </Hint>
         </MenuSheet>
-        <MenuSheet
+        <ChoiceSheet
           title="Where are you?"
-          items={EMERGENCY_NUMBERS.map((option) => ({
-            title: option.regionName,
-            detail: option.digits,
-            icon: option === number ? 'radiobox-marked' : 'radiobox-blank',
-            onPress: () => setNumber(option),
+          options={EMERGENCY_NUMBERS.map((value) => ({
+            value,
+            title: value.regionName,
+            detail: value.digits,
           }))}
+          selectedValue={number}
+          onChange={setNumber}
           isVisible={openSheet === 'number'}
           onClose={closeSheet}
         />
@@ -110,3 +115,8 @@ export const EmergencyContactButtons = observer(
     );
   },
 );
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1 },
+});

@@ -1,92 +1,87 @@
 import { observer } from 'mobx-react-lite';
-import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Hint } from '../../../components/Hint';
-import { CoordinateText } from '../../../components/position/CoordinateText';
+import { FixUpdatePrompt } from '../../../components/position/FixUpdatePrompt';
+import { GoToCoordinatesCard } from '../../../components/position/GoToCoordinatesCard';
+import { useFrozenFix } from '../../../components/position/useFrozenFix';
 import {
   Sheet,
   type SheetVisibilityProps,
 } from '../../../components/sheets/Sheet';
-import { formatDecimalMinutes } from '../../../domain/coordinates/degrees';
 import { formatFixAge } from '../../../domain/coordinates/positionText';
-import {
-  isStaleFix,
-  type LocationFix,
-} from '../../../domain/geodesy/LocationFix';
+import { describeRecentTreatments } from '../../../domain/firstAid/treatmentTime';
+import { isStaleFix } from '../../../domain/geodesy/LocationFix';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStores } from '../../../hooks/useStores';
+import { SpokenPosition } from './SpokenPosition';
 
-function ScriptLine({ phrase, prompt }: { phrase: string; prompt: string }) {
+function ScriptLine({ phrase, prompt }: { phrase: string; prompt?: string }) {
   return (
     <AppText variant="heading">
-      {phrase} <AppText color="accentText">{prompt}</AppText>
+      {phrase}
+      {prompt && <AppText color="accentText"> {prompt}</AppText>}
     </AppText>
   );
 }
 
-const PositionLine = observer(function PositionLine({
-  fix,
-}: {
-  fix: LocationFix | null;
-}) {
-  const { time } = useStores();
-  if (fix === null) {
-    return (
-      <ScriptLine
-        phrase="My position is"
-        prompt="your trail and the last landmark that you passed"
-      />
-    );
-  }
+const MaydayScript = observer(function MaydayScript() {
+  const { preferences, time, treatmentTimes } = useStores();
+  const { fix, update } = useFrozenFix();
+  const treatmentLines = describeRecentTreatments(
+    treatmentTimes.treatments,
+    time.coarseNowMs,
+    preferences.formatter,
+  );
+
   return (
-    <View>
-      <ScriptLine
-        phrase={
-          isStaleFix(fix, time.nowMs)
-            ? `My position ${formatFixAge(fix, time.nowMs)} was`
-            : 'My position is'
-        }
-        prompt="in degrees and minutes"
-      />
-      <CoordinateText>{formatDecimalMinutes(fix)}</CoordinateText>
-    </View>
+    <Card>
+      <AppText variant="heading" color="dangerText">
+        Mayday, Mayday, Mayday
+      </AppText>
+      <ScriptLine phrase="This is" prompt="your name, three times" />
+      <ScriptLine phrase="Mayday," prompt="your name" />
+      {fix === null ? (
+        <ScriptLine
+          phrase="My position is"
+          prompt="your trail and the last landmark that you passed"
+        />
+      ) : (
+        <>
+          <ScriptLine
+            phrase={
+              isStaleFix(fix, time.nowMs)
+                ? `My position ${formatFixAge(fix, time.nowMs)} was`
+                : 'My position is'
+            }
+          />
+          <SpokenPosition position={fix} />
+        </>
+      )}
+      {update && <FixUpdatePrompt {...update} />}
+      <ScriptLine phrase="We have" prompt="what happened" />
+      {treatmentLines.map((line, index) => (
+        <ScriptLine key={index} phrase={line} />
+      ))}
+      <ScriptLine phrase="We need" prompt="the help you need" />
+      <ScriptLine phrase="We are" prompt="how many people" />
+      <ScriptLine phrase="Over" />
+    </Card>
   );
 });
 
-interface MaydaySheetProps extends SheetVisibilityProps {
-  /** The fix when the sheet opened, so that the digits stay still while they are read. */
-  fix: LocationFix | null;
-}
-
-export function MaydaySheet({ fix, ...sheetProps }: MaydaySheetProps) {
+export function MaydaySheet(sheetProps: SheetVisibilityProps) {
   const navigation = useAppNavigation();
   return (
     <Sheet title="Say this, slowly" {...sheetProps}>
-      <Card>
-        <AppText variant="title" color="dangerText">
-          Mayday, Mayday, Mayday
-        </AppText>
-        <ScriptLine phrase="This is" prompt="your name, three times" />
-        <ScriptLine phrase="Mayday," prompt="your name" />
-        <PositionLine fix={fix} />
-        <ScriptLine phrase="We have" prompt="what happened" />
-        <ScriptLine phrase="We need" prompt="the help you need" />
-        <ScriptLine phrase="We are" prompt="how many people" />
-        <AppText variant="heading">Over</AppText>
-      </Card>
+      <MaydayScript />
       <Hint icon="radio-handheld">
         Let go of the button and listen. Repeat if nobody answers. On a marine
         radio, use channel 16. Mayday is for danger to life.
       </Hint>
-      {fix !== null && (
-        <Button
-          label="Spell out the position"
-          icon="format-size"
-          onPress={() => navigation.navigate('RadioReadout', { fix })}
-        />
-      )}
+      <GoToCoordinatesCard
+        onPress={() => navigation.navigate('AnchorCompass', { target: null })}
+      />
     </Sheet>
   );
 }

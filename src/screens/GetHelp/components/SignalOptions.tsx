@@ -1,20 +1,18 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
+import { Hint } from '../../../components/Hint';
 import { IconBadge } from '../../../components/IconBadge';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { ProBadge } from '../../../components/ProBadge';
-import type { LocationFix } from '../../../domain/geodesy/LocationFix';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStores } from '../../../hooks/useStores';
 import { MaydaySheet } from './MaydaySheet';
 
 export const SignalOptions = observer(function SignalOptions() {
-  const { entitlement, location, sos } = useStores();
+  const { entitlement, sos } = useStores();
   const navigation = useAppNavigation();
-  const [mayday, setMayday] = useState<{ fix: LocationFix | null } | null>(
-    null,
-  );
+  const [isMaydayVisible, setIsMaydayVisible] = useState(false);
 
   return (
     <>
@@ -36,20 +34,24 @@ export const SignalOptions = observer(function SignalOptions() {
           title="Mayday by radio"
           detail="What to say, with your position"
           leading={<IconBadge icon="radio-handheld" />}
-          onPress={() => setMayday({ fix: location.lastFix })}
+          onPress={() => setIsMaydayVisible(true)}
         />
         <ListRow
-          title="Whistle, mirror and ground signals"
+          title="Signal by hand"
+          detail="Whistle, mirror and ground signals"
           leading={<IconBadge icon="whistle-outline" />}
           onPress={() =>
             navigation.navigate('FirstAidGuide', { guideId: 'distressSignals' })
           }
         />
       </ListCard>
+      <Hint icon="signal-off">
+        Try the call even with no bars. It may get through on another network or
+        by satellite.
+      </Hint>
       <MaydaySheet
-        fix={mayday?.fix ?? null}
-        isVisible={mayday !== null}
-        onClose={() => setMayday(null)}
+        isVisible={isMaydayVisible}
+        onClose={() => setIsMaydayVisible(false)}
       />
     </>
   );

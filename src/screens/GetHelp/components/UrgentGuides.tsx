@@ -5,7 +5,7 @@ import { Touchable } from '../../../components/Touchable';
 import type { FirstAidGuideId } from '../../../data/firstAid/FirstAidGuideId';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../theme/metrics';
+import { BUTTON_HEIGHT, RADIUS, SPACING } from '../../../theme/metrics';
 
 const URGENT_GUIDES: {
   guideId: FirstAidGuideId;
@@ -76,7 +76,7 @@ const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   shortcut: {
     flexBasis: isLargeText ? '100%' : '40%',
     flexGrow: 1,
-    minHeight: MIN_TOUCH_SIZE,
+    minHeight: BUTTON_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

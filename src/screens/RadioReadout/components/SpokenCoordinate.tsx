@@ -13,8 +13,12 @@ import {
 import { spellCoordinate } from '../../../domain/coordinates/radioSpelling';
 import type { LatLon } from '../../../domain/geodesy/LatLon';
 import { useStores } from '../../../hooks/useStores';
+import { FontScaleLimit } from '../../../theme/FontScaleLimit';
 import { SPACING } from '../../../theme/metrics';
 import { SpokenGroupRow } from './SpokenGroupRow';
+
+/** Larger text would break a group of digits across lines. */
+const MAX_READOUT_FONT_SCALE = 1.2;
 
 const OPTION_LABELS: Record<Notation, string> = {
   plusCode: 'Plus',
@@ -40,7 +44,7 @@ export const SpokenCoordinate = observer(function SpokenCoordinate({
     formatPreferredCoordinate(position, coordOrder);
 
   return (
-    <>
+    <FontScaleLimit maxFontScale={MAX_READOUT_FONT_SCALE}>
       <SegmentedControl
         label="Format"
         options={coordinates.map(({ notation }) => ({
@@ -63,7 +67,7 @@ export const SpokenCoordinate = observer(function SpokenCoordinate({
           <SpokenGroupRow key={group.label} {...group} />
         ))}
       </ListCard>
-    </>
+    </FontScaleLimit>
   );
 });
 

@@ -37,7 +37,7 @@ export function SpokenGroupRow({ label, lines }: SpokenGroup) {
 }
 
 const useStyles = createThemedStyles(({ fontScale }) => ({
-  group: { paddingVertical: SPACING.sm },
+  group: { gap: 2, paddingVertical: SPACING.sm },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
