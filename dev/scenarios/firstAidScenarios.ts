@@ -60,7 +60,7 @@ export const FIRST_AID_SCENARIOS: Scenario[] = [
   ),
   createGuideScenario('age', 'choking'),
   createGuideScenario('localeRegion', 'choking', { press: 'Adult or child' }),
-  createGuideScenario('regionPicker', 'drowning', { press: 'Change region' }),
+  createGuideScenario('regionPicker', 'drowning', { press: 'Change from US' }),
   createGuideScenario('longStep', 'heatIllness', { press: 'Confused' }),
   createGuideScenario('list', 'hypothermia', { press: 'Show as a list' }),
   createGuideScenario(

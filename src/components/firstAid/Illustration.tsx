@@ -16,7 +16,7 @@ import { getTextStyle } from '../../theme/typography';
 const MAX_THUMBNAIL_WIDTH = 96;
 
 /** Leaves room for the step's text on a short screen. */
-const MAX_WIDTH_PER_WINDOW_HEIGHT = 0.45;
+const MAX_WIDTH_PER_WINDOW_HEIGHT = 0.52;
 
 /** Labels scale with the picture. The step's text follows the system size. */
 const FONTS = {

@@ -5,6 +5,7 @@ import {
   TREATMENT_LABELS,
   type TreatmentTime,
 } from '../../domain/firstAid/treatmentTime';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useStores } from '../../hooks/useStores';
 import { IconBadge } from '../IconBadge';
 import { IconButton } from '../IconButton';
@@ -15,6 +16,7 @@ import { ConfirmSheet } from '../sheets/ConfirmSheet';
 /** Renders nothing until a time is recorded. */
 export const TreatmentTimeList = observer(function TreatmentTimeList() {
   const { treatmentTimes, time, preferences } = useStores();
+  const isCompact = useIsCompactLayout();
   const [treatmentToDelete, setTreatmentToDelete] =
     useState<TreatmentTime | null>(null);
 
@@ -29,10 +31,12 @@ export const TreatmentTimeList = observer(function TreatmentTimeList() {
         key={`${treatment.kind} ${treatment.recordedAt}`}
         title={title}
         detail={`Recorded ${formatTreatmentAge(treatment, time.nowMs)}`}
-        leading={<IconBadge icon="clock-check-outline" tone="warning" />}
+        leading={
+          !isCompact && <IconBadge icon="clock-check-outline" tone="warning" />
+        }
         trailing={
           <IconButton
-            icon="trash-can-outline"
+            icon="delete-outline"
             label={`Delete ${title}`}
             color="textMuted"
             onPress={() => setTreatmentToDelete(treatment)}

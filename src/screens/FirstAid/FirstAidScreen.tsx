@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { IllustratedCard } from '../../components/firstAid/IllustratedCard';
 import { TrainingDisclaimer } from '../../components/firstAid/TrainingDisclaimer';
 import { TreatmentTimeList } from '../../components/firstAid/TreatmentTimeList';
 import type { HelpTopic } from '../../components/layout/HelpButton';
@@ -10,11 +11,13 @@ import { ScreenList } from '../../components/layout/ScreenList';
 import { SearchField } from '../../components/SearchField';
 import { SectionLabel } from '../../components/SectionLabel';
 import type { FirstAidGuideId } from '../../data/firstAid/FirstAidGuideId';
-import { GUIDE_CATEGORIES } from '../../data/firstAid/firstAidGuides';
+import {
+  FIRST_AID_GUIDES,
+  GUIDE_CATEGORIES,
+} from '../../data/firstAid/firstAidGuides';
 import { searchFirstAid } from '../../data/search/searchCatalog';
 import type { ScreenProps } from '../../navigation/routes';
 import { SPACING } from '../../theme/metrics';
-import { GuideRow } from './components/GuideRow';
 
 const ALL_GUIDE_IDS = GUIDE_CATEGORIES.flatMap(({ guideIds }) => guideIds);
 
@@ -53,6 +56,7 @@ export function FirstAidScreen({ navigation }: ScreenProps<'FirstAid'>) {
   );
 
   function renderGuide({ item: guideId }: { item: FirstAidGuideId }) {
+    const { title, summary, thumbnail } = FIRST_AID_GUIDES[guideId];
     const startedCategory = GUIDE_CATEGORIES.find(
       (category) => category.guideIds[0] === guideId,
     );
@@ -61,7 +65,12 @@ export function FirstAidScreen({ navigation }: ScreenProps<'FirstAid'>) {
         {!isSearching && startedCategory && (
           <SectionLabel>{startedCategory.title}</SectionLabel>
         )}
-        <GuideRow guideId={guideId} />
+        <IllustratedCard
+          title={title}
+          detail={summary}
+          thumbnail={thumbnail}
+          onPress={() => navigation.navigate('FirstAidGuide', { guideId })}
+        />
       </View>
     );
   }

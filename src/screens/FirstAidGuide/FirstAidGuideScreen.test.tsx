@@ -4,6 +4,7 @@ import {
   pressButton,
   renderApp,
   runInAct,
+  selectOption,
 } from '../../../test/support/renderApp';
 
 function renderGuide(guideId, countryCode = 'US') {
@@ -91,8 +92,8 @@ describe('FirstAidGuideScreen', () => {
     await pressButton(/^Adult or child/);
     await advanceSteps(4);
 
-    await pressButton('Change region from US, others');
-    await pressButton('Australia, NZ');
+    await pressButton('Change from US, others');
+    await selectOption('Australia, NZ');
 
     expect(screen.getByText('Step 4 of 4')).toBeVisible();
   });
@@ -100,7 +101,7 @@ describe('FirstAidGuideScreen', () => {
   it('offers no region where the steps are the same everywhere', async () => {
     await renderGuide('burns');
 
-    expect(screen.queryByRole('button', { name: /^Change region/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^Change from/ })).toBeNull();
   });
 
   it('starts the metronome from the compression step', async () => {

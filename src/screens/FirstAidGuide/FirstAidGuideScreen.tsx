@@ -7,9 +7,9 @@ import { FIRST_AID_GUIDES } from '../../data/firstAid/firstAidGuides';
 import { useSharedResource } from '../../hooks/useSharedResource';
 import { useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/routes';
+import { OptionButton } from './components/OptionButton';
 import { ProcedureChooser } from './components/ProcedureChooser';
 import { ProcedureView } from './components/ProcedureView';
-import { SelectedOption } from './components/SelectedOption';
 
 function GuideView({ guide }: { guide: FirstAidGuide }) {
   const [option, setOption] = useState<ProcedureOption | null>(null);
@@ -27,8 +27,8 @@ function GuideView({ guide }: { guide: FirstAidGuide }) {
     <ProcedureView
       guide={guide}
       procedure={option}
-      selectedOption={
-        <SelectedOption label={option.label} onChange={() => setOption(null)} />
+      optionButton={
+        <OptionButton label={option.label} onPress={() => setOption(null)} />
       }
     />
   );

@@ -1,7 +1,6 @@
 import { AppText } from '../../../components/AppText';
+import { IllustratedCard } from '../../../components/firstAid/IllustratedCard';
 import { Screen } from '../../../components/layout/Screen';
-import { ListCard } from '../../../components/ListCard';
-import { ListRow } from '../../../components/ListRow';
 import type {
   FirstAidGuide,
   ProcedureOption,
@@ -12,6 +11,19 @@ import { AdviceCard } from './AdviceCard';
 interface ProcedureChooserProps extends ProcedureQuestion {
   guide: FirstAidGuide;
   onSelect(option: ProcedureOption): void;
+}
+
+/** The first picture of `option` that no other option has. */
+function findDistinctIllustration(
+  option: ProcedureOption,
+  options: readonly ProcedureOption[],
+) {
+  const otherIllustrations = options
+    .filter((other) => other !== option)
+    .flatMap(({ steps }) => steps.map((step) => step.illustration));
+  return option.steps
+    .map((step) => step.illustration)
+    .find((illustration) => !otherIllustrations.includes(illustration));
 }
 
 export function ProcedureChooser({
@@ -25,16 +37,17 @@ export function ProcedureChooser({
       <AppText role="heading" variant="heading">
         {question}
       </AppText>
-      <ListCard>
-        {options.map((option) => (
-          <ListRow
-            key={option.label}
-            title={option.label}
-            detail={option.detail}
-            onPress={() => onSelect(option)}
-          />
-        ))}
-      </ListCard>
+      {options.map((option) => (
+        <IllustratedCard
+          key={option.label}
+          title={option.label}
+          detail={option.detail}
+          thumbnail={
+            findDistinctIllustration(option, options) ?? guide.thumbnail
+          }
+          onPress={() => onSelect(option)}
+        />
+      ))}
       <AdviceCard kind="signs" items={guide.signs} />
       <AdviceCard kind="doNot" items={guide.doNot} />
     </Screen>

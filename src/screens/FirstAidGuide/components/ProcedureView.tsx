@@ -22,14 +22,14 @@ import { StepContent } from './StepContent';
 interface ProcedureViewProps {
   guide: FirstAidGuide;
   procedure: Procedure;
-  selectedOption?: ReactNode;
+  optionButton?: ReactNode;
 }
 
 /** One step a page, or the whole guide as a list. */
 export function ProcedureView({
   guide,
   procedure,
-  selectedOption,
+  optionButton,
 }: ProcedureViewProps) {
   const { device } = useStores();
   const [region, setRegion] = useState(() =>
@@ -92,7 +92,7 @@ export function ProcedureView({
       }
     >
       <View style={styles.subheader}>
-        {selectedOption}
+        {optionButton}
         {hasRegionalSteps && (
           <RegionPicker region={region} onChange={setRegion} />
         )}
@@ -127,7 +127,6 @@ export function ProcedureView({
 const styles = StyleSheet.create({
   subheader: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
