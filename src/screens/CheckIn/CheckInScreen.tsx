@@ -8,10 +8,11 @@ import { CheckInForm } from './components/CheckInForm';
 import { OverdueActions } from './components/OverdueActions';
 import { OverdueDetails } from './components/OverdueDetails';
 import { ResolvedCheckIn } from './components/ResolvedCheckIn';
+import { SilenceButton } from './components/SilenceButton';
 import { HELP_TOPICS } from './helpTopics';
 
 export const CheckInScreen = observer(function CheckInScreen() {
-  const { record, running } = useStores().checkIn;
+  const { isAlarmSounding, record, running } = useStores().checkIn;
   const isScreenActive = useIsScreenActive();
   // A check-in that was resolved before the screen opened needs no confirmation.
   const [dismissedId, setDismissedId] = useState(running ? null : record?.id);
@@ -29,6 +30,7 @@ export const CheckInScreen = observer(function CheckInScreen() {
     <Screen
       title="Check-in"
       helpTopics={HELP_TOPICS}
+      primaryAction={isAlarmSounding && <SilenceButton />}
       actions={<OverdueActions record={running} />}
     >
       <OverdueDetails record={running} isVisible={isScreenActive} />

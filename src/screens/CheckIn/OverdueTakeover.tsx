@@ -12,6 +12,7 @@ import { SPACING } from '../../theme/metrics';
 import { OverdueActions } from './components/OverdueActions';
 import { OverdueBanner } from './components/OverdueBanner';
 import { OverdueDetails } from './components/OverdueDetails';
+import { SilenceButton } from './components/SilenceButton';
 
 /** A user on one of these screens may be giving first aid or talking to rescuers. */
 const EMERGENCY_ROUTES: readonly RouteName[] = [
@@ -63,6 +64,7 @@ export const OverdueTakeover = observer(function OverdueTakeover({
           <View style={StyleSheet.absoluteFill}>
             <ScreenFrame
               header={<View style={styles.header} />}
+              primaryAction={<SilenceButton />}
               actions={<OverdueActions record={record} />}
             >
               <OverdueDetails record={record} isVisible={device.isForeground} />

@@ -45,7 +45,7 @@ export const CprMetronomeScreen = observer(function CprMetronomeScreen({
     <Screen
       title="CPR metronome"
       helpTopics={HELP_TOPICS}
-      actions={
+      primaryAction={
         metronome.isRunning && (
           <Button
             label="Stop metronome"

@@ -76,7 +76,9 @@ export const MedicalIdScreen = observer(function MedicalIdScreen({
     <Screen
       title="Medical ID"
       helpTopics={HELP_TOPICS}
-      actions={<Button label="Edit" icon="pencil-outline" onPress={openForm} />}
+      primaryAction={
+        <Button label="Edit" icon="pencil-outline" onPress={openForm} />
+      }
     >
       <MedicalCard details={record} />
       {record.contacts.length > 0 && <ContactList contacts={record.contacts} />}

@@ -103,8 +103,12 @@ export function MedicalIdFormScreen({
 
   return (
     <Screen
-      title="Edit Medical ID"
-      actions={<Button label="Save" icon="check" onPress={handleSave} />}
+      title={
+        initialDetails === EMPTY_MEDICAL_DETAILS
+          ? 'New Medical ID'
+          : 'Edit Medical ID'
+      }
+      primaryAction={<Button label="Save" icon="check" onPress={handleSave} />}
     >
       <TextField
         label="Full name"
@@ -120,10 +124,6 @@ export function MedicalIdFormScreen({
         errorMessage={errors.dateOfBirth}
         onChange={(dateOfBirth) => updateDetails({ dateOfBirth })}
       />
-      <BloodTypeField
-        bloodType={details.bloodType}
-        onChange={(bloodType) => updateDetails({ bloodType })}
-      />
       {TEXT_FIELDS.map(({ key, label, placeholder }) => (
         <TextField
           key={key}
@@ -137,6 +137,10 @@ export function MedicalIdFormScreen({
           onChangeText={(text) => updateDetails({ [key]: text })}
         />
       ))}
+      <BloodTypeField
+        bloodType={details.bloodType}
+        onChange={(bloodType) => updateDetails({ bloodType })}
+      />
       <ContactFields
         contacts={details.contacts}
         errors={errors}

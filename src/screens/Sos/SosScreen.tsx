@@ -47,7 +47,7 @@ export const SosScreen = observer(function SosScreen() {
     <Screen
       title="SOS"
       helpTopics={HELP_TOPICS}
-      actions={sos.isRunning && <HoldToStopButton />}
+      primaryAction={sos.isRunning && <HoldToStopButton />}
     >
       <SignalDisc />
       <MorseStrip />

@@ -88,7 +88,7 @@ export const BackByField = observer(function BackByField({
         <AppText>
           {backByMs > nowMs
             ? `In ${formatMinutesLeft(backByMs - nowMs)}, ${date}`
-            : date}
+            : `Already past, ${date}`}
         </AppText>
       </Touchable>
       {errorMessage !== null && (

@@ -65,7 +65,7 @@ export const CheckInForm = observer(function CheckInForm() {
     <Screen
       title="Check-in"
       helpTopics={HELP_TOPICS}
-      actions={
+      primaryAction={
         <Button
           label="Start check-in"
           icon="timer-play-outline"
@@ -94,7 +94,7 @@ export const CheckInForm = observer(function CheckInForm() {
       />
       <TextField
         label="Route and party"
-        placeholder="Where you are going, who is with you and where you parked"
+        placeholder="Your route, companions and vehicle"
         multiline
         value={note}
         errorMessage={validateNote(note)}

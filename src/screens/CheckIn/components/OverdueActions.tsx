@@ -4,10 +4,8 @@ import { Columns } from '../../../components/Columns';
 import type { CheckIn } from '../../../domain/checkIn/checkIn';
 import { formatOverdueText } from '../../../domain/checkIn/checkInText';
 import { useStores } from '../../../hooks/useStores';
-import { useTheme } from '../../../theme/theme';
 import { useShareWithPosition } from '../useShareWithPosition';
 import { CheckInButton } from './CheckInButton';
-import { SilenceButton } from './SilenceButton';
 
 export const OverdueActions = observer(function OverdueActions({
   record,
@@ -15,23 +13,19 @@ export const OverdueActions = observer(function OverdueActions({
   record: CheckIn;
 }) {
   const { preferences } = useStores();
-  const { isLargeText } = useTheme();
   const shareWithPosition = useShareWithPosition();
 
   return (
-    <>
-      {!isLargeText && <SilenceButton />}
-      <Columns>
-        <CheckInButton />
-        <Button
-          label="Share"
-          icon="share-variant-outline"
-          variant="secondary"
-          onPress={() =>
-            shareWithPosition(formatOverdueText(record, preferences.formatter))
-          }
-        />
-      </Columns>
-    </>
+    <Columns>
+      <CheckInButton />
+      <Button
+        label="Share"
+        icon="share-variant-outline"
+        variant="secondary"
+        onPress={() =>
+          shareWithPosition(formatOverdueText(record, preferences.formatter))
+        }
+      />
+    </Columns>
   );
 });

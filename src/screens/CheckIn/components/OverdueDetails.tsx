@@ -11,11 +11,9 @@ import { SectionLabel } from '../../../components/SectionLabel';
 import { getBackByMs, type CheckIn } from '../../../domain/checkIn/checkIn';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStores } from '../../../hooks/useStores';
-import { useTheme } from '../../../theme/theme';
 import { AddTimeButton } from './AddTimeButton';
 import { NoteSection } from './NoteSection';
 import { OverdueHeadline } from './OverdueHeadline';
-import { SilenceButton } from './SilenceButton';
 
 interface OverdueDetailsProps {
   record: CheckIn;
@@ -29,7 +27,6 @@ export const OverdueDetails = observer(function OverdueDetails({
 }: OverdueDetailsProps) {
   const { checkIn, location } = useStores();
   const navigation = useAppNavigation();
-  const { isLargeText } = useTheme();
   const locationNotice = useLocationNotice(
     'Backbearing uses GPS to show a position that you can give to rescuers.',
   );
@@ -43,8 +40,6 @@ export const OverdueDetails = observer(function OverdueDetails({
   return (
     <>
       <OverdueHeadline backByMs={getBackByMs(record)} />
-      {/* With large text, the screen's actions follow all of this content. */}
-      {isLargeText && <SilenceButton />}
       <Columns>
         <Button
           label="Get help"

@@ -7,6 +7,7 @@ import { formatDeadline } from '../../../domain/checkIn/checkInText';
 import { useStores } from '../../../hooks/useStores';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { ICON_SIZE, RADIUS, SPACING } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/theme';
 import { formatDuration } from '../../../utils/timeFormat';
 
 export const OverdueHeadline = observer(function OverdueHeadline({
@@ -15,19 +16,23 @@ export const OverdueHeadline = observer(function OverdueHeadline({
   backByMs: number;
 }) {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const { preferences, time } = useStores();
   const backBy = formatDeadline(backByMs, time.nowMs, preferences.formatter);
   return (
     <View style={styles.card}>
       <View style={styles.titleRow}>
-        <Icon
-          name="timer-alert-outline"
-          size={ICON_SIZE.large}
-          color="onDanger"
-        />
+        {!isLargeText && (
+          <Icon
+            name="timer-alert-outline"
+            size={ICON_SIZE.large}
+            color="onDanger"
+          />
+        )}
         <AppText
           role="heading"
           variant="title"
+          align="center"
           color="onDanger"
           style={styles.title}
         >

@@ -1,9 +1,8 @@
-import { observer } from 'mobx-react-lite';
 import { Button } from '../../../components/Button';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStores } from '../../../hooks/useStores';
 
-export const SilenceButton = observer(function SilenceButton() {
+export function SilenceButton() {
   const { checkIn } = useStores();
   const navigation = useAppNavigation();
 
@@ -13,11 +12,11 @@ export const SilenceButton = observer(function SilenceButton() {
     return checkIn.acknowledgeAlarm();
   }
 
-  return checkIn.isAlarmSounding ? (
+  return (
     <Button
       label="Silence alarm"
       icon="bell-off-outline"
       onPress={handlePress}
     />
-  ) : null;
-});
+  );
+}

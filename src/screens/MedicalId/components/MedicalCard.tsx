@@ -10,9 +10,11 @@ import {
   formatDateOfBirth,
   type MedicalDetails,
 } from '../../../domain/medicalId/medicalId';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useStores } from '../../../hooks/useStores';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { SPACING } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/theme';
 
 const EMBLEM_SIZE = 40;
 
@@ -24,9 +26,12 @@ interface DetailRowProps {
 
 function DetailRow({ icon, label, value }: DetailRowProps) {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   return (
     <View accessible style={styles.row}>
-      <IconBadge icon={icon} tone={value === '' ? 'neutral' : 'danger'} />
+      {!isLargeText && (
+        <IconBadge icon={icon} tone={value === '' ? 'neutral' : 'danger'} />
+      )}
       <View style={styles.text}>
         <SectionLabel>{label}</SectionLabel>
         {value === '' ? (
@@ -43,11 +48,14 @@ function DetailRow({ icon, label, value }: DetailRowProps) {
 export function MedicalCard({ details }: { details: MedicalDetails }) {
   const styles = useStyles();
   const { clock } = useStores().services;
+  const isCompact = useIsCompactLayout();
   const { name, dateOfBirth } = details;
   return (
     <Card style={styles.card}>
       <View style={[styles.row, styles.header]}>
-        <Icon name="asterisk" size={EMBLEM_SIZE} color="onDanger" />
+        {!isCompact && (
+          <Icon name="asterisk" size={EMBLEM_SIZE} color="onDanger" />
+        )}
         <View style={styles.text}>
           <AppText variant="title" color="onDanger">
             {name === '' ? 'Name not given' : name}
