@@ -50,6 +50,8 @@ describe('a position within a message', () => {
     'Meet us at 36.5042, -84.2467 at 18:30. Call +1 865 555 0142.',
     `It's N36°30.25' W84°14.80', over`,
     'Lat 36.504200 Lon -84.246700 sent by satellite',
+    'Latitude: 36.5042 Longitude: -84.2467 Elevation: 812 m',
+    'Treffpunkt 36,5042 -84,2467',
     'grid 16S GF 4659 4339 over',
     'Go to 16S 0746590 4043394 now',
     'Meet at 868QGQ33+M8',
@@ -84,6 +86,7 @@ it.each([
   ['ambiguousAxes', 'Camp 2 36.5042, -84.2467'],
   ['swappedAxes', 'Hut at lon/lat 7.6586, 45.9763'],
   ['unsupportedDatum', '36.5042, -84.2467 NAD27'],
+  ['unknownFormat', 'Walk 1.5, 2.5 km at most'],
   ['unknownFormat', 'Two of us, leaving at 16:42, 3 km north'],
 ])('reports %s for %j', (reason, text) => {
   expect(() => recognizeCoordinate(text, DEFAULT_POSITION)).toThrow(

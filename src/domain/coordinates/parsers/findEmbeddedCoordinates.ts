@@ -13,9 +13,9 @@ const GRID_PATTERNS = [
 
 /** Greedy, so that a neighbouring number is a parse error and is never dropped. */
 const ANGLE_SEQUENCE_PATTERN =
-  /(?:[+-]?\d|\.\d|[°º'"′″’”,; ]|(?<![A-Z]['’]?)(?:NORTH|SOUTH|EAST|WEST|[NSEW]|DEGREES|MINUTES|SECONDS|LAT:?|LONG?:?)(?![A-Z]))+/g;
+  /(?:[+-]?\d|\.\d|[°º'"′″’”,; ]|(?<![A-Z]['’]?)(?:NORTH|SOUTH|EAST|WEST|[NSEW]|DEGREES|MINUTES|SECONDS|LAT(?:ITUDE)?:?|LON(?:G|GITUDE)?:?)(?![A-Z]))+/g;
 /** Two decimal numbers or degree marks distinguish a position from a time or a count. */
-const ANGLE_PAIR_PATTERN = /\d\.\d.*\d\.\d|[°º].*[°º]/;
+const ANGLE_PAIR_PATTERN = /\d[.,]\d\d.*\d[.,]\d\d|[°º].*[°º]/;
 
 const LONGITUDE_FIRST_PATTERN = /\bLON[A-Z]*\W+LAT/;
 const OTHER_DATUM_PATTERN = /\b(?:NAD ?-?27|OSGB|ED ?-?50|AGD ?-?\d\d)/;
