@@ -1,6 +1,12 @@
 import { cleanup, fireEvent, screen } from '@testing-library/react-native';
 import { createTestServices, launchStores } from '../support/launchStores';
-import { pressButton, renderApp, runInAct } from '../support/renderApp';
+import {
+  pressButton,
+  renderApp,
+  runInAct,
+  selectOption,
+  typeText,
+} from '../support/renderApp';
 
 const EXPECTED_TITLE = 'Medical ID: Robin Okafor';
 const EXPECTED_LINES = [
@@ -14,20 +20,16 @@ const EXPECTED_NOTIFICATION = {
   body: EXPECTED_LINES.join('\n'),
 };
 
-function enterText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
 async function enterMedicalIdAndLock() {
   const services = createTestServices({ isPro: false });
   await renderApp({ services, route: 'MedicalId' });
   await pressButton('Create Medical ID');
-  enterText('Full name', 'Robin Okafor');
-  fireEvent.press(screen.getByRole('radio', { name: 'O negative' }));
-  enterText('Allergies', 'Penicillin');
+  typeText('Full name', 'Robin Okafor');
+  await selectOption('O negative');
+  typeText('Allergies', 'Penicillin');
   await pressButton('Add emergency contact');
-  enterText('Name of contact 1', 'Sam');
-  enterText('Phone number of contact 1', '+1 865 555 0142');
+  typeText('Name of contact 1', 'Sam');
+  typeText('Phone number of contact 1', '+1 865 555 0142');
   await pressButton('Save');
   await runInAct(() =>
     fireEvent.press(screen.getByRole('switch', { name: /^Lock screen/ })),

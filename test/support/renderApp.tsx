@@ -28,6 +28,10 @@ export async function pressButton(name) {
   await runInAct(() => fireEvent.press(button));
 }
 
+export function typeText(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
 export async function selectOption(name) {
   const option = await screen.findByRole('radio', { name });
   await runInAct(() => fireEvent.press(option));

@@ -1,6 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { observer } from 'mobx-react-lite';
-import { pressButton, runInAct } from '../../../test/support/renderApp';
+import {
+  pressButton,
+  runInAct,
+  typeText,
+} from '../../../test/support/renderApp';
 import { renderAsScreen } from '../../../test/support/renderAsScreen';
 import { useLocationWatch } from '../../hooks/useLocationWatch';
 import { MS_PER_MINUTE } from '../../utils/timeConstants';
@@ -37,15 +41,11 @@ async function renderForm(initialPosition) {
   return { services, onSave };
 }
 
-function typeText(text) {
-  fireEvent.changeText(screen.getByLabelText('Coordinates'), text);
-}
-
 describe('CoordinateField in a sheet', () => {
   it('shows the format, distance and true bearing', async () => {
     await renderForm();
 
-    typeText('36.50019, -84.25619');
+    typeText('Coordinates', '36.50019, -84.25619');
 
     expect(screen.getByText('Decimal degrees')).toBeOnTheScreen();
     expect(
@@ -55,7 +55,7 @@ describe('CoordinateField in a sheet', () => {
 
   it('says when the distance is from a stale fix', async () => {
     const { services } = await renderForm();
-    typeText('36.50019, -84.25619');
+    typeText('Coordinates', '36.50019, -84.25619');
 
     await runInAct(() => services.clock.skipBy(3 * MS_PER_MINUTE));
 
@@ -65,14 +65,14 @@ describe('CoordinateField in a sheet', () => {
   it('warns about a distant position', async () => {
     await renderForm();
 
-    typeText('38.5, -84.25');
+    typeText('Coordinates', '38.5, -84.25');
 
     expect(screen.getByText(/That is far away/)).toBeOnTheScreen();
   });
 
   it('completes a short Plus Code from the last fix', async () => {
     const { onSave } = await renderForm();
-    typeText('fpwv+7g');
+    typeText('Coordinates', 'fpwv+7g');
 
     await pressButton('Save');
 
@@ -84,7 +84,7 @@ describe('CoordinateField in a sheet', () => {
 
   it('names the cause and gives the form no position for invalid text', async () => {
     const { onSave } = await renderForm({ lat: 36.5, lon: -84.25 });
-    typeText('16S GF 45763 4243');
+    typeText('Coordinates', '16S GF 45763 4243');
 
     await pressButton('Save');
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { DEFAULT_POSITION } from '../../../dev/fakes/FakeLocationSource';
 import {
@@ -20,6 +20,7 @@ import {
   renderApp,
   runInAct,
   selectOption,
+  typeText,
 } from '../../../test/support/renderApp';
 import { normalizeBearing } from '../../domain/geodesy/angles';
 import { MS_PER_MINUTE } from '../../utils/timeConstants';
@@ -37,12 +38,6 @@ async function renderCompass({ fix = {}, params = undefined } = {}) {
   });
   await runInAct(() => fix && services.location.emitFix(fix));
   return { services, anchors: stores.anchors };
-}
-
-function typeText(label, text) {
-  return runInAct(() =>
-    fireEvent.changeText(screen.getByLabelText(label), text),
-  );
 }
 
 function getNeedleStyle() {
@@ -137,7 +132,7 @@ describe('pinning', () => {
     const { anchors } = await renderCompass();
 
     await pressButton('Pin this spot');
-    await typeText('Name', ' Food cache ');
+    typeText('Name', ' Food cache ');
     await pressButton('Pin anchor');
 
     expect(anchors.activeAnchor).toMatchObject({
@@ -205,7 +200,7 @@ describe('managing anchors', () => {
     const { anchors } = await openAnchorList();
 
     await pressButton('Type coordinates');
-    await typeText('Coordinates', 'N 36° 30,0′ W 84° 15,0′');
+    typeText('Coordinates', 'N 36° 30,0′ W 84° 15,0′');
     await pressButton('Set anchor');
 
     expect(anchors.activeAnchor).toMatchObject({ lat: 36.5, lon: -84.25 });
@@ -215,7 +210,7 @@ describe('managing anchors', () => {
     await openAnchorList();
 
     await pressButton('Type coordinates');
-    await typeText('Coordinates', '91N 10E');
+    typeText('Coordinates', '91N 10E');
 
     expect(screen.getByRole('button', { name: 'Set anchor' })).toBeDisabled();
   });
@@ -224,7 +219,7 @@ describe('managing anchors', () => {
     const { anchors } = await openAnchorList();
 
     await pressButton('Pick a waypoint');
-    await typeText('Search', 'point 27');
+    typeText('Search', 'point 27');
     await pressButton(/^Point 27/);
 
     expect(anchors.activeAnchor.name).toBe('Point 27');
@@ -249,7 +244,7 @@ describe('managing anchors', () => {
 
     await pressButton('Options for Truck');
     await pressButton('Rename');
-    await typeText('Name', 'Trailhead');
+    typeText('Name', 'Trailhead');
     await pressButton('Save');
 
     expect(anchors.sortedAnchors.map(({ name }) => name)).toEqual([

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   advanceToMinute,
   getTimeAtMinute,
@@ -9,6 +9,8 @@ import {
   pressButton,
   renderApp,
   runInAct,
+  selectOption,
+  typeText,
 } from '../../../test/support/renderApp';
 import { getBackByMs } from '../../domain/checkIn/checkIn';
 
@@ -27,12 +29,9 @@ describe('the form', () => {
   it('starts with the chosen preset, grace period and note', async () => {
     const { stores } = await renderForm();
 
-    fireEvent.press(screen.getByRole('radio', { name: '2 h' }));
+    await selectOption('2 h');
     await pressButton('Longer grace period');
-    fireEvent.changeText(
-      screen.getByLabelText('Route and party'),
-      ' North ridge ',
-    );
+    typeText('Route and party', ' North ridge ');
     await pressButton('Start check-in');
 
     expect(stores.checkIn.record).toMatchObject({
@@ -46,7 +45,7 @@ describe('the form', () => {
     const { services, stores } = await renderForm();
     await runInAct(() => services.location.emitFix());
 
-    fireEvent.press(screen.getByRole('radio', { name: 'Sunset' }));
+    await selectOption('Sunset');
     await pressButton('Start check-in');
 
     const { nextSunsetMs } = stores.daylight.getDaylight();
@@ -59,10 +58,7 @@ describe('the form', () => {
     const { stores } = await renderForm();
 
     await pressButton(/^Back by/);
-    fireEvent.changeText(
-      screen.getByLabelText('Date and time'),
-      '2027-10-16 09:00',
-    );
+    typeText('Date and time', '2027-10-16 09:00');
     await pressButton('Confirm');
     await pressButton('Start check-in');
 
@@ -122,10 +118,7 @@ describe('the form', () => {
 
   it('asks before it discards a note', async () => {
     await renderForm();
-    fireEvent.changeText(
-      screen.getByLabelText('Route and party'),
-      'North ridge',
-    );
+    typeText('Route and party', 'North ridge');
 
     await pressButton('Go back');
 

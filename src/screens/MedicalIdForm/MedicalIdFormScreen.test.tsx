@@ -1,5 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { pressButton, renderApp } from '../../../test/support/renderApp';
+import { screen } from '@testing-library/react-native';
+import {
+  pressButton,
+  renderApp,
+  typeText,
+} from '../../../test/support/renderApp';
 
 async function renderForm() {
   const app = await renderApp({ route: 'MedicalId' });
@@ -7,13 +11,9 @@ async function renderForm() {
   return app;
 }
 
-function enterText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
 async function enterDateOfBirth(date) {
   await pressButton(/^Date of birth/);
-  enterText('Date', date);
+  typeText('Date', date);
   await pressButton('Confirm');
 }
 
@@ -49,7 +49,7 @@ it.each([
     const { stores } = await renderForm();
     await pressButton('Add emergency contact');
 
-    enterText(label, text);
+    typeText(label, text);
     await pressButton('Save');
 
     expect(screen.getByText(message)).toBeVisible();
@@ -59,7 +59,7 @@ it.each([
 
 it('ignores a blank contact', async () => {
   const { stores } = await renderForm();
-  enterText('Allergies', 'Latex');
+  typeText('Allergies', 'Latex');
   await pressButton('Add emergency contact');
 
   await pressButton('Save');
@@ -78,7 +78,7 @@ it('does not save a blank form', async () => {
 it('keeps the text when the save fails', async () => {
   const { services } = await renderForm();
   services.keychain.writeError = new Error('Write failed');
-  enterText('Allergies', 'Latex');
+  typeText('Allergies', 'Latex');
 
   await pressButton('Save');
 
@@ -93,7 +93,7 @@ it.each([
   'going back with changes and choosing %s shows %s',
   async (choice, route) => {
     const { navigation } = await renderForm();
-    enterText('Allergies', 'Latex');
+    typeText('Allergies', 'Latex');
 
     await pressButton('Go back');
     await pressButton(choice);

@@ -5,11 +5,11 @@ import { CoordinateField } from '../../../components/position/CoordinateField';
 import { useCoordinateInput } from '../../../components/position/useCoordinateInput';
 import { FormSheet } from '../../../components/sheets/FormSheet';
 import type { SheetVisibilityProps } from '../../../components/sheets/Sheet';
-import { TextField } from '../../../components/TextField';
 import { DEFAULT_WAYPOINT_ICON } from '../../../data/waypointIcons';
 import { useStores } from '../../../hooks/useStores';
 import type { NamedPosition } from '../../../navigation/routes';
 import { nameSchema } from '../../../storage/records/fields';
+import { AnchorNameField } from './AnchorNameField';
 import { reportAnchorSave } from './reportAnchorSave';
 
 interface CoordinatesSheetProps extends SheetVisibilityProps {
@@ -26,7 +26,7 @@ const CoordinatesForm = observer(function CoordinatesForm({
     () => target?.name ?? anchors.suggestName('Destination'),
   );
   const input = useCoordinateInput(target);
-  const nameResult = nameSchema.safeParse(name);
+  const isNameValid = nameSchema.safeParse(name).success;
   const { position } = input;
 
   async function handleSave(): Promise<void> {
@@ -49,17 +49,10 @@ const CoordinatesForm = observer(function CoordinatesForm({
   return (
     <>
       <CoordinateField input={input} />
-      <TextField
-        label="Name"
-        value={name}
-        errorMessage={nameResult.error?.issues[0]?.message}
-        selectTextOnFocus
-        returnKeyType="done"
-        onChangeText={setName}
-      />
+      <AnchorNameField name={name} onChange={setName} />
       <Button
         label="Set anchor"
-        isDisabled={position === null || !nameResult.success}
+        isDisabled={position === null || !isNameValid}
         onPress={handleSave}
       />
     </>

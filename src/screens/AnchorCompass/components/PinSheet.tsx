@@ -6,7 +6,6 @@ import { useLocationNotice } from '../../../components/permissions/useLocationNo
 import { FixChips } from '../../../components/position/FixChips';
 import { FormSheet } from '../../../components/sheets/FormSheet';
 import type { SheetVisibilityProps } from '../../../components/sheets/Sheet';
-import { TextField } from '../../../components/TextField';
 import { WaypointIconPicker } from '../../../components/waypoints/WaypointIconPicker';
 import {
   DEFAULT_WAYPOINT_ICON,
@@ -18,6 +17,7 @@ import { assessFix } from '../../../domain/guidance/assessFix';
 import { useStores } from '../../../hooks/useStores';
 import { nameSchema } from '../../../storage/records/fields';
 import type { Formatter } from '../../../utils/Formatter';
+import { AnchorNameField } from './AnchorNameField';
 import { reportAnchorSave } from './reportAnchorSave';
 
 function createFixWarning(
@@ -55,7 +55,7 @@ const PinForm = observer(function PinForm({
     'Backbearing uses GPS to pin where you are.',
   );
   const name = typedName ?? anchors.suggestName(getWaypointIcon(icon).label);
-  const nameResult = nameSchema.safeParse(name);
+  const isNameValid = nameSchema.safeParse(name).success;
   const fix = location.lastFix;
   const warning =
     fix && createFixWarning(fix, time.nowMs, preferences.formatter);
@@ -83,19 +83,12 @@ const PinForm = observer(function PinForm({
     <>
       {notice && <Banner {...notice} />}
       {fix && !notice && <FixChips fix={fix} />}
-      <TextField
-        label="Name"
-        value={name}
-        errorMessage={nameResult.error?.issues[0]?.message}
-        selectTextOnFocus
-        returnKeyType="done"
-        onChangeText={setTypedName}
-      />
+      <AnchorNameField name={name} onChange={setTypedName} />
       <WaypointIconPicker selectedIconId={icon} onChange={setIcon} />
       <Button
         label={warning ? 'Pin anyway' : 'Pin anchor'}
         variant={warning ? 'secondary' : 'primary'}
-        isDisabled={fix === null || !nameResult.success}
+        isDisabled={fix === null || !isNameValid}
         onPress={handlePin}
       />
     </>

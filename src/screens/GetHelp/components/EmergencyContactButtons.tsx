@@ -5,7 +5,7 @@ import { Button } from '../../../components/Button';
 import { Hint } from '../../../components/Hint';
 import { ChoiceSheet } from '../../../components/sheets/ChoiceSheet';
 import { MenuSheet, type MenuItem } from '../../../components/sheets/MenuSheet';
-import { showToast } from '../../../components/ToastHost';
+import { useOpenUrl } from '../../../components/useOpenUrl';
 import { buildSmsUrl } from '../../../domain/emergency/buildSmsUrl';
 import { formatDistressText } from '../../../domain/emergency/distressText';
 import {
@@ -14,7 +14,6 @@ import {
 } from '../../../domain/emergency/emergencyNumbers';
 import { useStores } from '../../../hooks/useStores';
 import { SPACING } from '../../../theme/metrics';
-import { logError } from '../../../utils/logError';
 
 export const EmergencyContactButtons = observer(
   function EmergencyContactButtons() {
@@ -24,13 +23,7 @@ export const EmergencyContactButtons = observer(
     );
     const [openSheet, setOpenSheet] = useState<'number' | 'text' | null>(null);
     const closeSheet = () => setOpenSheet(null);
-
-    function openUrl(url: string, failureMessage: string): void {
-      services.links.openUrl(url).catch((error: unknown) => {
-        logError('Links.openUrl', error);
-        showToast(failureMessage, 'danger');
-      });
-    }
+    const openUrl = useOpenUrl();
 
     function composeText(recipient: string): void {
       const body = formatDistressText(

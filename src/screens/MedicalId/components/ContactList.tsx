@@ -1,26 +1,21 @@
 import { IconBadge } from '../../../components/IconBadge';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
-import { showToast } from '../../../components/ToastHost';
+import { useOpenUrl } from '../../../components/useOpenUrl';
 import type { EmergencyContact } from '../../../domain/medicalId/medicalId';
 import { createDialUrl } from '../../../domain/medicalId/phoneNumber';
-import { useStores } from '../../../hooks/useStores';
 
 export function ContactList({
   contacts,
 }: {
   contacts: readonly EmergencyContact[];
 }) {
-  const { links } = useStores().services;
+  const openUrl = useOpenUrl();
 
   function dialNumber(phone: string): void {
     const url = createDialUrl(phone);
     if (url !== null) {
-      links
-        .openUrl(url)
-        .catch(() =>
-          showToast(`Could not start the call. Dial ${phone}.`, 'warning'),
-        );
+      openUrl(url, `Could not start the call. Dial ${phone}.`);
     }
   }
 
