@@ -54,6 +54,16 @@ describe('TorchStore', () => {
     expect(services.torch.isOn).toBe(true);
   });
 
+  it('sets no timer when a camera session closes in the background with the light off', () => {
+    const releaseSession = stores.torch.cameraSession.acquire();
+    services.lifecycle.setForeground(false);
+    const timerCount = services.clock.pendingTimerCount;
+
+    releaseSession();
+
+    expect(services.clock.pendingTimerCount).toBe(timerCount);
+  });
+
   it('restores the light on return to the foreground', () => {
     stores.torch.setSteadyLight(true);
     services.lifecycle.setForeground(false);

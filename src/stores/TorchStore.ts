@@ -25,7 +25,9 @@ export class TorchStore {
     return () => {
       this.setCameraOpen(false);
       // A session that is still closing turns the torch off again.
-      this.scheduleRetry();
+      if (this.isLit || this.stores.device.isForeground) {
+        this.scheduleRetry();
+      }
     };
   });
   private isSosLit: boolean | null = null;
