@@ -2,12 +2,9 @@ import { useMemo } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import type { LatLon } from '../../domain/geodesy/LatLon';
+import { LineDrawing } from '../../domain/track/LineDrawing';
 import type { Polyline } from '../../domain/track/simplifyTrack';
-import {
-  decimateLines,
-  fitViewport,
-  toSvgPath,
-} from '../../domain/track/trackDrawing';
+import { toSvgPath } from '../../domain/track/trackDrawing';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
@@ -16,7 +13,6 @@ import { MapFrame } from '../map/MapFrame';
 import { BreadcrumbGrid } from './BreadcrumbGrid';
 import { BreadcrumbMarker, type MarkerKind } from './BreadcrumbMarker';
 
-const MAX_VERTEX_COUNT = 1200;
 const PADDING_PX = 32;
 /** Added to the bottom padding. */
 const SCALE_BAR_CLEARANCE_PX = 10;
@@ -48,29 +44,32 @@ export function Breadcrumb({
   const { colors } = useTheme();
   const [size, handleLayout] = useLayoutSize();
 
+  const lineDrawing = useMemo(
+    () =>
+      new LineDrawing(
+        lines,
+        { ...size, height: size.height - SCALE_BAR_CLEARANCE_PX },
+        PADDING_PX,
+      ),
+    [lines, size],
+  );
   const drawing = useMemo(() => {
-    const drawnLines = [...decimateLines(lines, MAX_VERTEX_COUNT), tail ?? []];
-    const vertices = drawnLines.flat();
-    const visiblePositions = [
-      ...vertices,
+    const fittedPath = lineDrawing.fitPath([
+      ...(tail ?? []),
       ...(waypoints ?? []),
       ...(position ? [position] : []),
-    ];
-    if (visiblePositions.length === 0) {
+    ]);
+    if (fittedPath === null) {
       return null;
     }
-    const viewport = fitViewport(
-      visiblePositions,
-      { ...size, height: size.height - SCALE_BAR_CLEARANCE_PX },
-      PADDING_PX,
-    );
+    const { viewport, path } = fittedPath;
     return {
       viewport,
-      path: toSvgPath(drawnLines, viewport, 1),
-      start: vertices[0],
-      end: vertices[vertices.length - 1],
+      path: path + toSvgPath([tail ?? []], viewport, 1),
+      start: lines[0]?.[0] ?? tail?.[0],
+      end: lines.at(-1)?.at(-1),
     };
-  }, [lines, tail, position, waypoints, size]);
+  }, [lineDrawing, lines, tail, position, waypoints]);
 
   function renderMarker(kind: MarkerKind, markerPosition?: LatLon | null) {
     return (
