@@ -7,6 +7,7 @@ import {
   getLaunchOptions,
 } from '../dev/preview/browserOptions';
 import { serveProductionBuild } from '../dev/preview/serveProductionBuild';
+import { writeContactSheet } from './images/writeContactSheet';
 import {
   captureScenario,
   OUTPUT_DIRECTORY,
@@ -14,8 +15,12 @@ import {
   type ScenarioSummary,
   type Screenshot,
 } from './screenshots/captureScenario';
-import { getVariant, VARIANTS, type Variant } from './screenshots/variants';
-import { writeContactSheet } from './screenshots/writeContactSheet';
+import {
+  getVariant,
+  STANDARD_DISPLAY,
+  VARIANTS,
+  type Variant,
+} from './screenshots/variants';
 
 const SCREENSHOTS_PER_SHEET = 5;
 
@@ -81,7 +86,14 @@ async function writeContactSheets(screenshots: Screenshot[]): Promise<void> {
     const group = screenshots.slice(start, start + SCREENSHOTS_PER_SHEET);
     const sheetNumber = start / SCREENSHOTS_PER_SHEET + 1;
     const path = resolve(OUTPUT_DIRECTORY, `sheet-${sheetNumber}.png`);
-    await writeContactSheet(group, path);
+    await writeContactSheet(
+      group.map(({ label, path: input }) => ({ label, input })),
+      {
+        imageSizePx: STANDARD_DISPLAY.viewport,
+        maxColumnCount: SCREENSHOTS_PER_SHEET,
+      },
+      path,
+    );
     console.log(
       `${path}\n  ${group.map((screenshot) => screenshot.path).join(' ')}`,
     );

@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+// Usage: npx tsx scripts/renderIllustrations.ts [--theme NAME] [ID_PREFIX…]
 import { parseArgs } from 'node:util';
 import sharp from 'sharp';
 import { z } from 'zod';
@@ -16,14 +16,21 @@ import type { ThemeName } from '../src/theme/colors';
 import { ILLUSTRATION_COLORS } from '../src/theme/firstAidColors';
 import { getTextStyle } from '../src/theme/typography';
 import { splitIntoBatches } from '../src/utils/arrays';
+import {
+  writeContactSheet,
+  type LabeledImage,
+} from './images/writeContactSheet';
 
 const OUTPUT_DIRECTORY = 'build/illustrations';
-const COLUMN_COUNT = 3;
-const ROW_COUNT = 4;
+const IMAGES_PER_SHEET = 12;
 const ZOOM = 1.2;
-const LABEL_HEIGHT_PX = 20;
-const CELL_WIDTH_PX = CANVAS_WIDTH * ZOOM + 8;
-const CELL_HEIGHT_PX = CANVAS_HEIGHT * ZOOM + LABEL_HEIGHT_PX;
+const SHEET_LAYOUT = {
+  imageSizePx: {
+    width: Math.ceil(CANVAS_WIDTH * ZOOM),
+    height: Math.ceil(CANVAS_HEIGHT * ZOOM),
+  },
+  maxColumnCount: 3,
+};
 
 /** Fontconfig matches family names, where the app uses PostScript names. */
 const FONTS = {
@@ -38,54 +45,20 @@ async function registerFont(fontfile: string): Promise<void> {
     .toBuffer();
 }
 
-function rasterizeIllustration(
+async function rasterizeIllustration(
   id: IllustrationId,
   themeName: ThemeName,
-): Promise<Buffer> {
+): Promise<LabeledImage> {
   const colors = ILLUSTRATION_COLORS[themeName];
   const svg = serializeSvg(drawIllustration(id), {
     colors,
     fonts: FONTS,
   });
-  return sharp(Buffer.from(svg), { density: 72 * ZOOM })
+  const input = await sharp(Buffer.from(svg), { density: 72 * ZOOM })
     .flatten({ background: colors.surface })
     .png()
     .toBuffer();
-}
-
-async function writeSheet(
-  ids: IllustrationId[],
-  themeName: ThemeName,
-  outputPath: string,
-): Promise<void> {
-  const cells = await Promise.all(
-    ids.map(async (id, index) => {
-      const left = (index % COLUMN_COUNT) * CELL_WIDTH_PX;
-      const top = Math.floor(index / COLUMN_COUNT) * CELL_HEIGHT_PX;
-      return [
-        {
-          input: { text: { text: id, font: 'Inter 13', rgba: true } },
-          left,
-          top: top + 4,
-        },
-        {
-          input: await rasterizeIllustration(id, themeName),
-          left,
-          top: top + LABEL_HEIGHT_PX,
-        },
-      ];
-    }),
-  );
-  await sharp({
-    create: {
-      width: COLUMN_COUNT * CELL_WIDTH_PX,
-      height: Math.ceil(ids.length / COLUMN_COUNT) * CELL_HEIGHT_PX,
-      channels: 3,
-      background: '#c9ccd1',
-    },
-  })
-    .composite(cells.flat())
-    .toFile(outputPath);
+  return { label: id, input };
 }
 
 async function renderIllustrations(): Promise<void> {
@@ -100,13 +73,15 @@ async function renderIllustrations(): Promise<void> {
   );
   await registerFont('assets/fonts/Bitter-Bold.ttf');
   await registerFont('assets/fonts/Inter-Regular.ttf');
-  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   for (const [index, sheetIds] of splitIntoBatches(
     ids,
-    COLUMN_COUNT * ROW_COUNT,
+    IMAGES_PER_SHEET,
   ).entries()) {
     const outputPath = `${OUTPUT_DIRECTORY}/${themeName}-${index + 1}.png`;
-    await writeSheet(sheetIds, themeName, outputPath);
+    const images = await Promise.all(
+      sheetIds.map((id) => rasterizeIllustration(id, themeName)),
+    );
+    await writeContactSheet(images, SHEET_LAYOUT, outputPath);
     console.log(outputPath);
   }
 }

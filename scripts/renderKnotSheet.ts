@@ -1,15 +1,18 @@
-import { mkdirSync } from 'node:fs';
+// Usage: npx tsx scripts/renderKnotSheet.ts [--finished] [KNOT_ID…]
 import { parseArgs } from 'node:util';
-import sharp from 'sharp';
 import { KNOT_STEPS } from '../src/data/knots/knotSteps';
 import type { KnotDiagram } from '../src/domain/knots/KnotDiagram';
 import { createKnotDrawing } from '../src/domain/knots/knotDrawing';
 import { THEME_COLORS } from '../src/theme/colors';
 import { KNOT_COLORS } from '../src/theme/knotColors';
+import { writeContactSheet } from './images/writeContactSheet';
 
 const OUTPUT_DIRECTORY = 'build/knots';
-const CELL_SIZE_PX = 380;
-const COLUMN_COUNT = 5;
+const IMAGE_SIZE_PX = 372;
+const SHEET_LAYOUT = {
+  imageSizePx: { width: IMAGE_SIZE_PX, height: IMAGE_SIZE_PX },
+  maxColumnCount: 5,
+};
 
 function renderDiagram(diagram: KnotDiagram): Buffer {
   const { viewBox, strokes, labels, labelSize } = createKnotDrawing(diagram);
@@ -21,13 +24,13 @@ function renderDiagram(diagram: KnotDiagram): Buffer {
     ({ text, x, y }) =>
       `<text x="${x}" y="${y}" font-size="${labelSize}" text-anchor="middle">${text}</text>`,
   );
-  const sizePx = CELL_SIZE_PX - 8;
+  const background = `<rect width="100%" height="100%" fill="${THEME_COLORS.light.surface}"/>`;
+  const picture = `<svg viewBox="${viewBox}">${[...paths, ...texts].join('')}</svg>`;
   return Buffer.from(
-    `<svg xmlns="http://www.w3.org/2000/svg" width="${sizePx}" height="${sizePx}" viewBox="${viewBox}">${[...paths, ...texts].join('')}</svg>`,
+    `<svg xmlns="http://www.w3.org/2000/svg" width="${IMAGE_SIZE_PX}" height="${IMAGE_SIZE_PX}">${background}${picture}</svg>`,
   );
 }
 
-/** Usage: `renderKnotSheet.ts [--finished] [knotId…]`. Without ids it renders every knot. */
 async function renderKnotSheet(): Promise<void> {
   const { values, positionals: knotIds } = parseArgs({
     allowPositionals: true,
@@ -39,26 +42,18 @@ async function renderKnotSheet(): Promise<void> {
       `knotId must be one of ${Object.keys(KNOT_STEPS).join(', ')}, received ${unknownId}`,
     );
   }
-  const cells = Object.entries(KNOT_STEPS)
+  const images = Object.entries(KNOT_STEPS)
     .filter(([knotId]) => knotIds.length === 0 || knotIds.includes(knotId))
-    .flatMap(([, steps]) => (values.finished ? steps.slice(-1) : steps))
-    .map(({ diagram }, index) => ({
-      input: renderDiagram(diagram),
-      left: (index % COLUMN_COUNT) * CELL_SIZE_PX,
-      top: Math.floor(index / COLUMN_COUNT) * CELL_SIZE_PX,
-    }));
+    .flatMap(([knotId, steps]) =>
+      steps
+        .map(({ diagram }, index) => ({
+          label: `${knotId} ${index + 1}`,
+          input: renderDiagram(diagram),
+        }))
+        .slice(values.finished ? -1 : 0),
+    );
   const outputPath = `${OUTPUT_DIRECTORY}/${knotIds[0] ?? 'all'}.png`;
-  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-  await sharp({
-    create: {
-      width: COLUMN_COUNT * CELL_SIZE_PX,
-      height: Math.ceil(cells.length / COLUMN_COUNT) * CELL_SIZE_PX,
-      channels: 3,
-      background: THEME_COLORS.light.surface,
-    },
-  })
-    .composite(cells)
-    .toFile(outputPath);
+  await writeContactSheet(images, SHEET_LAYOUT, outputPath);
   console.log(outputPath);
 }
 
