@@ -1,3 +1,4 @@
+// Usage: npx tsx scripts/generateDressedKnots.ts
 import { writeFileSync } from 'node:fs';
 import { KNOT_STEPS } from '../src/data/knots/knotSteps';
 import type { RopePoint } from '../src/domain/knots/KnotDiagram';

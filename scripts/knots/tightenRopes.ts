@@ -14,9 +14,9 @@ import {
   type Span,
 } from './collisions';
 
-const ROUND_COUNT = 900;
-const STEPS_PER_ROUND = 10;
-/** The anchors reach their targets after this fraction of the rounds. */
+const ITERATION_COUNT = 900;
+const STEPS_PER_ITERATION = 10;
+/** The anchors reach their targets after this fraction of the iterations. */
 const TRAVEL_FRACTION = 0.5;
 const CENTERING_RATE = 0.03;
 const TENSION = 0.2;
@@ -177,15 +177,18 @@ export function tightenRopes(
   const spansByRope = ropes.map(splitAtAnchors);
   const spans = spansByRope.flat();
   const flexibleSpans = spans.filter((span) => !span.isRigid);
-  for (let round = 0; round < ROUND_COUNT; round++) {
+  for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
     for (const span of spans) {
-      moveAnchors(span, Math.min(round / (TRAVEL_FRACTION * ROUND_COUNT), 1));
+      moveAnchors(
+        span,
+        Math.min(iteration / (TRAVEL_FRACTION * ITERATION_COUNT), 1),
+      );
     }
     const contacts = findContacts(spansByRope);
     if (poles.length === 0) {
       centerKnot(flexibleSpans, contacts);
     }
-    for (let step = 0; step < STEPS_PER_ROUND; step++) {
+    for (let step = 0; step < STEPS_PER_ITERATION; step++) {
       flexibleSpans.forEach(applyForces);
       resolveCollisions(flexibleSpans, contacts, poles);
     }
