@@ -31,6 +31,11 @@ const appInfoSchema = z.object({
   }),
   NSCameraUsageDescription: usageDescriptionSchema,
   NSLocationAlwaysAndWhenInUseUsageDescription: usageDescriptionSchema,
+  // react-native-permissions requires it, although the app only checks the accuracy.
+  NSLocationTemporaryUsageDescriptionDictionary: z.record(
+    z.string(),
+    usageDescriptionSchema,
+  ),
   NSLocationWhenInUseUsageDescription: usageDescriptionSchema,
   NSMicrophoneUsageDescription: usageDescriptionSchema,
   NSMotionUsageDescription: usageDescriptionSchema,
