@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 import { computeDistanceM } from '../../src/domain/geodesy/greatCircle';
 import { parseGpx } from '../../src/domain/gpx/parseGpx';
-import { chooseGpxFile, pressButton, readDownload } from './support/actions';
+import { chooseFile, pressButton, readDownload } from './support/actions';
 import {
   computeLengthM,
-  createPlanGpx,
+  createPlanFile,
   createReplayFile,
   DAILY_POINTS,
 } from './support/fiveDayPlan';
@@ -64,10 +64,10 @@ test('a five-day trip is planned online, recorded offline and exported whole', a
 
   await test.step('import the routes', async () => {
     await pressButtons(phone, 'Map menu', /^Import GPX/);
-    await chooseGpxFile(
+    await chooseFile(
       page,
       () => pressButton(phone, 'Choose a GPX file'),
-      await createPlanGpx(),
+      await createPlanFile(),
     );
     await pressButton(phone, 'Import');
     await expect(phone.getByText('Added 5 routes.')).toBeVisible();
@@ -142,7 +142,12 @@ test('a five-day trip is planned online, recorded offline and exported whole', a
   });
 
   await test.step('export one segment for each day', async () => {
-    await pressButtons(phone, 'Go back', /^Trips/, /^Sunday morning/);
+    await pressButtons(
+      phone,
+      'Go back',
+      /^Trips/,
+      /^Sunday morning, 17–21 October/,
+    );
     const file = await readDownload(page, () =>
       pressButton(phone, 'Export GPX'),
     );

@@ -1,17 +1,21 @@
 import { expect } from '@playwright/test';
 import { createSampleGpx } from '../../dev/sampleData/createSampleGpx';
 import { parseGpx } from '../../src/domain/gpx/parseGpx';
-import { chooseGpxFile, pressButton, readDownload } from './support/actions';
+import { chooseFile, pressButton, readDownload } from './support/actions';
 import { test } from './support/fixtures';
 
 /** Starts on the Routes screen. */
-async function chooseFile(page, phone, xml) {
+async function openFile(page, phone, xml) {
   await pressButton(phone, 'Import GPX');
-  await chooseGpxFile(page, () => pressButton(phone, 'Choose a GPX file'), xml);
+  await chooseFile(
+    page,
+    () => pressButton(phone, 'Choose a GPX file'),
+    toGpxFile(xml),
+  );
 }
 
 async function importFile(page, phone, xml) {
-  await chooseFile(page, phone, xml);
+  await openFile(page, phone, xml);
   await pressButton(phone, 'Import');
   await expect(phone.getByText('Added 2 routes and 3 waypoints')).toBeVisible();
 }
@@ -54,7 +58,7 @@ test('a file that is imported twice is recognized', async ({ page, phone }) => {
   await importFile(page, phone, xml);
   await pressButton(phone, 'Open routes');
 
-  await chooseFile(page, phone, xml);
+  await openFile(page, phone, xml);
 
   await expect(
     phone.getByText('You already have all of this file'),
@@ -62,7 +66,7 @@ test('a file that is imported twice is recognized', async ({ page, phone }) => {
 });
 
 test('a truncated file saves nothing', async ({ page, phone }) => {
-  await chooseFile(page, phone, (await createSampleGpx()).slice(0, -2000));
+  await openFile(page, phone, (await createSampleGpx()).slice(0, -2000));
   await expect(phone.getByText('This file is cut short')).toBeVisible();
 
   await pressButton(phone, 'Go back');

@@ -1,7 +1,5 @@
-import { expect, type FileChooser, type Page } from '@playwright/test';
-import { pressButton } from './actions';
-
-type FileInput = Parameters<FileChooser['setFiles']>[0];
+import { expect, type Page } from '@playwright/test';
+import { chooseFile, pressButton, type FileInput } from './actions';
 
 /** The page object of the preview's control panel. */
 export class ControlPanel {
@@ -28,11 +26,11 @@ export class ControlPanel {
 
   /** Moves the phone to the file's first point. The replay starts paused. */
   async loadReplay(file: FileInput, speed: number) {
-    const [fileChooser] = await Promise.all([
-      this.page.waitForEvent('filechooser'),
-      this.pressButton('Choose GPX file'),
-    ]);
-    await fileChooser.setFiles(file);
+    await chooseFile(
+      this.page,
+      () => this.pressButton('Choose GPX file'),
+      file,
+    );
     await this.getControl('Speed (×)').selectOption(String(speed));
   }
 

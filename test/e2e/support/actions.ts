@@ -1,5 +1,12 @@
 import { readFile } from 'node:fs/promises';
-import type { FrameLocator, Locator, Page } from '@playwright/test';
+import type {
+  FileChooser,
+  FrameLocator,
+  Locator,
+  Page,
+} from '@playwright/test';
+
+export type FileInput = Parameters<FileChooser['setFiles']>[0];
 
 /** Presses the button whose accessible name is `name`, or matches it. */
 export function pressButton(
@@ -24,19 +31,23 @@ export async function readDownload(
   };
 }
 
-/** Answers the file dialog that `openDialog` opens with a GPX file. */
-export async function chooseGpxFile(
+/** Answers the file dialog that `openDialog` opens. */
+export async function chooseFile(
   page: Page,
   openDialog: () => Promise<void>,
-  xml: string,
+  file: FileInput,
 ) {
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     openDialog(),
   ]);
-  await fileChooser.setFiles({
-    name: 'walnut-ridge.gpx',
+  await fileChooser.setFiles(file);
+}
+
+export function toGpxFile(xml: string): FileInput {
+  return {
+    name: 'hike.gpx',
     mimeType: 'application/gpx+xml',
     buffer: Buffer.from(xml),
-  });
+  };
 }

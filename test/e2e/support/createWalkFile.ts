@@ -1,5 +1,6 @@
 import { DEFAULT_TIME_MS } from '../../../dev/fakes/FakeClock';
 import { DEFAULT_POSITION } from '../../../dev/fakes/FakeLocationSource';
+import { toGpxFile } from './actions';
 
 const METRES_PER_DEGREE_OF_LATITUDE = 111_000;
 const POINT_SPACING_M = 2.5;
@@ -16,12 +17,5 @@ export function createWalkFile(distanceM: number) {
     return `<trkpt lat="${lat}" lon="${DEFAULT_POSITION.lon}"><ele>812</ele><time>${time.toISOString()}</time></trkpt>`;
   });
   const xml = `<gpx version="1.1" creator="test" xmlns="http://www.topografix.com/GPX/1/1"><trk><trkseg>${points.join('')}</trkseg></trk></gpx>`;
-  return {
-    file: {
-      name: 'walk.gpx',
-      mimeType: 'application/gpx+xml',
-      buffer: Buffer.from(xml),
-    },
-    pointCount,
-  };
+  return { file: toGpxFile(xml), pointCount };
 }

@@ -6,6 +6,7 @@ import {
 } from '../../../dev/sampleData/sampleTrails';
 import { computeDistanceM } from '../../../src/domain/geodesy/greatCircle';
 import { writeGpx } from '../../../src/domain/gpx/writeGpx';
+import { toGpxFile } from './actions';
 
 /** The points of each day. A day starts at the camp where the previous one ended. */
 export const DAILY_POINTS = [0, 1, 2, 3, 4].map((dayIndex) =>
@@ -13,23 +14,19 @@ export const DAILY_POINTS = [0, 1, 2, 3, 4].map((dayIndex) =>
 );
 
 /** A route planner's file, with one route for each day. */
-export function createPlanGpx() {
+export async function createPlanFile() {
   const routes = DAILY_POINTS.map((points, dayIndex) => ({
     name: `Day ${dayIndex + 1}`,
     pointBatches: [points],
   }));
-  return text(writeGpx({ routes }));
+  return toGpxFile(await text(writeGpx({ routes })));
 }
 
 export async function createReplayFile(points) {
   const xml = await text(
     writeGpx({ tracks: [{ name: 'Replay', pointBatches: [points] }] }),
   );
-  return {
-    name: 'replay.gpx',
-    mimeType: 'application/gpx+xml',
-    buffer: Buffer.from(xml),
-  };
+  return toGpxFile(xml);
 }
 
 export function computeLengthM(points) {
