@@ -18,6 +18,7 @@ async function renderRouteAt(eastM) {
     route: 'FollowRoute',
     params: { routeId: 'east' },
   });
+  await screen.findByLabelText(/^To the end/);
   await runInAct(() => services.location.emitFix(toPosition(eastM, 0)));
 }
 
