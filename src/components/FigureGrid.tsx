@@ -1,4 +1,4 @@
-import { Children, Fragment, type ReactNode } from 'react';
+import { Children, Fragment, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { SPACING } from '../theme/metrics';
@@ -6,18 +6,15 @@ import { useTheme } from '../theme/theme';
 import { splitIntoBatches } from '../utils/arrays';
 import { Divider } from './Divider';
 
-interface FigureGridProps {
-  columnCount?: 2 | 3;
-  children: ReactNode;
-}
+const COLUMN_COUNT = 3;
 
 /** Rows of `Figure`s. Large text has two columns, or one in a narrow window. */
-export function FigureGrid({ columnCount = 3, children }: FigureGridProps) {
+export function FigureGrid({ children }: PropsWithChildren) {
   const { isLargeText } = useTheme();
   const largeTextColumnCount = useIsNarrowWindow() ? 1 : 2;
   const rows = splitIntoBatches(
     Children.toArray(children),
-    isLargeText ? largeTextColumnCount : columnCount,
+    isLargeText ? largeTextColumnCount : COLUMN_COUNT,
   );
   return (
     <View style={styles.grid}>

@@ -27,7 +27,7 @@ export const MAP_PALETTES: Record<ThemeName, MapPalette> = {
   dark: {
     ...LIGHT_PALETTE,
     blank: dark.backgroundTop,
-    dimmerOpacity: 0.55,
+    dimmerOpacity: 0.48,
     casing: dark.backgroundTop,
     track: dark.accent,
     route: '#E3A9F7',

@@ -2,11 +2,11 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { computeAreaKm2 } from '../../domain/map/bounds';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useStores } from '../../hooks/useStores';
 import type { MapRegion } from '../../storage/records/mapRegion';
 import { SPACING } from '../../theme/metrics';
-import { useTheme } from '../../theme/theme';
 import { formatBytes } from '../../utils/numbers';
 import { formatDate } from '../../utils/timeFormat';
 import { AppText } from '../AppText';
@@ -34,7 +34,7 @@ export const RegionCard = observer(function RegionCard({
   menu,
 }: RegionCardProps) {
   const { device, preferences, regions, time } = useStores();
-  const { isLargeText } = useTheme();
+  const isCompact = useIsCompactLayout();
   const { advice, ...status } = describeRegionStatus(region, device.isOnline);
   const size = formatBytes(region.sizeBytes);
   const details = [
@@ -60,11 +60,11 @@ export const RegionCard = observer(function RegionCard({
           onPress={() => onPress()}
         >
           <View style={styles.titleRow}>
-            {!isLargeText && (
-              <IconBadge icon="map-outline" tone={status.tone} />
-            )}
+            {!isCompact && <IconBadge icon="map-outline" tone={status.tone} />}
             <View style={styles.title}>
-              <AppText variant="heading">{region.name}</AppText>
+              <AppText variant="heading" style={styles.name}>
+                {region.name}
+              </AppText>
               <AppText variant="caption" color="textMuted">
                 {details
                   .map((detail) => detail.replaceAll(' ', NO_BREAK_SPACE))
@@ -99,6 +99,7 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   summary: { gap: SPACING.sm },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  title: { flex: 1, marginRight: SPACING.xl },
-  menu: { position: 'absolute', top: -SPACING.xs, right: -SPACING.md },
+  title: { flex: 1 },
+  name: { marginRight: SPACING.xl },
+  menu: { position: 'absolute', top: -SPACING.md, right: -SPACING.md },
 });

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
+  createPressureSamples,
+  seedPressureSamples,
   seedSampleConditions,
   seedStorm,
 } from '../../../dev/sampleData/seedConditions';
@@ -36,6 +38,19 @@ describe('storm watch', () => {
     await renderBarometer(seedSampleConditions);
 
     expect(screen.getByText(/Storms can arrive without one/)).toBeVisible();
+  });
+
+  it('still warns after the fall has stopped', async () => {
+    await renderBarometer((services) => {
+      const nowMs = services.clock.getNowMs();
+      seedPressureSamples(services, createPressureSamples(nowMs, 3), {
+        lastStormAt: '2027-10-16T16:42:00Z',
+      });
+    });
+
+    expect(
+      screen.getByText('Pressure was falling fast at 12:42'),
+    ).toBeVisible();
   });
 
   it('qualifies the warning when the altitude is unknown', async () => {

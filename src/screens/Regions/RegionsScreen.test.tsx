@@ -59,7 +59,7 @@ describe('RegionsScreen', () => {
     await pressButton('Delete map');
 
     expect(services.tiles.packs.has('walnut-ridge')).toBe(false);
-    expect(screen.getByLabelText('Maps 49 MB')).toBeVisible();
+    expect(screen.getByText('1 map · 18.4 GB free')).toBeVisible();
   });
 
   it('downloads a missing map again', async () => {

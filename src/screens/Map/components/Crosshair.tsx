@@ -3,18 +3,27 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { MapController } from '../../../components/map/MapController';
 import { useMapPalette } from '../../../components/map/useMapPalette';
+import { computeDistanceM } from '../../../domain/geodesy/greatCircle';
+import type { LatLon } from '../../../domain/geodesy/LatLon';
 import { useIsCenteredOnUser } from './useIsCenteredOnUser';
 
 const CROSSHAIR_PATH = 'M16 2v7M16 23v7M2 16h7M23 16h7';
+const MARKER_TOLERANCE_M = 1;
 
-/** Marks the centre of the map, unless the position dot does. */
+/** Marks the centre of the map, unless the position dot or `marker` does. */
 export const Crosshair = observer(function Crosshair({
   controller,
+  marker,
 }: {
   controller: MapController;
+  marker: LatLon | undefined;
 }) {
   const palette = useMapPalette();
-  if (useIsCenteredOnUser(controller)) {
+  const isCenteredOnUser = useIsCenteredOnUser(controller);
+  const isCenteredOnMarker =
+    marker !== undefined &&
+    computeDistanceM(marker, controller.camera.center) < MARKER_TOLERANCE_M;
+  if (isCenteredOnUser || isCenteredOnMarker) {
     return null;
   }
   return (

@@ -57,7 +57,7 @@ export function InteractiveMap({ target }: { target: MapTarget }) {
           ]}
         />
       )}
-      <Crosshair controller={controller} />
+      <Crosshair controller={controller} marker={target?.marker} />
       <FontScaleLimit maxFontScale={MAX_CONTROL_FONT_SCALE}>
         <View
           style={[

@@ -16,6 +16,7 @@ import { useStores } from '../../../hooks/useStores';
 import { openRoute } from '../../../navigation/openRoute';
 import type { Trip } from '../../../storage/records/trip';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { SPACING } from '../../../theme/metrics';
 
 export const LastTripSummary = observer(function LastTripSummary({
   trip,
@@ -58,5 +59,5 @@ export const LastTripSummary = observer(function LastTripSummary({
 const useStyles = createThemedStyles(({ fontScale }) => ({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   title: { flexGrow: 1, flexBasis: 160 * fontScale },
-  link: { flexDirection: 'row', alignItems: 'center' },
+  link: { flexDirection: 'row', alignItems: 'center', marginLeft: -SPACING.md },
 }));

@@ -1,9 +1,13 @@
 import { observer } from 'mobx-react-lite';
 import { Card } from '../../../components/Card';
+import { CardHeader } from '../../../components/CardHeader';
 import { Divider } from '../../../components/Divider';
 import { Figure } from '../../../components/Figure';
 import { FigureGrid } from '../../../components/FigureGrid';
-import { UNKNOWN_FIGURE } from '../../../components/trips/tripFormat';
+import {
+  formatDurationFigure,
+  UNKNOWN_FIGURE,
+} from '../../../components/trips/tripFormat';
 import { useStores } from '../../../hooks/useStores';
 import { formatTimer } from '../../../utils/timeFormat';
 
@@ -16,16 +20,22 @@ export const LiveFigures = observer(function LiveFigures() {
   }
   return (
     <Card>
-      <Figure
-        isLarge
-        label="Distance"
-        {...formatter.formatDistance(trip.distanceM)}
-      />
+      <CardHeader>
+        <Figure
+          isLarge
+          label="Distance"
+          {...formatter.formatDistance(trip.distanceM)}
+        />
+        <Figure
+          label="Elapsed"
+          value={formatTimer(recording.elapsedMs)}
+          align="right"
+        />
+      </CardHeader>
       <Divider />
-      <FigureGrid columnCount={2}>
-        <Figure label="Elapsed" value={formatTimer(recording.elapsedMs)} />
+      <FigureGrid>
         <Figure label="Gain" {...formatter.formatLength(trip.gainM)} />
-        <Figure label="Moving" value={formatTimer(trip.movingTimeMs)} />
+        <Figure label="Moving" {...formatDurationFigure(trip.movingTimeMs)} />
         <Figure
           label="Speed"
           {...(speedMps === null

@@ -5,6 +5,7 @@ import { Chip } from '../../../components/Chip';
 import { drawBox, type PixelBox } from '../../../domain/map/selectionBox';
 import type { PlanePoint } from '../../../domain/track/planeProjection';
 import type { Size } from '../../../hooks/useLayoutSize';
+import { FontScaleLimit } from '../../../theme/FontScaleLimit';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
 
 interface DrawingSurfaceProps {
@@ -40,7 +41,9 @@ export function DrawingSurface({
   return (
     <GestureDetector gesture={gesture}>
       <View style={[StyleSheet.absoluteFill, styles.surface]}>
-        <Chip icon="gesture-swipe" label="Drag across your area" />
+        <FontScaleLimit maxFontScale={1.3}>
+          <Chip icon="gesture-swipe" label="Drag across your area" />
+        </FontScaleLimit>
       </View>
     </GestureDetector>
   );

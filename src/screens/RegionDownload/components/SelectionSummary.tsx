@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Figure } from '../../../components/Figure';
 import { FigureGrid } from '../../../components/FigureGrid';
 import { ListCard } from '../../../components/ListCard';
-import { ByteFigure } from '../../../components/regions/ByteFigure';
+import { formatByteFigure } from '../../../components/regions/formatByteFigure';
+import { UNKNOWN_FIGURE } from '../../../components/trips/tripFormat';
 import { computeAreaKm2 } from '../../../domain/map/bounds';
 import { estimateSizeBytes } from '../../../domain/map/regionRules';
 import { useStores } from '../../../hooks/useStores';
@@ -30,8 +31,16 @@ export const SelectionSummary = observer(function SelectionSummary({
             label="Area"
             {...formatter.formatArea(computeAreaKm2(extent.bounds))}
           />
-          <ByteFigure label="Est. size" byteCount={estimateSizeBytes(extent)} />
-          <ByteFigure label="Free space" byteCount={availableBytes} />
+          <Figure
+            label="Est. size"
+            {...formatByteFigure(estimateSizeBytes(extent))}
+          />
+          <Figure
+            label="Free space"
+            {...(availableBytes === null
+              ? UNKNOWN_FIGURE
+              : formatByteFigure(availableBytes))}
+          />
         </FigureGrid>
       </View>
       <ZoomRangeRow selection={selection} />

@@ -1,19 +1,22 @@
 import { observer } from 'mobx-react-lite';
-import { Card } from '../../../components/Card';
-import { Columns } from '../../../components/Columns';
-import { ByteFigure } from '../../../components/regions/ByteFigure';
+import { formatByteFigure } from '../../../components/regions/formatByteFigure';
 import { useFreeSpaceBytes } from '../../../components/regions/useFreeSpaceBytes';
+import { TotalCard } from '../../../components/TotalCard';
 import { useStores } from '../../../hooks/useStores';
+import { formatBytes, formatCount } from '../../../utils/numbers';
 
 export const StorageSummary = observer(function StorageSummary() {
   const { regions } = useStores();
   const freeSpaceBytes = useFreeSpaceBytes();
+  const countText = formatCount(regions.sortedRegions.length, 'map');
   return (
-    <Card>
-      <Columns>
-        <ByteFigure label="Maps" byteCount={regions.totalSizeBytes} />
-        <ByteFigure label="Free space" byteCount={freeSpaceBytes} />
-      </Columns>
-    </Card>
+    <TotalCard
+      {...formatByteFigure(regions.totalSizeBytes)}
+      caption={
+        freeSpaceBytes === null
+          ? countText
+          : `${countText} · ${formatBytes(freeSpaceBytes)} free`
+      }
+    />
   );
 });

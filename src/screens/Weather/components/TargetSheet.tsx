@@ -2,10 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { CollectionLoader } from '../../../components/CollectionLoader';
 import { Hint } from '../../../components/Hint';
-import { Icon, type IconName } from '../../../components/Icon';
-import { IconBadge } from '../../../components/IconBadge';
 import { ListCard } from '../../../components/ListCard';
-import { ListRow } from '../../../components/ListRow';
 import { toForecastTarget } from '../../../components/regions/regionForecast';
 import {
   Sheet,
@@ -15,17 +12,12 @@ import { TextField } from '../../../components/TextField';
 import { getWaypointIcon } from '../../../data/waypointIcons';
 import { useStores } from '../../../hooks/useStores';
 import type { AppStores } from '../../../stores/AppStores';
-import type { ForecastTarget } from '../../../stores/ForecastStore';
 import { formatNumber } from '../../../utils/numbers';
-import { formatUpdateStamp, getTargetName } from './forecastTexts';
+import { getTargetName } from './forecastTexts';
+import { TargetRow, type TargetOption } from './TargetRow';
 
 /** A GPX import can add thousands of waypoints, so a longer list is searched. */
 const MAX_ROW_COUNT = 20;
-
-interface TargetOption {
-  target: ForecastTarget;
-  icon: IconName;
-}
 
 type CloseProps = Pick<SheetVisibilityProps, 'onClose'>;
 
@@ -51,42 +43,6 @@ function listDestinations({
     ...options.filter(({ target }) => forecast.findCache(target) === null),
   ];
 }
-
-const TargetRow = observer(function TargetRow({
-  target,
-  icon,
-  onClose,
-}: TargetOption & CloseProps) {
-  const { device, forecast, time } = useStores();
-  const cache = forecast.findCache(target);
-  const title = getTargetName(target);
-  if (cache === null && !device.isOnline) {
-    return (
-      <ListRow
-        title={title}
-        detail="Connect to download"
-        leading={<IconBadge icon={icon} tone="neutral" />}
-      />
-    );
-  }
-  const savedIcon = cache === forecast.cache ? 'check' : 'chevron-right';
-  return (
-    <ListRow
-      title={title}
-      detail={
-        cache
-          ? formatUpdateStamp(cache.fetchedAt, time.coarseNowMs)
-          : 'Not downloaded'
-      }
-      leading={<IconBadge icon={icon} />}
-      trailing={<Icon name={cache ? savedIcon : 'download-outline'} />}
-      onPress={() => {
-        void forecast.selectTarget(target);
-        onClose();
-      }}
-    />
-  );
-});
 
 const UserTargetCard = observer(function UserTargetCard({
   onClose,
