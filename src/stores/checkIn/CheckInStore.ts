@@ -96,7 +96,7 @@ export class CheckInStore {
       .enqueue(() => this.recoverLostRecord())
       .catch((error: unknown) => logError('Recovering the check-in', error));
     reaction(
-      () => [this.record, device.isForeground],
+      () => [this.record, this.repository.isUnreadable, device.isForeground],
       () => void this.refreshAlarms(),
       { fireImmediately: true },
     );
@@ -168,6 +168,10 @@ export class CheckInStore {
     // The in-app alarm must not depend on a native call that may never return.
     this.scheduleRefresh();
     return this.alarmQueue.enqueue(async () => {
+      // An unreadable check-in may be running, so its alarms stay.
+      if (this.record === null && this.repository.isUnreadable) {
+        return;
+      }
       const isArmed = this.running?.acknowledgedAt === null;
       await this.scheduler.synchronize(isArmed ? this.running : null);
       if (this.hasSchedulingFailed) {

@@ -88,6 +88,17 @@ describe('a relaunch', () => {
     expect(listMinutes(services.notifications.scheduled)[0]).toBe(90);
   });
 
+  it('keeps the system alarms of a check-in that it cannot recover', async () => {
+    const services = createTestServices();
+    services.notifications.postError = new Error('Not allowed');
+    await launchWithCheckIn({ services });
+    services.storage.damagedKeys.add(CHECK_IN_RECORD.key);
+
+    await relaunchCheckIn(services);
+
+    expect(services.systemAlarms.timesMs[0]).toBe(getTimeAtMinute(90));
+  });
+
   it('recovers a check-in whose record is corrupt', async () => {
     const { services, checkIn } = await launchWithCheckIn();
     services.storage.entries.set(CHECK_IN_RECORD.key, '{"id":');
