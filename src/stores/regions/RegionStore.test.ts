@@ -134,6 +134,14 @@ describe('failures', () => {
     expect(getAlert()).toBeUndefined();
   });
 
+  it('ignores a retry while the download runs', async () => {
+    const { services, regions, getRegion, id } = await downloadHalf();
+
+    await regions.retryWithReducedZoom(getRegion(id));
+
+    expect(services.tiles.packs.has(id)).toBe(true);
+  });
+
   it('resumes a failed download from its progress after a relaunch', async () => {
     const { services, id } = await downloadHalf();
     services.tiles.failureReason = 'network';

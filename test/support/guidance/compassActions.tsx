@@ -2,7 +2,7 @@ import { Profiler } from 'react';
 import { SCREENS } from '../../../src/navigation/screens';
 import { runInAct } from '../renderApp';
 
-export const SAMPLES_PER_SECOND = 30;
+const SAMPLES_PER_SECOND = 30;
 
 /** Sets the attitude, with a magnetic heading, and waits for the smoothing to settle. */
 export function pointPhone({ clock, orientation }, angles) {

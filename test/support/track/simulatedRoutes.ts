@@ -28,7 +28,7 @@ export const WINDING_WALK: SimulatedRoute = {
   }),
 };
 
-export const SWITCHBACKS: SimulatedRoute = {
+const SWITCHBACKS: SimulatedRoute = {
   name: '50 m switchbacks',
   durationS: 3600,
   getMotion: (timeS) => ({
