@@ -1,7 +1,12 @@
 import { expect } from '@playwright/test';
 import { createSampleGpx } from '../../dev/sampleData/createSampleGpx';
 import { parseGpx } from '../../src/domain/gpx/parseGpx';
-import { chooseFile, pressButton, readDownload } from './support/actions';
+import {
+  chooseFile,
+  pressButton,
+  readDownload,
+  toGpxFile,
+} from './support/actions';
 import { test } from './support/fixtures';
 
 /** Starts on the Routes screen. */
