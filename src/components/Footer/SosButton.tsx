@@ -13,7 +13,8 @@ export const SosButton = observer(function SosButton() {
   const styles = useStyles();
   const { entitlement, sos } = useStores();
   const navigation = useAppNavigation();
-  const openGetHelp = () => openRoute(navigation, 'GetHelp');
+  // `openRoute` would close a guide or Retrace that was opened from Get help.
+  const openGetHelp = () => navigation.navigate('GetHelp');
   const { touchableProps, fillStyle } = useHoldGesture({
     actionLabel: 'Start SOS',
     onComplete: () => {

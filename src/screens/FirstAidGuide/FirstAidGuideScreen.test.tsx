@@ -139,6 +139,17 @@ describe('FirstAidGuideScreen', () => {
     expect(screen.getByText('Step 2 of 8')).toBeVisible();
   });
 
+  it('returns from Get help to the same step', async () => {
+    await renderApp({ route: 'GetHelp' });
+    await pressButton('Bleeding');
+    await advanceSteps(2);
+
+    await pressButton('Get help');
+    await pressButton('Go back');
+
+    expect(screen.getByText(/^Step 3 of/)).toBeVisible();
+  });
+
   it('keeps the screen awake', async () => {
     const { services } = await renderGuide('burns');
 
