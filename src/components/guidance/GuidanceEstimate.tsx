@@ -66,9 +66,9 @@ export const GuidanceEstimate = observer(function GuidanceEstimate({
     <>
       <Card>
         <Columns>
-          <Figure label="Climb left" {...climb} />
           <Figure label="Walking" {...formatWalkingTime(walkingTimeMs)} />
           <Figure label="Arrive" value={formatter.formatTime(arrivalMs)} />
+          <Figure label="Climb left" {...climb} />
         </Columns>
       </Card>
       {margin && (

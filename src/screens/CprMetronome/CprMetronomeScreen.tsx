@@ -76,7 +76,7 @@ export const CprMetronomeScreen = observer(function CprMetronomeScreen({
       </Card>
       <Columns>
         <Button
-          label="Adult steps"
+          label="Adult CPR"
           icon="human-male"
           variant="secondary"
           onPress={() =>
@@ -84,7 +84,7 @@ export const CprMetronomeScreen = observer(function CprMetronomeScreen({
           }
         />
         <Button
-          label="Child steps"
+          label="Child CPR"
           icon="human-child"
           variant="secondary"
           onPress={() =>

@@ -35,7 +35,7 @@ const TEXT_FIELDS = [
   {
     key: 'medications',
     label: 'Medications',
-    placeholder: 'What you take, the dose and where you keep it',
+    placeholder: 'Name, dose and where you keep it',
   },
 ] as const;
 

@@ -94,7 +94,7 @@ export const CheckInForm = observer(function CheckInForm() {
       />
       <TextField
         label="Route and party"
-        placeholder="Your route, companions and vehicle"
+        placeholder="Trail, people and where you parked"
         multiline
         value={note}
         errorMessage={validateNote(note)}
