@@ -23,6 +23,7 @@ import { ROUTE_SCENARIOS } from './routeScenarios';
 import type { Scenario } from './Scenario';
 import { SEARCH_SCENARIOS } from './searchScenarios';
 import { SETTINGS_SCENARIOS } from './settingsScenarios';
+import { SHEET_SCENARIOS } from './sheetScenarios';
 import { SKY_SCENARIOS } from './skyScenarios';
 import { SOS_SCENARIOS } from './sosScenarios';
 import { SUN_MOON_SCENARIOS } from './sunMoonScenarios';
@@ -62,4 +63,5 @@ export const SCENARIOS: readonly Scenario[] = [
   ...IDENTIFIER_SCENARIOS,
   ...SETTINGS_SCENARIOS,
   ...BACKUP_SCENARIOS,
+  ...SHEET_SCENARIOS,
 ];

@@ -12,5 +12,6 @@ export const SEARCH_SCENARIOS: Scenario[] = [
   { name: 'search/empty', route: 'Search', isKeyboardOpen: true },
   createSearchScenario('guides', 'cold'),
   createSearchScenario('knots', 'tie tarp'),
+  createSearchScenario('tools', 'signal'),
   createSearchScenario('noResults', 'qzxqzx'),
 ];

@@ -1,4 +1,4 @@
-import type { TextInputProps, TextStyle } from 'react-native';
+import { Platform, type TextInputProps, type TextStyle } from 'react-native';
 import { BUTTON_HEIGHT } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { getTextStyle, type TextVariant } from '../theme/typography';
@@ -16,7 +16,11 @@ export function useTextInputTheme(variant: TextVariant): {
       allowFontScaling: false,
       keyboardAppearance: isDark ? 'dark' : 'light',
       placeholderTextColor: colors.textMuted,
-      selectionColor: colors.accent,
+      cursorColor: colors.accent,
+      selectionHandleColor: colors.accent,
+      // iOS makes the highlight translucent. Android does not, which hides the night theme's text.
+      selectionColor:
+        Platform.OS === 'android' ? `${colors.accent}55` : colors.accent,
     },
     textStyle: {
       minHeight: BUTTON_HEIGHT,

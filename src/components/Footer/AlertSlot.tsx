@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     minHeight: BUTTON_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: 6,
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.card,
     borderWidth: 1,

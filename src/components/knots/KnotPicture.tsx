@@ -7,7 +7,7 @@ import { FONT_FAMILIES } from '../../theme/typography';
 import { KnotStroke } from './KnotStroke';
 
 /** In a smaller picture, labels stay as large as they are at this size. */
-const MIN_LABELLED_SIZE = 240;
+const MIN_LABELLED_SIZE = 220;
 
 interface KnotPictureProps {
   drawing: KnotDrawing;

@@ -3,7 +3,6 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { ConfirmSheet } from './ConfirmSheet';
 
@@ -23,10 +22,7 @@ export function DiscardChangesSheet({
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
-  usePreventRemove(hasChanges, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
 
   return (
     <ConfirmSheet

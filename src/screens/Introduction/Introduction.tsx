@@ -33,12 +33,12 @@ export function Introduction() {
       header={
         <View style={styles.header}>
           <Logo size={42} />
-          <FontScaleLimit maxFontScale={1.1}>
+          <FontScaleLimit maxFontScale={1.3}>
             <AppText variant="title" style={styles.title}>
               Backbearing
             </AppText>
+            <Button label="Skip" variant="text" onPress={finishIntroduction} />
           </FontScaleLimit>
-          <Button label="Skip" variant="text" onPress={finishIntroduction} />
         </View>
       }
       actions={

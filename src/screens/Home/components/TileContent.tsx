@@ -52,26 +52,33 @@ export function TileContent({ tool, value }: TileContentProps) {
       </View>
     );
   }
+  if (!hasRegularWidth) {
+    return (
+      <View style={styles.narrowColumn}>
+        {icon}
+        <View>
+          {name}
+          {value && <TileReadout value={value} variant="captionStrong" />}
+        </View>
+      </View>
+    );
+  }
   return (
     <View style={styles.column}>
       <View style={styles.iconRow}>
         {icon}
-        {value && hasRegularWidth && (
+        {value && (
           <TileReadout value={value} variant="captionStrong" align="right" />
         )}
       </View>
-      <View>
-        {value && !hasRegularWidth && (
-          <TileReadout value={value} variant="captionStrong" />
-        )}
-        {name}
-      </View>
+      {name}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   column: { flexGrow: 1, justifyContent: 'space-between' },
+  narrowColumn: { gap: SPACING.md },
   iconRow: { flexDirection: 'row', alignItems: 'flex-start' },
   wideRow: {
     flexGrow: 1,

@@ -11,7 +11,7 @@ import type { Waypoint } from '../../../storage/records/waypoint';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { SPACING } from '../../../theme/metrics';
 
-interface WaypointRowProps {
+interface WaypointListItemProps {
   waypoint: Waypoint;
   onSelect(waypointId: string): void;
 }
@@ -19,7 +19,7 @@ interface WaypointRowProps {
 export const WaypointListItem = observer(function WaypointListItem({
   waypoint,
   onSelect,
-}: WaypointRowProps) {
+}: WaypointListItemProps) {
   const styles = useStyles();
   const { formatter } = useStores().preferences;
   const offset = useWaypointOffset(waypoint);
