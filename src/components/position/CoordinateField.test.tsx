@@ -5,7 +5,7 @@ import {
   runInAct,
   typeText,
 } from '../../../test/support/renderApp';
-import { renderAsScreen } from '../../../test/support/renderAsScreen';
+import { renderInScreen } from '../../../test/support/renderInScreen';
 import { useLocationWatch } from '../../hooks/useLocationWatch';
 import { MS_PER_MINUTE } from '../../utils/timeConstants';
 import { Button } from '../Button';
@@ -34,9 +34,9 @@ function FormScreen(formProps) {
 
 async function renderForm(initialPosition) {
   const onSave = jest.fn();
-  const { services } = await renderAsScreen(
-    <FormScreen initialPosition={initialPosition} onSave={onSave} />,
-  );
+  const { services } = await renderInScreen(() => (
+    <FormScreen initialPosition={initialPosition} onSave={onSave} />
+  ));
   await runInAct(() => services.location.emitFix());
   return { services, onSave };
 }

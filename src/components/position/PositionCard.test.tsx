@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton, runInAct } from '../../../test/support/renderApp';
-import { renderAsScreen } from '../../../test/support/renderAsScreen';
+import { renderInScreen } from '../../../test/support/renderInScreen';
 import { MS_PER_MINUTE } from '../../utils/timeConstants';
 import { PositionCard } from './PositionCard';
 
 describe('PositionCard', () => {
   it('says why there is no position', async () => {
-    await renderAsScreen(<PositionCard />);
+    await renderInScreen(PositionCard);
 
     expect(screen.getByText('Waiting for GPS')).toBeOnTheScreen();
   });
@@ -18,7 +18,7 @@ describe('PositionCard', () => {
   ])(
     'describes the fix when the clock moves by %d minutes',
     async (offsetMin, expectedName) => {
-      const { services } = await renderAsScreen(<PositionCard />);
+      const { services } = await renderInScreen(PositionCard);
       const { clock, location } = services;
 
       await runInAct(() => {
@@ -33,7 +33,7 @@ describe('PositionCard', () => {
   );
 
   it('opens Position', async () => {
-    const { services, navigation } = await renderAsScreen(<PositionCard />);
+    const { services, navigation } = await renderInScreen(PositionCard);
     await runInAct(() => services.location.emitFix());
 
     await pressButton(/^Your position/);
