@@ -27,7 +27,6 @@ export default defineConfig(({ mode }) => ({
     // Vite reloads the page when it discovers a dependency after start-up.
     include: [
       '@litertjs/core',
-      '@react-native-community/slider',
       'axios',
       'dayjs',
       'magvar',
