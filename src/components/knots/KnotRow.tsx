@@ -1,17 +1,14 @@
 import { observer } from 'mobx-react-lite';
-import { useMemo } from 'react';
 import { View } from 'react-native';
 import type { Knot } from '../../data/knots/Knot';
-import { KNOT_STEPS } from '../../data/knots/knotSteps';
-import { createKnotDrawing } from '../../domain/knots/knotDrawing';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useStores } from '../../hooks/useStores';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS } from '../../theme/metrics';
-import { getElement } from '../../utils/arrays';
 import { ListRow } from '../ListRow';
 import { KnotPicture } from './KnotPicture';
+import { useFinishedDrawing } from './useFinishedDrawing';
 
 const THUMBNAIL_SIZE = 96;
 const COMPACT_THUMBNAIL_SIZE = 76;
@@ -20,26 +17,25 @@ export const KnotRow = observer(function KnotRow({ knot }: { knot: Knot }) {
   const styles = useStyles();
   const { preferences } = useStores();
   const navigation = useAppNavigation();
-  const isCompact = useIsCompactLayout();
-  const drawing = useMemo(() => {
-    const steps = KNOT_STEPS[knot.id];
-    return createKnotDrawing({
-      ...getElement(steps, steps.length - 1).diagram,
-      arrows: [],
-    });
-  }, [knot.id]);
+  const size = useIsCompactLayout() ? COMPACT_THUMBNAIL_SIZE : THUMBNAIL_SIZE;
+  const drawing = useFinishedDrawing(knot.id);
 
   return (
     <ListRow
       title={knot.name}
       detail={knot.summary}
       leading={
-        <View aria-hidden style={styles.thumbnail}>
-          <KnotPicture
-            drawing={drawing}
-            size={isCompact ? COMPACT_THUMBNAIL_SIZE : THUMBNAIL_SIZE}
-            isMirrored={preferences.settings.isLeftHanded ?? false}
-          />
+        <View
+          aria-hidden
+          style={[styles.thumbnail, { width: size, height: size }]}
+        >
+          {drawing && (
+            <KnotPicture
+              drawing={drawing}
+              size={size}
+              isMirrored={preferences.settings.isLeftHanded ?? false}
+            />
+          )}
         </View>
       }
       onPress={() => navigation.navigate('KnotGuide', { knotId: knot.id })}
