@@ -17,6 +17,7 @@ import { ForecastStore } from './ForecastStore';
 import { ForegroundServiceStore } from './ForegroundServiceStore';
 import { GpxImportStore } from './gpxImport/GpxImportStore';
 import { GuidanceStore } from './guidance/GuidanceStore';
+import { RouteProgressStore } from './guidance/RouteProgressStore';
 import { HeadingStore } from './heading/HeadingStore';
 import { IdentifierStore } from './identifier/IdentifierStore';
 import { SightingStore } from './identifier/SightingStore';
@@ -78,6 +79,7 @@ export class AppStores {
   readonly widgets: WidgetStore;
   readonly heading: HeadingStore;
   readonly anchors: AnchorStore;
+  readonly routeProgress: RouteProgressStore;
   readonly guidance: GuidanceStore;
   readonly daylight: DaylightStore;
   readonly pressure: PressureStore;
@@ -118,6 +120,7 @@ export class AppStores {
     this.widgets = this.register(new WidgetStore(this));
     this.heading = this.register(new HeadingStore(this));
     this.anchors = this.register(new AnchorStore(this));
+    this.routeProgress = this.register(new RouteProgressStore(this));
     this.guidance = this.register(new GuidanceStore(this));
     this.daylight = this.register(new DaylightStore(this));
     this.pressure = this.register(new PressureStore(this));

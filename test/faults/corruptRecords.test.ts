@@ -28,6 +28,7 @@ const KEYS = [
   `points:trip:${SAMPLE_RECORDING_ID}:0`,
   'pressureHistory',
   `route:${SAMPLE_ROUTE_ID}`,
+  'routeProgress',
   'schemaVersion',
   'settings',
   'sighting:foxglove',

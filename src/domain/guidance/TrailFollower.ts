@@ -51,6 +51,8 @@ export interface Guidance {
   /** From the fix to `target`, clockwise from true north. */
   bearingDeg: number;
   distanceToTrailM: number;
+  /** Distance along the trail from its first point. */
+  progressM: number;
   /** Includes the distance to the trail when off it. */
   remainingDistanceM: number;
   /** Null for a trail without elevations. */
@@ -61,7 +63,7 @@ export interface Guidance {
 export class TrailFollower {
   private progress: TrailPoint;
   private target: TrailPoint;
-  private maxProgressM = 0;
+  private maxProgressM: number;
   private previousPosition: LatLon | null = null;
   private isOffTrail = false;
 
@@ -69,8 +71,10 @@ export class TrailFollower {
   constructor(
     private readonly trail: Trail,
     private readonly options: { skipsLoops: boolean },
+    initialProgressM = 0,
   ) {
-    this.progress = trail.start;
+    this.progress = trail.getPointAt(initialProgressM);
+    this.maxProgressM = this.progress.alongM;
     this.target = this.findTarget();
   }
 
@@ -97,6 +101,7 @@ export class TrailFollower {
       target,
       bearingDeg: computeBearingDeg(fix, target),
       distanceToTrailM: nearest.distanceM,
+      progressM: this.progress.alongM,
       remainingDistanceM: Math.max(
         approachM + end.alongM - this.progress.alongM,
         computeDistanceM(fix, end),

@@ -25,6 +25,7 @@ export type SessionDependencies = Pick<
   | 'location'
   | 'preferences'
   | 'recording'
+  | 'routeProgress'
   | 'routes'
   | 'trips'
 >;
@@ -89,10 +90,13 @@ export class GuidanceSession {
   }
 
   private followTrail(loadedTrail: LoadedTrail): void {
-    const { location, services } = this.stores;
-    const follower = new TrailFollower(loadedTrail.trail, {
-      skipsLoops: this.source.kind === 'trip',
-    });
+    const { location, routeProgress, services } = this.stores;
+    const { kind, id } = this.source;
+    const follower = new TrailFollower(
+      loadedTrail.trail,
+      { skipsLoops: kind === 'trip' },
+      kind === 'route' ? routeProgress.getProgressM(id) : 0,
+    );
     this.loadedTrail = loadedTrail;
     this.hasFailed = false;
     this.unsubscribeFromFixes = location.subscribeToFixes((fix) =>
@@ -111,5 +115,8 @@ export class GuidanceSession {
     this.fix = fix;
     this.guidance = follower.addFix(fix);
     this.warning.handleGuidance(this.guidance);
+    if (this.source.kind === 'route') {
+      this.stores.routeProgress.handleGuidance(this.source.id, this.guidance);
+    }
   }
 }

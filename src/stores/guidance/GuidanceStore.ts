@@ -17,7 +17,7 @@ export class GuidanceStore {
       session: observableRef,
       isGuiding: computed,
       startSession: action,
-      stopSession: action,
+      stopActiveSession: action,
     });
   }
 
@@ -56,11 +56,14 @@ export class GuidanceStore {
   }
 
   stopSession(source: TrailSource): void {
-    const session = this.findSession(source);
-    if (session !== null) {
-      session.stop();
-      this.session = null;
+    if (this.findSession(source) !== null) {
+      this.stopActiveSession();
     }
+  }
+
+  stopActiveSession(): void {
+    this.session?.stop();
+    this.session = null;
   }
 
   private getNotification(): ForegroundNotification | null {

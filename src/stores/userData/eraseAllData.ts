@@ -10,7 +10,8 @@ const KEPT_KEYS = [ENTITLEMENT_RECORD.key, SETTINGS_RECORD.key];
 
 /** Ends or awaits the work that would write records again after the erase. */
 async function stopWriters(stores: AppStores): Promise<void> {
-  const { checkIn, forecast, gpxImport, recording, restore } = stores;
+  const { checkIn, forecast, gpxImport, guidance, recording, restore } = stores;
+  guidance.stopActiveSession();
   await recording.stopTrip();
   await checkIn.resolveCheckIn();
   await when(

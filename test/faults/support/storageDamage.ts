@@ -1,6 +1,7 @@
 import { createFix } from '../../../dev/fakes/FakeLocationSource';
 import { seedCheckIn } from '../../../dev/sampleData/seedCheckIn';
 import { seedRecords } from '../../../dev/sampleData/seedRecords';
+import { SAMPLE_ROUTE_ID } from '../../../dev/sampleData/seedRoutes';
 import {
   SAMPLE_RECORDING_ID,
   seedRecording,
@@ -28,6 +29,7 @@ export async function createServicesWithEveryRecord() {
   seedRecords(services, {
     schemaVersion: 1,
     lastFix: createFix(),
+    routeProgress: { routeId: SAMPLE_ROUTE_ID, alongM: 500, updatedAt: now },
     treatmentTimes: [{ kind: 'tourniquet', recordedAt: now }],
     turnAroundNotifyAt: now,
     turnAroundMutedTripId: SAMPLE_RECORDING_ID,
