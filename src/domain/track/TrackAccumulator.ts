@@ -91,9 +91,9 @@ export class TrackAccumulator {
     return this.closeSegment();
   }
 
-  /** Returns the result of `endSegment` without ending it, for a periodic save. */
+  /** Returns the pending points and totals up to the last fix, for a periodic save. The segment continues. */
   previewSegmentEnd(): { points: TrackPoint[]; state: TrackAccumulatorState } {
-    const points = this.segment?.getFinalPoints() ?? [];
+    const points = this.segment?.getCheckpointPoints() ?? [];
     const copy = new TrackAccumulator(this.state);
     copy.lastPoint = this.lastPoint;
     copy.commitPoints(points);

@@ -19,7 +19,7 @@ import { summarizeTrack } from '../../domain/track/summarizeTrack';
 import { WRITE_RETRY_DELAY_MS } from '../../storage/WriteQueue';
 
 describe('a recording that is killed', () => {
-  it.each([31, 100, 207, 1003, 2511, 5200])(
+  it.each([12, 20, 31, 100, 207, 1003, 2511, 5200])(
     'loses at most 10 s after %i s',
     async (durationS) => {
       const { services, tripId } = await recordWalk(durationS);

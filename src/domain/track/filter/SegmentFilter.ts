@@ -62,6 +62,13 @@ export class SegmentFilter {
     ];
   }
 
+  /** Ends at the last fix even at rest, since movement may have begun and be unconfirmed. */
+  getCheckpointPoints(): TrackPoint[] {
+    return this.movement.isMoving(this.lastFix.timeMs)
+      ? this.getFinalPoints()
+      : [this.createPoint(this.lastFix)];
+  }
+
   private createPoint({ lat, lon }: LatLon): TrackPoint {
     return {
       lat: roundCoordinate(lat),
