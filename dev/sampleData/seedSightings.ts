@@ -10,17 +10,17 @@ import type { FakeServices } from '../fakes/createFakeServices';
 import { FakeImageDecoder } from '../fakes/FakeImageDecoder';
 import { FakeModelRuntime } from '../fakes/FakeModelRuntime';
 import { toDataUri } from './sampleDrawings';
-import { SAMPLE_FINDS } from './sampleFinds';
+import { SAMPLE_PHOTOS } from './samplePhotos';
 import { seedRecords } from './seedRecords';
 
-/** Saves a sample find. Its name is the sighting's id. */
+/** Saves a sighting of the sample photo `name`, which is also its id. */
 export async function seedSighting(
   services: FakeServices,
-  name: keyof typeof SAMPLE_FINDS,
+  name: keyof typeof SAMPLE_PHOTOS,
   ageMin = 0,
   fix: SightingPhoto['fix'] = { lat: 36.5031, lon: -84.2968, accuracyM: 5 },
 ): Promise<void> {
-  const { svg, subject, outputs } = SAMPLE_FINDS[name];
+  const { svg, subject, outputs } = SAMPLE_PHOTOS[name];
   const uri = toDataUri(svg);
   const runtime = new FakeModelRuntime();
   runtime.scriptedOutputs = outputs;

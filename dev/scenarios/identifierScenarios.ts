@@ -1,10 +1,10 @@
 import { SPECIES_MODEL_NAMES } from '../../src/domain/identifier/ImageModel';
 import { FLY_AGARIC_SVG, toDataUri } from '../sampleData/sampleDrawings';
 import {
-  SAMPLE_FINDS,
-  scriptFind,
-  type SampleFind,
-} from '../sampleData/sampleFinds';
+  SAMPLE_PHOTOS,
+  setUpSamplePhoto,
+  type SamplePhoto,
+} from '../sampleData/samplePhotos';
 import type { Scenario } from './Scenario';
 
 const DETAIL = {
@@ -12,13 +12,13 @@ const DETAIL = {
   params: { sightingId: 'foxglove' },
 } as const;
 
-function createResultScenario(name: string, find: SampleFind): Scenario {
+function createResultScenario(name: string, photo: SamplePhoto): Scenario {
   return {
     name: `identifier/${name}`,
     route: 'Identifier',
-    setUp: (services) => scriptFind(services, find),
+    setUp: (services) => setUpSamplePhoto(services, photo),
     async run({ stores }) {
-      await stores.identifier.chooseSubject(find.subject);
+      await stores.identifier.chooseSubject(photo.subject);
       await stores.identifier.identifyPickedPhoto();
     },
   };
@@ -33,7 +33,7 @@ function createCaptureScenario(
     name: `identifier/${name}`,
     route: 'Identifier',
     setUp(services) {
-      scriptFind(services, SAMPLE_FINDS.foxglove);
+      setUpSamplePhoto(services, SAMPLE_PHOTOS.foxglove);
       setUp?.(services);
     },
   };
@@ -76,24 +76,24 @@ export const IDENTIFIER_SCENARIOS: Scenario[] = [
     }),
     run: ({ stores }) => stores.identifier.identifyPickedPhoto(),
   },
-  createResultScenario('toxic', SAMPLE_FINDS.foxglove),
-  createResultScenario('lookalike', SAMPLE_FINDS.wildCarrot),
+  createResultScenario('toxic', SAMPLE_PHOTOS.foxglove),
+  createResultScenario('lookalike', SAMPLE_PHOTOS.wildCarrot),
   {
-    ...createResultScenario('lookalikeSheet', SAMPLE_FINDS.wildCarrot),
+    ...createResultScenario('lookalikeSheet', SAMPLE_PHOTOS.wildCarrot),
     steps: [{ press: 'Lookalikes' }],
   },
-  createResultScenario('uncertain', SAMPLE_FINDS.snake),
-  createResultScenario('fungus', SAMPLE_FINDS.fungus),
-  createResultScenario('toxicityUnknown', SAMPLE_FINDS.daisy),
+  createResultScenario('uncertain', SAMPLE_PHOTOS.snake),
+  createResultScenario('fungus', SAMPLE_PHOTOS.fungus),
+  createResultScenario('toxicityUnknown', SAMPLE_PHOTOS.daisy),
   {
     ...createResultScenario('wrongSubject', {
-      ...SAMPLE_FINDS.fungus,
+      ...SAMPLE_PHOTOS.fungus,
       subject: 'plant',
     }),
     steps: [{ scrollToText: 'Closest matches' }],
   },
   {
-    ...createResultScenario('saved', SAMPLE_FINDS.foxglove),
+    ...createResultScenario('saved', SAMPLE_PHOTOS.foxglove),
     steps: [{ press: 'Enlarge photo' }, { press: 'Save sighting' }],
   },
   {

@@ -1,5 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { SAMPLE_FINDS, scriptFind } from '../../../dev/sampleData/sampleFinds';
+import {
+  SAMPLE_PHOTOS,
+  setUpSamplePhoto,
+} from '../../../dev/sampleData/samplePhotos';
 import { createTestServices } from '../../../test/support/launchStores';
 import {
   pressButton,
@@ -9,15 +12,15 @@ import {
 
 const UNCERTAIN_TEXT = 'Uncertain — do not eat or touch';
 
-function renderIdentifier(findName, setUp = (_services) => undefined) {
+function renderIdentifier(photoName, setUp = (_services) => undefined) {
   const services = createTestServices();
-  scriptFind(services, SAMPLE_FINDS[findName]);
+  setUpSamplePhoto(services, SAMPLE_PHOTOS[photoName]);
   setUp(services);
   return renderApp({ services, route: 'Identifier' });
 }
 
-async function renderResult(findName, setUp = undefined) {
-  const app = await renderIdentifier(findName, setUp);
+async function renderResult(photoName, setUp = undefined) {
+  const app = await renderIdentifier(photoName, setUp);
   await pressButton('Take photo');
   await screen.findByText('Closest matches');
   return app;
@@ -163,8 +166,8 @@ describe('result', () => {
     ['foxglove', 'poisoning'],
     ['wildCarrot', 'poisoning'],
     ['snake', 'snakebite'],
-  ])('links %s to the %s guide', async (findName, guideId) => {
-    const { navigation } = await renderResult(findName);
+  ])('links %s to the %s guide', async (photoName, guideId) => {
+    const { navigation } = await renderResult(photoName);
 
     await pressButton('First aid');
 

@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { SAMPLE_FINDS, scriptFind } from '../../../dev/sampleData/sampleFinds';
+import {
+  SAMPLE_PHOTOS,
+  setUpSamplePhoto,
+} from '../../../dev/sampleData/samplePhotos';
 import { seedSighting } from '../../../dev/sampleData/seedSightings';
 import { createTestServices } from '../../../test/support/launchStores';
 import { pressButton, renderApp } from '../../../test/support/renderApp';
@@ -7,7 +10,7 @@ import { pressButton, renderApp } from '../../../test/support/renderApp';
 describe('SightingsScreen', () => {
   it('shows a sighting that was just saved', async () => {
     const { services } = await renderApp({ route: 'Sightings' });
-    scriptFind(services, SAMPLE_FINDS.foxglove);
+    setUpSamplePhoto(services, SAMPLE_PHOTOS.foxglove);
     expect(await screen.findByText('No sightings yet')).toBeVisible();
 
     await pressButton('Identify something');

@@ -1,5 +1,8 @@
 import { flushMicrotasks } from '../../../dev/fakes/FakeClock';
-import { SAMPLE_FINDS, scriptFind } from '../../../dev/sampleData/sampleFinds';
+import {
+  SAMPLE_PHOTOS,
+  setUpSamplePhoto,
+} from '../../../dev/sampleData/samplePhotos';
 import {
   createTestServices,
   launchStores,
@@ -10,7 +13,7 @@ const POSITION = { lat: 36.51, lon: -84.31 };
 
 async function launchIdentifier() {
   const services = createTestServices();
-  scriptFind(services, SAMPLE_FINDS.foxglove);
+  setUpSamplePhoto(services, SAMPLE_PHOTOS.foxglove);
   const { stores } = await launchStores(services);
   stores.location.acquire('status');
   return {

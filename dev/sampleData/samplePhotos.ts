@@ -11,13 +11,13 @@ import {
 } from './sampleDrawings';
 
 /** A drawing, with the probabilities that `FakeModelRuntime` returns for it. */
-export interface SampleFind {
+export interface SamplePhoto {
   svg: string;
   subject: Subject;
   outputs: ScriptedOutputs;
 }
 
-export const SAMPLE_FINDS = {
+export const SAMPLE_PHOTOS = {
   foxglove: {
     svg: FOXGLOVE_SVG,
     subject: 'plant',
@@ -73,12 +73,12 @@ export const SAMPLE_FINDS = {
       ],
     },
   },
-} satisfies Record<string, SampleFind>;
+} satisfies Record<string, SamplePhoto>;
 
 /** The camera and the picker return the drawing, so no real photo gets a scripted result. */
-export function scriptFind(
+export function setUpSamplePhoto(
   services: FakeServices,
-  { svg, outputs }: SampleFind,
+  { svg, outputs }: SamplePhoto,
 ): void {
   services.models.scriptedOutputs = outputs;
   services.photoPicker.nextPhotoPath = toDataUri(svg);
