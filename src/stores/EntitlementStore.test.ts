@@ -33,7 +33,7 @@ async function launchWithBilling(
   return { services, stores, entitlement: stores.entitlement };
 }
 
-function delayAnswer({ clock }, purchases, delayMs) {
+function delayResponse({ clock }, purchases, delayMs) {
   return () =>
     new Promise((resolve) =>
       clock.setTimeout(
@@ -202,7 +202,11 @@ describe('a purchase', () => {
       { isPro: false },
     );
     const delayMs = 2 * TRANSACTION_TIMEOUT_MS;
-    services.billing.purchase = delayAnswer(services, [PLAY_PURCHASE], delayMs);
+    services.billing.purchase = delayResponse(
+      services,
+      [PLAY_PURCHASE],
+      delayMs,
+    );
 
     const outcome = entitlement.purchaseProduct(PRODUCT_IDS.month);
     await services.clock.advanceBy(delayMs);
@@ -218,7 +222,7 @@ describe('a purchase', () => {
     );
     jest
       .spyOn(services.billing, 'currentEntitlement')
-      .mockImplementationOnce(delayAnswer(services, [], 5000));
+      .mockImplementationOnce(delayResponse(services, [], 5000));
     services.network.setOnline(true);
     await flushMicrotasks();
 
