@@ -21,7 +21,7 @@ function listKeys({ storage }) {
 }
 
 /** A populated phone with a recording, a check-in, a download, an export, a restore preview and a delivered notification. */
-async function launchBusyPhone() {
+async function launchWithActiveTasks() {
   const services = await createPopulatedServices();
   services.pressure.isPresent = false;
   services.tiles.isStalled = true;
@@ -64,7 +64,7 @@ it.each([
     ({ widgets }) => Object.values(widgets.snapshot).filter(Boolean).length,
   ],
 ])('removes the %s', async (_name, countCopies) => {
-  const { services, stores } = await launchBusyPhone();
+  const { services, stores } = await launchWithActiveTasks();
   expect(countCopies(services)).toBeGreaterThan(0);
 
   await eraseAllData(stores);
@@ -74,7 +74,7 @@ it.each([
 });
 
 it('leaves no record, also after the pending timers have run', async () => {
-  const { services, stores } = await launchBusyPhone();
+  const { services, stores } = await launchWithActiveTasks();
 
   await eraseAllData(stores);
   await services.clock.advanceBy(2 * MS_PER_MINUTE);
@@ -88,7 +88,7 @@ it.each([
   ['check-in', ({ checkIn }) => checkIn.record],
   ['forecast', ({ forecast }) => forecast.cache],
 ])('removes the %s from memory', async (_name, getValue) => {
-  const { stores } = await launchBusyPhone();
+  const { stores } = await launchWithActiveTasks();
   expect(getValue(stores)).not.toBeNull();
 
   await eraseAllData(stores);
