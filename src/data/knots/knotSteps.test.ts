@@ -57,8 +57,8 @@ describe.each(Object.entries(KNOT_STEPS))('%s', (_, steps) => {
         samples: sampleRope(rope),
       }));
       const { ropePlacements } = computeDrawOrder(ropes, diagram.poles);
-      const getLayer = ({ lineIndex, position }) =>
-        ropePlacements[lineIndex][Math.round(position)].layer;
+      const getLayer = ({ lineIndex, fractionalIndex }) =>
+        ropePlacements[lineIndex][Math.round(fractionalIndex)].layer;
       return findCrossings(ropes.map((rope) => rope.samples))
         .filter(({ over, under }) => getLayer(over) <= getLayer(under))
         .map((crossing) => ({ title, ...crossing }));

@@ -11,19 +11,20 @@ export function sampleRope({ points, width }) {
 function listPasses(crossings) {
   return crossings
     .flatMap(({ over, under }) => [
-      { ...over, side: 'over', other: under },
-      { ...under, side: 'under', other: over },
+      { ...over, side: 'over', otherPass: under },
+      { ...under, side: 'under', otherPass: over },
     ])
     .filter((pass) => pass.lineIndex === 0)
-    .sort((first, second) => first.position - second.position);
+    .sort((first, second) => first.fractionalIndex - second.fractionalIndex);
 }
 
 /** What the end of line 0 does at each strand that is already there, as a tying instruction says it. */
 export function listTyingMoves(crossings) {
   return listPasses(crossings)
     .filter(
-      ({ position, other }) =>
-        other.lineIndex !== 0 || other.position < position,
+      ({ fractionalIndex, otherPass }) =>
+        otherPass.lineIndex !== 0 ||
+        otherPass.fractionalIndex < fractionalIndex,
     )
     .map((pass) => pass.side)
     .join(' ');
@@ -38,15 +39,15 @@ export function listPoleMoves(knotId, stepIndex) {
   const { ropes, poles } = KNOT_STEPS[knotId].at(stepIndex).diagram;
   const axes = poles.map(({ start, end }) => [start, end]);
   return listPasses(findCrossings([sampleRope(ropes[0]), ...axes]))
-    .filter(({ other }) => other.lineIndex > 0)
-    .map(({ side, other }) => `${side}:${'ABC'[other.lineIndex - 1]}`)
+    .filter(({ otherPass }) => otherPass.lineIndex > 0)
+    .map(({ side, otherPass }) => `${side}:${'ABC'[otherPass.lineIndex - 1]}`)
     .join(' ');
 }
 
 /** The passes of `lines[0]` across `lines[1]`. */
 export function listMutualMoves(lines) {
   return listPasses(findCrossings(lines))
-    .filter(({ other }) => other.lineIndex === 1)
+    .filter(({ otherPass }) => otherPass.lineIndex === 1)
     .map(({ side }) => side)
     .join(' ');
 }

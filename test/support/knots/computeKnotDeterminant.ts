@@ -45,12 +45,13 @@ function closeLines(lines) {
 /** The determinant of the closed knot: a minor of its colouring matrix. */
 export function computeKnotDeterminant(lines) {
   const crossings = findCrossings([closeLines(lines)]).sort(
-    (first, second) => first.under.position - second.under.position,
+    (first, second) =>
+      first.under.fractionalIndex - second.under.fractionalIndex,
   );
   const arcCount = crossings.length;
   const matrix = crossings.map(({ over }, index) => {
     const overArcIndex = crossings.filter(
-      ({ under }) => under.position < over.position,
+      ({ under }) => under.fractionalIndex < over.fractionalIndex,
     ).length;
     const row = Array(arcCount).fill(0n);
     row[overArcIndex % arcCount] += 2n;

@@ -4,8 +4,8 @@ import { getElement } from '../../../src/utils/arrays';
 /** One of the two passes of a line through a crossing. */
 export interface CrossingPass {
   lineIndex: number;
-  /** A fractional index into the line's vertices. */
-  position: number;
+  /** Indexes the line's vertices. */
+  fractionalIndex: number;
   depth: number;
 }
 
@@ -27,7 +27,7 @@ function createPass(
 ): CrossingPass {
   return {
     lineIndex,
-    position: index + fraction,
+    fractionalIndex: index + fraction,
     depth: start.depth + fraction * (end.depth - start.depth),
   };
 }
