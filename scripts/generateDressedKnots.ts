@@ -14,7 +14,7 @@ function formatPoint({ x, y, depth }: RopePoint): string {
   return [x, y, depth].map((value) => Math.round(value * 10) / 10).join(',');
 }
 
-/** Tightens the picture of the knot's second-to-last step. */
+/** Tightens the diagram of the knot's second-to-last step. */
 function dressKnot({
   knotId,
   center,

@@ -25,9 +25,9 @@ function renderDiagram(diagram: KnotDiagram): Buffer {
       `<text x="${x}" y="${y}" font-size="${labelSize}" text-anchor="middle">${text}</text>`,
   );
   const background = `<rect width="100%" height="100%" fill="${THEME_COLORS.light.surface}"/>`;
-  const picture = `<svg viewBox="${viewBox}">${[...paths, ...texts].join('')}</svg>`;
+  const diagramSvg = `<svg viewBox="${viewBox}">${[...paths, ...texts].join('')}</svg>`;
   return Buffer.from(
-    `<svg xmlns="http://www.w3.org/2000/svg" width="${IMAGE_SIZE_PX}" height="${IMAGE_SIZE_PX}">${background}${picture}</svg>`,
+    `<svg xmlns="http://www.w3.org/2000/svg" width="${IMAGE_SIZE_PX}" height="${IMAGE_SIZE_PX}">${background}${diagramSvg}</svg>`,
   );
 }
 

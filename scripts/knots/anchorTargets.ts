@@ -3,8 +3,8 @@ import type { KnotId } from '../../src/data/knots/Knot';
 export interface AnchorTargets {
   knotId: KnotId;
   /**
-   * The point of the loose picture that becomes the origin of the tight one.
-   * Without it, the knot tightens against the loose picture's poles.
+   * The point of the loose diagram that becomes the origin of the tight one.
+   * Without it, the knot tightens against the loose diagram's poles.
    */
   center?: string;
   /** The gap between strands in rope widths, which keeps a compact knot legible. */

@@ -8,8 +8,8 @@ async function openBowline(panel, phone) {
   return phone.getByRole('img', { name: 'Picture: Make a small loop' });
 }
 
-function measureStrokeLength(picture) {
-  return picture
+function measureStrokeLength(diagram) {
+  return diagram
     .locator('path')
     .evaluateAll((paths) =>
       paths.reduce((sum, path) => sum + path.getTotalLength(), 0),
@@ -17,9 +17,9 @@ function measureStrokeLength(picture) {
 }
 
 test('a swipe opens the next step', async ({ page, panel, phone }) => {
-  const picture = await openBowline(panel, phone);
+  const diagram = await openBowline(panel, phone);
 
-  await picture.hover();
+  await diagram.hover();
   await page.mouse.wheel(390, 0);
 
   await expect(
@@ -27,22 +27,22 @@ test('a swipe opens the next step', async ({ page, panel, phone }) => {
   ).toBeVisible();
 });
 
-test('Reduce Motion shows a still picture with no Replay', async ({
+test('Reduce Motion shows a still diagram with no Replay', async ({
   panel,
   phone,
 }) => {
-  const picture = await openBowline(panel, phone);
+  const diagram = await openBowline(panel, phone);
 
-  await expect(picture).toBeVisible();
+  await expect(diagram).toBeVisible();
   await expect(phone.getByRole('button', { name: 'Replay step' })).toBeHidden();
 });
 
 test('the rope grows during a step', async ({ page, panel, phone }) => {
   await page.emulateMedia({ reducedMotion: 'no-preference' });
-  const picture = await openBowline(panel, phone);
+  const diagram = await openBowline(panel, phone);
 
   await phone.getByRole('button', { name: 'Replay step' }).click();
 
-  await expect.poll(() => measureStrokeLength(picture)).toBeLessThan(5000);
-  await expect.poll(() => measureStrokeLength(picture)).toBeGreaterThan(15_000);
+  await expect.poll(() => measureStrokeLength(diagram)).toBeLessThan(5000);
+  await expect.poll(() => measureStrokeLength(diagram)).toBeGreaterThan(15_000);
 });

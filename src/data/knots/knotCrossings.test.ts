@@ -11,7 +11,7 @@ import { KNOT_STEPS } from './knotSteps';
 
 const LOOSE_STEP_INDEX = -2;
 const FINISHED_STEP_INDEX = -1;
-const PICTURES = [
+const DIAGRAM_STEPS = [
   ['loose', LOOSE_STEP_INDEX],
   ['finished', FINISHED_STEP_INDEX],
 ];
@@ -27,8 +27,8 @@ function findTouchingCrossings(rope) {
   );
 }
 
-describe.each(PICTURES)(
-  'knot determinant of the %s picture',
+describe.each(DIAGRAM_STEPS)(
+  'knot determinant of the %s diagram',
   (_, stepIndex) => {
     it.each([
       ['overhand', 'the trefoil', 3],
@@ -167,7 +167,7 @@ describe('over-under sequence', () => {
     expect(listTyingMoves(crossings)).toBe(Object.values(moves).join(' '));
   });
 
-  describe.each(PICTURES)('of the %s picture', (_, stepIndex) => {
+  describe.each(DIAGRAM_STEPS)('of the %s diagram', (_, stepIndex) => {
     it('sheetBend has both short ends on the same side', () => {
       const [thin, thick] = sampleRopes('sheetBend', stepIndex);
 

@@ -16,14 +16,14 @@ it('lists every knot that has steps, once', () => {
 });
 
 describe.each(Object.entries(KNOT_STEPS))('%s', (_, steps) => {
-  it('has a distinct picture for each step', () => {
-    const pictures = steps.map(({ diagram }) =>
+  it('has a distinct diagram for each step', () => {
+    const pathData = steps.map(({ diagram }) =>
       createKnotDrawing(diagram)
         .strokes.map(({ path }) => path)
         .join(),
     );
 
-    expect(new Set(pictures).size).toBe(steps.length);
+    expect(new Set(pathData).size).toBe(steps.length);
   });
 
   it('has only finite coordinates in its path data', () => {
@@ -51,7 +51,7 @@ describe.each(Object.entries(KNOT_STEPS))('%s', (_, steps) => {
       ({ title }) => !OBLIQUE_STEP_TITLES.includes(title),
     );
 
-    const wrongCrossings = tyingSteps.flatMap(({ title, diagram }) => {
+    const misorderedCrossings = tyingSteps.flatMap(({ title, diagram }) => {
       const ropes = diagram.ropes.map((rope) => ({
         ...rope,
         samples: sampleRope(rope),
@@ -64,10 +64,10 @@ describe.each(Object.entries(KNOT_STEPS))('%s', (_, steps) => {
         .map((crossing) => ({ title, ...crossing }));
     });
 
-    expect(wrongCrossings).toEqual([]);
+    expect(misorderedCrossings).toEqual([]);
   });
 
-  it('has text that is also true of the mirrored picture', () => {
+  it('has text that is also true of the mirrored diagram', () => {
     const text = steps.map((step) => `${step.title} ${step.text}`).join(' ');
 
     expect(text).not.toMatch(/\b(left|right)\b|clockwise/i);
