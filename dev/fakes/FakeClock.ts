@@ -15,7 +15,7 @@ interface Timer {
 /** A chain is many times faster than a loop of `await` under Jest's Babel transform. */
 export function flushMicrotasks(): Promise<void> {
   let chain = Promise.resolve();
-  for (let turn = 0; turn < MICROTASK_TURN_COUNT; turn++) {
+  for (let turnIndex = 0; turnIndex < MICROTASK_TURN_COUNT; turnIndex++) {
     chain = chain.then();
   }
   return chain;

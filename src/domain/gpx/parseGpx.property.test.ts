@@ -73,8 +73,12 @@ function writeDocument({ waypoints, routes, tracks }) {
 }
 
 async function* splitText(text, pieceLength) {
-  for (let start = 0; start < text.length; start += pieceLength) {
-    yield text.slice(start, start + pieceLength);
+  for (
+    let startIndex = 0;
+    startIndex < text.length;
+    startIndex += pieceLength
+  ) {
+    yield text.slice(startIndex, startIndex + pieceLength);
   }
 }
 

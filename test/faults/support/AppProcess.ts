@@ -118,7 +118,7 @@ export class AppProcess {
     } finally {
       let latency = Promise.resolve();
       const turnCount = this.random.getInteger(0, MAX_LATENCY_MICROTASK_COUNT);
-      for (let turn = 0; turn < turnCount; turn++) {
+      for (let turnIndex = 0; turnIndex < turnCount; turnIndex++) {
         latency = latency.then();
       }
       await latency;

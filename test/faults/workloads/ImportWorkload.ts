@@ -27,7 +27,7 @@ export class ImportWorkload {
     ];
     await previewGpx(app.stores, createGpx(elements.join('')));
 
-    for (let attempt = 0; attempt < 2; attempt++) {
+    for (let attemptIndex = 0; attemptIndex < 2; attemptIndex++) {
       if (gpxImport.state.phase === 'preview') {
         this.acceptedResultsByName.set(name, [WHOLE_IMPORT, NO_IMPORT]);
         const didSave = await tap(() => gpxImport.savePreview());
