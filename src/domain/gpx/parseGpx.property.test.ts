@@ -72,13 +72,13 @@ function writeDocument({ waypoints, routes, tracks }) {
   });
 }
 
-async function* splitText(text, pieceLength) {
+async function* splitText(text, chunkLength) {
   for (
     let startIndex = 0;
     startIndex < text.length;
-    startIndex += pieceLength
+    startIndex += chunkLength
   ) {
-    yield text.slice(startIndex, startIndex + pieceLength);
+    yield text.slice(startIndex, startIndex + chunkLength);
   }
 }
 
@@ -105,13 +105,13 @@ describe('parseGpx properties', () => {
       fc.asyncProperty(
         documentArbitrary,
         fc.integer({ min: 1, max: 40 }),
-        async (document, pieceLength) => {
+        async (document, chunkLength) => {
           const xml = `\uFEFF${await writeDocument(document)}`.replaceAll(
             '\n',
             '\r\n',
           );
 
-          const result = await parseGpx(splitText(xml, pieceLength));
+          const result = await parseGpx(splitText(xml, chunkLength));
 
           expect(result).toEqual({ ...document, name: '' });
         },
