@@ -6,7 +6,7 @@ const REFRESH_INTERVAL_MS = 50;
 
 const phoneFrame = document.querySelector('iframe') as HTMLIFrameElement;
 const panel = document.querySelector('aside') as HTMLElement;
-let refreshTimer: number | undefined;
+let refreshTimerId: number | undefined;
 
 async function renderPanel(phoneWindow: Window): Promise<void> {
   const phone = await phoneWindow.phoneReady;
@@ -19,8 +19,8 @@ async function renderPanel(phoneWindow: Window): Promise<void> {
   const refreshPanel = () => sections.forEach((section) => section.refresh());
   panel.replaceChildren(...sections.map((section) => section.element));
   refreshPanel();
-  window.clearInterval(refreshTimer);
-  refreshTimer = window.setInterval(refreshPanel, REFRESH_INTERVAL_MS);
+  window.clearInterval(refreshTimerId);
+  refreshTimerId = window.setInterval(refreshPanel, REFRESH_INTERVAL_MS);
 }
 
 phoneFrame.addEventListener('load', () => {
