@@ -42,8 +42,8 @@ export async function evaluatePhotos(
     const durationMs = performance.now() - startMs;
 
     const otherAssessments = await Promise.all(
-      SUBJECTS.filter((other) => other !== subject).map((other) =>
-        identifier.identifyImage(image, other),
+      SUBJECTS.filter((otherSubject) => otherSubject !== subject).map(
+        (otherSubject) => identifier.identifyImage(image, otherSubject),
       ),
     );
     evaluations.push({ row, assessment, otherAssessments, durationMs });
