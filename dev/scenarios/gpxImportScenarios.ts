@@ -84,5 +84,8 @@ export const GPX_IMPORT_SCENARIOS: Scenario[] = [
   createErrorScenario('truncated', '<gpx><trk><trkseg><trkpt lat="36.5'),
   createErrorScenario('notGpx', '<kml><Document/></kml>'),
   createErrorScenario('tooLarge', '', 82_000_000),
-  createErrorScenario('badPoint', '<gpx>\n<wpt lat="36,5" lon="-84,2"/></gpx>'),
+  createErrorScenario(
+    'invalidPoint',
+    '<gpx>\n<wpt lat="36,5" lon="-84,2"/></gpx>',
+  ),
 ];
