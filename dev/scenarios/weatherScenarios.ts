@@ -115,13 +115,13 @@ export const WEATHER_SCENARIOS: Scenario[] = [
     },
   },
   {
-    name: 'weather/places',
+    name: 'weather/destinations',
     route,
     setUp: ({ network }) => network.setOnline(true),
     steps: [{ press: 'Change place' }],
   },
   {
-    name: 'weather/manyPlaces',
+    name: 'weather/manyDestinations',
     route,
     setUp: (services) => seedWaypoints(services, createSpiralWaypoints(500)),
     steps: [{ press: 'Change place' }, { waitForText: 'Showing' }],

@@ -17,7 +17,7 @@ const PositionChoices = observer(function PositionChoices({
   const notice = useLocationNotice(
     'Backbearing uses GPS to save the spot where you stand.',
   );
-  // A stale fix would save a place that the user has already left.
+  // A stale fix would save a position that the user has already left.
   const fix = location.status === 'live' ? location.lastFix : null;
   return (
     <>

@@ -26,7 +26,7 @@ describe('projectVector', () => {
     ['on the axis', 350, 0, 150, 200],
     ['45° to the right, across north', 35, 0, 350, 200],
     ['45° up', 350, 45, 150, 0],
-  ])('places a direction %s', (_name, azimuthDeg, altitudeDeg, x, y) => {
+  ])('projects a direction %s', (_name, azimuthDeg, altitudeDeg, x, y) => {
     const point = projectVector(
       createCamera(350, 0),
       createVector(azimuthDeg, altitudeDeg),

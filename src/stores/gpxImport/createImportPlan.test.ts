@@ -117,7 +117,7 @@ describe('duplicates', () => {
     expect(plan.newRoutes).toEqual([]);
   });
 
-  it('adds a route of the same name and length in another place', async () => {
+  it('adds a route of the same name and length at another position', async () => {
     const plan = await planImport(
       createTrackElement('Walk', 3, -84.2501),
       WALK,
