@@ -9,10 +9,10 @@ import {
 
 export const ALARM_TITLE = 'Check-in overdue';
 export const ALARM_INTERVAL_MS = 5 * MS_PER_MINUTE;
-export const REMINDER_LEAD_MS = 15 * MS_PER_MINUTE;
+const REMINDER_LEAD_MS = 15 * MS_PER_MINUTE;
 
 /** With two reminders, this stays below the iOS limit of 64 pending notifications. */
-export const SCHEDULED_ALARM_COUNT = 60;
+const SCHEDULED_ALARM_COUNT = 60;
 
 /** `checkIn:ID:REVISION:BACK_BY_MS:GRACE_MIN:TIME_MS`. */
 const NOTIFICATION_ID_PATTERN = /^checkIn:([\w-]+):(\d+):(\d+):(\d+):\d+$/;

@@ -5,7 +5,7 @@ import type { LocationFix } from '../geodesy/LocationFix';
 
 export const MAX_GRACE_MIN = 120;
 const MAX_DURATION_DAYS = 30;
-export const MAX_NOTE_LENGTH = 1000;
+const MAX_NOTE_LENGTH = 1000;
 
 export const CHECK_IN_STATES = [
   'idle',

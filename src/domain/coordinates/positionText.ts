@@ -28,7 +28,7 @@ export function formatFixAge(fix: LocationFix, nowMs: number): string {
     : formatAge(nowMs - fix.timeMs);
 }
 
-export function formatQualifiedValue({
+function formatQualifiedValue({
   value,
   qualifier,
 }: FormattedCoordinate): string {

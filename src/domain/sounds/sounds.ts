@@ -12,7 +12,7 @@ export const SOUND_NAMES = ['metronome', 'cpr', 'alarm', 'sos'] as const;
 export type SoundName = (typeof SOUND_NAMES)[number];
 
 export const METRONOME_BEATS_PER_MINUTE = 110;
-export const METRONOME_BEAT_MS = MS_PER_MINUTE / METRONOME_BEATS_PER_MINUTE;
+const METRONOME_BEAT_MS = MS_PER_MINUTE / METRONOME_BEATS_PER_MINUTE;
 
 export const COMPRESSIONS_PER_CYCLE = 30;
 

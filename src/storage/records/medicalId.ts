@@ -11,7 +11,7 @@ export const MEDICAL_ID_KEYCHAIN_KEY = 'app.backbearing.medicalId';
 /** The database key that records that this installation wrote the keychain item. */
 export const MEDICAL_ID_MARKER_KEY = 'hasSavedMedicalId';
 
-export const MAX_MEDICAL_TEXT_LENGTH = 500;
+const MAX_MEDICAL_TEXT_LENGTH = 500;
 const MAX_FULL_NAME_LENGTH = 80;
 const MAX_SHORT_TEXT_LENGTH = 40;
 

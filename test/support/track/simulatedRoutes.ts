@@ -17,7 +17,7 @@ function computeSineWave(timeS: number, periodS: number): number {
   return Math.sin((2 * Math.PI * timeS) / periodS);
 }
 
-export const WINDING_WALK: SimulatedRoute = {
+const WINDING_WALK: SimulatedRoute = {
   name: 'Winding flat walk',
   durationS: 3600,
   getMotion: (timeS) => ({
