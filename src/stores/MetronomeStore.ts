@@ -2,6 +2,7 @@ import {
   action,
   makeObservable,
   observable,
+  observableRef,
   observableStruct,
   reaction,
 } from 'mobx';
@@ -19,6 +20,7 @@ import {
   type SoundName,
 } from '../domain/sounds/sounds';
 import { DEEP_LINKS } from '../navigation/deepLinks';
+import { Stopwatch } from '../utils/Stopwatch';
 import { formatTimer } from '../utils/timeFormat';
 import type { AppStores } from './AppStores';
 import { PulseTimer } from './audio/PulseTimer';
@@ -42,17 +44,17 @@ export class MetronomeStore {
   mode: MetronomeMode = 'withBreaths';
   /** Null while stopped. */
   cue: MetronomeCue | null = null;
-  private startedAtMs: number | null = null;
+  private stopwatch: Stopwatch | null = null;
   private readonly timer: PulseTimer;
 
   constructor(private readonly stores: Dependencies) {
     this.timer = new PulseTimer(stores.services.clock, (state) =>
       this.handleEdge(state),
     );
-    makeObservable<this, 'startedAtMs' | 'handleEdge'>(this, {
+    makeObservable<this, 'stopwatch' | 'handleEdge'>(this, {
       mode: observable,
       cue: observableStruct,
-      startedAtMs: observable,
+      stopwatch: observableRef,
       startBeat: action,
       stopBeat: action,
       setMode: action,
@@ -61,13 +63,11 @@ export class MetronomeStore {
   }
 
   get isRunning(): boolean {
-    return this.startedAtMs !== null;
+    return this.stopwatch !== null;
   }
 
   get elapsedMs(): number {
-    return this.startedAtMs === null
-      ? 0
-      : this.stores.time.nowMs - this.startedAtMs;
+    return this.stopwatch?.getElapsedMs(this.stores.time.nowMs) ?? 0;
   }
 
   private get sound(): SoundName {
@@ -98,12 +98,12 @@ export class MetronomeStore {
     if (this.isRunning) {
       return;
     }
-    this.startedAtMs = this.stores.services.clock.getNowMs();
+    this.stopwatch = new Stopwatch(this.stores.services.clock);
     this.startCount();
   }
 
   stopBeat(): void {
-    this.startedAtMs = null;
+    this.stopwatch = null;
     this.cue = null;
     this.timer.stop();
     this.stores.audio.stopSound(this.sound);

@@ -1,4 +1,10 @@
-import { action, makeObservable, observable, reaction } from 'mobx';
+import {
+  action,
+  makeObservable,
+  observable,
+  observableRef,
+  reaction,
+} from 'mobx';
 import type { Alert } from '../../domain/alerts/alert';
 import { alignCycleStart } from '../../domain/sosPattern/alignCycleStart';
 import { SOS_CYCLE_MS, SOS_PULSES } from '../../domain/sosPattern/sosPattern';
@@ -6,6 +12,7 @@ import type { PulseState } from '../../domain/sounds/pulses';
 import { SOUNDS } from '../../domain/sounds/sounds';
 import { DEEP_LINKS } from '../../navigation/deepLinks';
 import { formatPercentage } from '../../utils/numbers';
+import { Stopwatch } from '../../utils/Stopwatch';
 import { formatTimer } from '../../utils/timeFormat';
 import type { AppStores } from '../AppStores';
 import { PulseTimer } from '../audio/PulseTimer';
@@ -38,7 +45,7 @@ export class SosStore {
   isPulseOn = false;
   /** The user has hidden the screen flash in order to use the app. */
   isScreenFlashPaused = false;
-  private startedAtMs: number | null = null;
+  private stopwatch: Stopwatch | null = null;
   private hasTorchFailed = false;
   private readonly timer: PulseTimer;
   private isWaitingForSound = false;
@@ -49,12 +56,12 @@ export class SosStore {
     );
     makeObservable<
       this,
-      'startedAtMs' | 'hasTorchFailed' | 'handleEdge' | 'stopTimeline'
+      'stopwatch' | 'hasTorchFailed' | 'handleEdge' | 'stopTimeline'
     >(this, {
       pulseIndex: observable,
       isPulseOn: observable,
       isScreenFlashPaused: observable,
-      startedAtMs: observable,
+      stopwatch: observableRef,
       hasTorchFailed: observable,
       startSignal: action,
       stopSignal: action,
@@ -65,13 +72,11 @@ export class SosStore {
   }
 
   get isRunning(): boolean {
-    return this.startedAtMs !== null;
+    return this.stopwatch !== null;
   }
 
   get elapsedMs(): number {
-    return this.startedAtMs === null
-      ? 0
-      : this.stores.time.nowMs - this.startedAtMs;
+    return this.stopwatch?.getElapsedMs(this.stores.time.nowMs) ?? 0;
   }
 
   /** The screen replaces a torch that is absent or has failed during this signal. */
@@ -126,14 +131,14 @@ export class SosStore {
     if (!preferences.settings.strobeOn && !preferences.settings.soundOn) {
       void preferences.updateSettings({ strobeOn: true, soundOn: true });
     }
-    this.startedAtMs = services.clock.getNowMs();
+    this.stopwatch = new Stopwatch(services.clock);
     this.isScreenFlashPaused = false;
     this.hasTorchFailed = torch.hasFailed;
     this.startTimeline();
   }
 
   stopSignal(): void {
-    this.startedAtMs = null;
+    this.stopwatch = null;
     this.stopTimeline();
     this.stores.audio.stopSound('sos');
   }

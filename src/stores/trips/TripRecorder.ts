@@ -13,6 +13,7 @@ import {
   getChunkKey,
 } from '../../storage/records/pointChunk';
 import { getTripKey, type Trip } from '../../storage/records/trip';
+import { Stopwatch } from '../../utils/Stopwatch';
 import { toIsoString } from '../../utils/timeFormat';
 import { LiveBreadcrumb } from './LiveBreadcrumb';
 
@@ -37,7 +38,9 @@ export class TripRecorder {
   private readonly accumulator: TrackAccumulator;
   private chunkIndex: number;
   private chunkPoints: TrackPoint[] = [];
-  private durationUpdatedAtMs: number;
+  /** Measures the time that `trip.durationMs` does not yet include. */
+  private stopwatch: Stopwatch;
+  private lastFixReceivedAtMs = -Infinity;
 
   constructor(
     trip: Trip,
@@ -53,7 +56,7 @@ export class TripRecorder {
       nextSegmentIndex: segmentCount,
     });
     this.chunkIndex = trip.chunkCount;
-    this.durationUpdatedAtMs = clock.getNowMs();
+    this.stopwatch = new Stopwatch(clock);
     makeObservable(this, {
       trip: observableRef,
       speedMps: observable,
@@ -67,15 +70,20 @@ export class TripRecorder {
     return this.chunkPoints.length >= CHUNK_POINT_COUNT;
   }
 
-  /** Uses the wall clock, because the monotonic one stops while the phone sleeps. */
   getDurationMs(nowMs: number): number {
     const { state, durationMs } = this.trip;
     return state === 'recording'
-      ? durationMs + Math.max(0, nowMs - this.durationUpdatedAtMs)
+      ? durationMs + this.stopwatch.getElapsedMs(nowMs)
       : durationMs;
   }
 
   addFix(fix: LocationFix, barometricAltM: number | null = null): void {
+    const nowMs = this.clock.getNowMs();
+    // After the clock is set back, the current segment would drop fixes as out of order.
+    if (nowMs < this.lastFixReceivedAtMs) {
+      this.appendPoints(this.accumulator.endSegment());
+    }
+    this.lastFixReceivedAtMs = nowMs;
     this.appendPoints(this.accumulator.addFix(fix, barometricAltM));
   }
 
@@ -137,6 +145,6 @@ export class TripRecorder {
   private updateDuration(): void {
     const nowMs = this.clock.getNowMs();
     this.trip = { ...this.trip, durationMs: this.getDurationMs(nowMs) };
-    this.durationUpdatedAtMs = nowMs;
+    this.stopwatch = new Stopwatch(this.clock);
   }
 }

@@ -1,3 +1,4 @@
+import { getPositionAt } from '../../../test/support/trips/createWalkPoints';
 import {
   recordWalk,
   simulateWalk,
@@ -101,7 +102,21 @@ describe('TripRecordingStore', () => {
     services.clock.setWallClock(services.clock.getNowMs() - 3_600_000);
     await services.clock.advanceBy(40_000);
 
-    expect(stores.recording.elapsedMs).toBeGreaterThanOrEqual(110_000);
+    expect(stores.recording.elapsedMs).toBe(120_000);
+  });
+
+  it('keeps the fixes that follow a clock change of -90 s', async () => {
+    const { services, stores } = await recordWalk(100);
+    const { clock, location } = services;
+
+    clock.setWallClock(clock.getNowMs() - 90_000);
+    for (let elapsedS = 0; elapsedS < 60; elapsedS++) {
+      location.emitFix(getPositionAt(clock.getNowMs() + 90_000));
+      await clock.advanceBy(1000);
+    }
+    stores.recording.pauseTrip();
+
+    expect(stores.recording.trip.distanceM).toBeCloseTo(160, -1);
   });
 
   it('keeps recording when a reload cannot read activeTripId', async () => {
