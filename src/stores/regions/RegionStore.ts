@@ -27,9 +27,13 @@ import { SerialQueue } from '../../utils/SerialQueue';
 import { toIsoString } from '../../utils/timeFormat';
 import type { AppStores } from '../AppStores';
 import { sortNewestFirst } from '../sortNewestFirst';
+import { startPolling } from '../startPolling';
+import { subscribeWhile } from '../subscribeWhile';
 import { createFailureAlert, createProgressAlert } from './downloadAlerts';
-import { reconcileRegions } from './reconcileRegions';
+import { reconcileRegion, reconcileRegions } from './reconcileRegions';
 import { RegionDownload } from './RegionDownload';
+
+export const VERIFICATION_INTERVAL_MS = 10_000;
 
 type Dependencies = Pick<
   AppStores,
@@ -43,6 +47,8 @@ export class RegionStore {
   isReconciled = false;
   /** The region whose failure the footer reports until `acknowledgeFailure`. */
   unacknowledgedFailureId: string | null = null;
+  /** True from a failed reconciliation until the ready regions have been verified. */
+  private needsVerification = false;
   private activeDownload: RegionDownload | null = null;
   private readonly deletingIds = observable.set<string>();
   /** Orders the changes, so that progress cannot undo a rename or a delete. */
@@ -53,9 +59,10 @@ export class RegionStore {
       stores.database,
       MAP_REGION_COLLECTION,
     );
-    makeObservable<this, 'activeDownload'>(this, {
+    makeObservable<this, 'needsVerification' | 'activeDownload'>(this, {
       isReconciled: observable,
       unacknowledgedFailureId: observable,
+      needsVerification: observable,
       activeDownload: observableRef,
       sortedRegions: computed,
       readyRegions: computedStruct,
@@ -102,11 +109,18 @@ export class RegionStore {
   }
 
   start(): void {
-    const { alerts, device } = this.stores;
+    const { alerts, device, services } = this.stores;
     alerts.addSource(() => this.getAlert());
     when(
       () => this.repository.status === 'ready',
       () => void this.runReconciliation(),
+    );
+    subscribeWhile(
+      () => this.needsVerification && device.isForeground,
+      () =>
+        startPolling(services.clock, VERIFICATION_INTERVAL_MS, () =>
+          this.verifyReadyRegions(),
+        ),
     );
     reaction(
       () => this.findNextRegion(),
@@ -268,9 +282,28 @@ export class RegionStore {
       }
     } catch (error) {
       logError('Reconciling regions with tile packs', error);
+      runInAction(() => {
+        this.needsVerification = true;
+      });
     }
     runInAction(() => {
       this.isReconciled = true;
     });
+  }
+
+  /** Leaves the other regions and packs alone, because a download may be changing them. */
+  private async verifyReadyRegions(): Promise<void> {
+    const { readyRegions } = this;
+    try {
+      const packs = await this.stores.services.tiles.listPacks();
+      for (const region of readyRegions) {
+        await this.updateRegion(region.id, reconcileRegion(region, packs));
+      }
+      runInAction(() => {
+        this.needsVerification = false;
+      });
+    } catch (error) {
+      logError('Verifying the tile packs of ready regions', error);
+    }
   }
 }

@@ -6,26 +6,27 @@ import {
 import { logError } from '../../utils/logError';
 import type { AppStores } from '../AppStores';
 
-function reconcileRegion(
+/** Returns the fields of `region` that its pack determines. */
+export function reconcileRegion(
   region: MapRegion,
-  pack: TilePack | undefined,
-): MapRegion {
-  const measuredRegion = {
-    ...region,
+  packs: readonly TilePack[],
+): Partial<MapRegion> {
+  const pack = packs.find(({ id }) => id === region.id);
+  const measurements = {
     progress: pack?.progress ?? 0,
     sizeBytes: pack?.sizeBytes ?? 0,
   };
   if (pack?.isComplete) {
-    return { ...measuredRegion, state: 'ready', failureReason: null };
+    return { ...measurements, state: 'ready', failureReason: null };
   }
   switch (region.state) {
     case 'ready':
-      return { ...measuredRegion, state: 'failed', failureReason: 'missing' };
+      return { ...measurements, state: 'failed', failureReason: 'missing' };
     case 'downloading':
-      return { ...measuredRegion, state: 'queued' };
+      return { ...measurements, state: 'queued' };
     case 'queued':
     case 'failed':
-      return measuredRegion;
+      return measurements;
   }
 }
 
@@ -48,10 +49,8 @@ export async function reconcileRegions(
       .deletePack(id)
       .catch((error: unknown) => logError(`Deleting tile pack ${id}`, error));
   }
-  return regions.map((region) =>
-    reconcileRegion(
-      region,
-      packs.find(({ id }) => id === region.id),
-    ),
-  );
+  return regions.map((region) => ({
+    ...region,
+    ...reconcileRegion(region, packs),
+  }));
 }
