@@ -3,7 +3,7 @@ import { removeFormatCharacters } from '../../utils/removeFormatCharacters';
 const SEPARATORS = /[\s().\-\u2010-\u2015\u2212]/g;
 
 /** "+44 (0)20 …": the trunk prefix is not dialled after a country code. */
-const TRUNK_PREFIX = /^(\+\d{1,3})\s*\(0\)/;
+const TRUNK_PREFIX = /^\(?((?:\+|00)\s*\d{1,3})\W*\(0\)/;
 
 /** "030/123456". A slash after more digits separates two numbers. */
 const AREA_CODE_SLASH = /^(\+?\d{2,6})\//;
