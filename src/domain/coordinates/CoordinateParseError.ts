@@ -13,6 +13,9 @@ const USER_MESSAGES = {
     'A comma here could be a decimal mark or a separator. Use points for decimals, as in 51.5, 7.0.',
   ambiguousDash:
     'The dash could be a minus sign or a separator. Put a comma after the latitude.',
+  ambiguousLeadingDash:
+    'The first dash could be a minus sign or punctuation. Remove it for north. For south, start with a minus sign, as in -33.85.',
+  letterInNumber: 'A number has a letter in it. Check every character.',
   swappedAxes:
     'Latitude and longitude look swapped. Put the latitude first, or add N or S and E or W.',
   missingSign:

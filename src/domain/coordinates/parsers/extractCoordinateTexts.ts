@@ -16,11 +16,14 @@ const OTHER_DATUM_PATTERN = /DATUM:(?!\s*WGS[ -]?84)/;
 const FORMAT_PREFIX_PATTERN = /^(?:MGRS|USNG|UTM|PLUS CODE):? ?/;
 const DATUM_SUFFIX_PATTERN = /,? \(?WGS[ -]?84\)?$/;
 const DASH_PATTERN = /[\u2010-\u2015\u2212]/g;
+/** Decimal degrees in quotation marks, as in a CSV file or a message. */
+const QUOTED_NUMBERS_PATTERN = /(^|[,; ])["'“‘]([+-]?\d[\d.,; +-]*)["'”’]/g;
 
 function normalizeValue(text: string): string {
   return removeFormatCharacters(text)
     .replace(DASH_PATTERN, '-')
     .replace(/\s+/g, ' ')
+    .replace(QUOTED_NUMBERS_PATTERN, '$1$2')
     .trim()
     .replace(FORMAT_PREFIX_PATTERN, '')
     .replace(DATUM_SUFFIX_PATTERN, '');

@@ -20,6 +20,26 @@ const ANGLE_PAIR_PATTERN = /\d[.,]\d\d.*\d[.,]\d\d|[°º].*[°º]/;
 const LONGITUDE_FIRST_PATTERN = /\bLON[A-Z]*\W+LAT/;
 const OTHER_DATUM_PATTERN = /\b(?:NAD ?-?27|OSGB|ED ?-?50|AGD ?-?\d\d)/;
 
+/** Throws when a letter beside a pair makes its sign or one of its digits uncertain. */
+function findAnglePairs(prose: string): string[] {
+  return [...prose.matchAll(ANGLE_SEQUENCE_PATTERN)]
+    .filter(([sequence]) => ANGLE_PAIR_PATTERN.test(sequence))
+    .map(({ 0: sequence, index }) => {
+      const prefix = prose.slice(0, index);
+      const suffix = prose.slice(index + sequence.length);
+      if (/\p{L}$/u.test(prefix) && sequence.startsWith('-')) {
+        throw new CoordinateParseError('ambiguousLeadingDash');
+      }
+      if (
+        (/\b[A-Z]$/.test(prefix) && /^\d/.test(sequence)) ||
+        (/\d$/.test(sequence) && /^[A-Z]\d/.test(suffix))
+      ) {
+        throw new CoordinateParseError('letterInNumber');
+      }
+      return sequence.replace(/^[,; ]+/, '');
+    });
+}
+
 /** Returns the coordinates within an upper-case sentence or map link. */
 export function findEmbeddedCoordinates(text: string): string[] {
   const prose = text.replace(URL_PATTERN, '|');
@@ -33,8 +53,5 @@ export function findEmbeddedCoordinates(text: string): string[] {
     ([, lat, lon]) => `${lat}, ${lon}`,
   );
   const grids = GRID_PATTERNS.flatMap((pattern) => prose.match(pattern) ?? []);
-  const anglePairs = (prose.match(ANGLE_SEQUENCE_PATTERN) ?? [])
-    .filter((sequence) => ANGLE_PAIR_PATTERN.test(sequence))
-    .map((sequence) => sequence.replace(/^[,; ]+/, ''));
-  return [...markers, ...grids, ...anglePairs];
+  return [...markers, ...grids, ...findAnglePairs(prose)];
 }

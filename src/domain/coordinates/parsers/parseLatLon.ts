@@ -16,6 +16,7 @@ const SYMBOL_REPLACEMENTS: [RegExp, string][] = [
   [/(N)ORTH|(S)OUTH|(E)AST|(W)EST/g, '$1$2$3$4'],
   [/LAT(?:ITUDE)?/g, 'LAT'],
   [/LONGITUDE|LONG|LNG/g, 'LON'],
+  [/(LAT|LON)\.(?!\d)/g, '$1'],
   [/^LAT[ ,/]*LON/, ''],
   [/[()[\]:=]/g, ' '],
   [/\//g, ';'],

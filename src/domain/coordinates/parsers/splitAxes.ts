@@ -64,6 +64,9 @@ export function splitAxes(text: string): AxisTexts {
   if (/\d-|[\d°'"] - /.test(text)) {
     throw new CoordinateParseError('ambiguousDash');
   }
+  if (text.startsWith('- ')) {
+    throw new CoordinateParseError('ambiguousLeadingDash');
+  }
   const [latText = '', lonText, ...extraParts] = text
     .replace(/([+-]) /g, '$1')
     .split(/ ?[,;][ ,;]*/);
