@@ -28,6 +28,10 @@ export function showToast(message: string, tone: Tone = 'success'): void {
   });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function ToastMessage({ message, tone }: { message: string; tone: Tone }) {
   const styles = useStyles();
   return (

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import Toast from 'react-native-toast-message';
 import {
   advanceToMinute,
   getTimeAtMinute,
@@ -66,6 +67,18 @@ describe('the form', () => {
     expect(
       screen.getByText('That time has passed. Choose a later one.'),
     ).toBeVisible();
+  });
+
+  it('hides the "Not started" toast once the check-in starts', async () => {
+    await renderForm();
+    typeText('Route and party', 'x'.repeat(5000));
+    await pressButton('Start check-in');
+    const hideToast = jest.spyOn(Toast, 'hide');
+
+    typeText('Route and party', 'North ridge');
+    await pressButton('Start check-in');
+
+    expect(hideToast).toHaveBeenCalledTimes(1);
   });
 
   it('warns that the alarm needs the app open when notifications are denied', async () => {

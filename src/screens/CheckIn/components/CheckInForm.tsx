@@ -6,7 +6,7 @@ import { Hint } from '../../../components/Hint';
 import { Screen } from '../../../components/layout/Screen';
 import { DiscardChangesSheet } from '../../../components/sheets/DiscardChangesSheet';
 import { TextField } from '../../../components/TextField';
-import { showToast } from '../../../components/ToastHost';
+import { hideToast, showToast } from '../../../components/ToastHost';
 import { validateBackBy, validateNote } from '../../../domain/checkIn/checkIn';
 import { useLocationWatch } from '../../../hooks/useLocationWatch';
 import { useStores } from '../../../hooks/useStores';
@@ -52,6 +52,7 @@ export const CheckInForm = observer(function CheckInForm() {
       showToast(`Not started. ${errorMessage}`, 'warning');
       return;
     }
+    hideToast();
     await checkIn.startCheckIn({ backByMs, graceMin, note });
     services.device.vibrate('confirmation');
     for (const kind of REQUIRED_PERMISSIONS) {
