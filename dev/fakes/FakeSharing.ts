@@ -25,6 +25,12 @@ export class FakeSharing implements Sharing {
     this.sharedFiles.push({ ...metadata, text });
   }
 
+  /** Adds the file to `sharedFiles`. */
+  async saveFile(file: SharedFile): Promise<boolean> {
+    await this.shareFile(file);
+    return true;
+  }
+
   async deleteSharedFiles(): Promise<void> {
     this.sharedFiles.length = 0;
   }

@@ -23,7 +23,7 @@ export const BACKUP_SCENARIOS: Scenario[] = [
     run({ services }) {
       services.photoFiles.readBase64 = () => new Promise(() => undefined);
     },
-    steps: [{ press: 'Export backup' }, { waitForText: 'Writing your backup' }],
+    steps: [{ press: 'Save backup' }, { waitForText: 'Writing your backup' }],
   },
   {
     name: 'backup/writeFailed',
@@ -31,7 +31,7 @@ export const BACKUP_SCENARIOS: Scenario[] = [
     run({ services }) {
       services.sharing.shareFile = () => Promise.reject(new Error('ENOSPC'));
     },
-    steps: [{ press: 'Export backup' }, { waitForText: 'No backup was made' }],
+    steps: [{ press: 'Save backup' }, { waitForText: 'No backup was made' }],
   },
   { ...EMPTY_PHONE, name: 'backup/restore' },
   {

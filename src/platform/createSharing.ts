@@ -7,10 +7,12 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import Clipboard from '@react-native-clipboard/clipboard';
+import { saveDocuments } from '@react-native-documents/picker';
 import Share from 'react-native-share';
 import type { SharedFile, Sharing } from '../services/Sharing';
 import { logError } from '../utils/logError';
 import { encodeBase64Text } from './base64Text';
+import { isPickerCancellation } from './isPickerCancellation';
 import { sanitizeFileName } from './sanitizeFileName';
 
 /** The library's Android file provider serves only the cache directory. */
@@ -23,6 +25,13 @@ export function createSharing(): Sharing {
   );
   let exportCount = 0;
 
+  async function createExportUri(file: SharedFile): Promise<string> {
+    await cleanup;
+    exportCount += 1;
+    const path = await writeExport(`${EXPORT_DIRECTORY}/${exportCount}`, file);
+    return encodeURI(`file://${path}`);
+  }
+
   return {
     copyText: (text) => Clipboard.setString(text),
 
@@ -31,17 +40,15 @@ export function createSharing(): Sharing {
     },
 
     async shareFile(file) {
-      await cleanup;
-      exportCount += 1;
-      const path = await writeExport(
-        `${EXPORT_DIRECTORY}/${exportCount}`,
-        file,
-      );
       await Share.open({
-        url: encodeURI(`file://${path}`),
+        url: await createExportUri(file),
         type: file.mimeType,
         failOnCancel: false,
       });
+    },
+
+    async saveFile(file) {
+      return saveDocument(await createExportUri(file), file);
     },
 
     async deleteSharedFiles() {
@@ -49,6 +56,34 @@ export function createSharing(): Sharing {
       await deleteExports();
     },
   };
+}
+
+function getFileName({ baseName, extension }: SharedFile): string {
+  return `${sanitizeFileName(baseName)}.${extension}`;
+}
+
+async function saveDocument(
+  sourceUri: string,
+  file: SharedFile,
+): Promise<boolean> {
+  try {
+    const [response] = await saveDocuments({
+      sourceUris: [sourceUri],
+      fileName: getFileName(file),
+      mimeType: file.mimeType,
+      copy: true,
+    });
+    // Android reports some failed copies in the response.
+    if (response.error) {
+      throw new Error(`Saving ${sourceUri} failed: ${response.error}`);
+    }
+    return true;
+  } catch (error) {
+    if (isPickerCancellation(error)) {
+      return false;
+    }
+    throw error;
+  }
 }
 
 async function deleteExports(): Promise<void> {
@@ -61,7 +96,7 @@ async function writeExport(
   directory: string,
   file: SharedFile,
 ): Promise<string> {
-  const path = `${directory}/${sanitizeFileName(file.baseName)}.${file.extension}`;
+  const path = `${directory}/${getFileName(file)}`;
   await mkdir(directory);
   await writeFile(path, '', 'utf8');
   try {

@@ -7,8 +7,6 @@ import {
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import {
-  errorCodes,
-  isErrorWithCode,
   keepLocalCopy,
   pick,
   type DocumentPickerResponse,
@@ -19,6 +17,7 @@ import type {
 } from '../services/DocumentPicker';
 import { logError } from '../utils/logError';
 import { decodeBase64Text } from './base64Text';
+import { isPickerCancellation } from './isPickerCancellation';
 
 /** react-native-fs decodes in JavaScript, so one large read would block the JS thread. */
 export const READ_CHUNK_BYTES = 32_768;
@@ -32,10 +31,7 @@ export const phoneDocumentPicker: DocumentPicker = {
       const [response] = await pick();
       return await createDocument(response);
     } catch (error) {
-      if (
-        isErrorWithCode(error) &&
-        error.code === errorCodes.OPERATION_CANCELED
-      ) {
+      if (isPickerCancellation(error)) {
         return null;
       }
       throw error;

@@ -12,6 +12,8 @@ export interface Sharing {
   copyText(text: string): void;
   shareText(text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Asks the user for a location. Resolves with false when they cancel. */
+  saveFile(file: SharedFile): Promise<boolean>;
   /** Deletes the app's temporary copies, which otherwise last until the next launch. */
   deleteSharedFiles(): Promise<void>;
 }

@@ -7,7 +7,7 @@ async function exportBackupFile(page, phone) {
   await pressButton(phone, /^Export a backup/);
   await phone.getByRole('switch', { name: /^Include Medical ID/ }).click();
   const file = await readDownload(page, () =>
-    pressButton(phone, 'Export backup'),
+    pressButton(phone, 'Save backup'),
   );
   await pressButton(phone, 'Go back');
   return file;

@@ -16,11 +16,29 @@ async function renderExport(options = undefined) {
 it('exports for a user without Pro', async () => {
   const { services } = await renderExport({ isPro: false });
 
-  await pressButton('Export backup');
+  await pressButton('Share backup');
 
   await waitFor(() => expect(services.sharing.sharedFiles).toHaveLength(1), {
     timeout: 30_000,
   });
+});
+
+it('confirms a saved backup', async () => {
+  const { services } = await renderExport();
+  jest.spyOn(services.sharing, 'saveFile').mockResolvedValue(true);
+
+  await pressButton('Save backup');
+
+  expect(screen.getByText('Your backup was saved')).toBeOnTheScreen();
+});
+
+it('confirms nothing when the user cancels saving', async () => {
+  const { services } = await renderExport();
+  jest.spyOn(services.sharing, 'saveFile').mockResolvedValue(false);
+
+  await pressButton('Save backup');
+
+  expect(screen.queryByText('Your backup was saved')).toBeNull();
 });
 
 it('starts with the Medical ID switched off', async () => {
@@ -37,7 +55,7 @@ it('reports a failed write', async () => {
     .spyOn(services.sharing, 'shareFile')
     .mockRejectedValue(new Error('ENOSPC'));
 
-  await pressButton('Export backup');
+  await pressButton('Share backup');
 
   expect(screen.getByText('No backup was made')).toBeVisible();
 });
@@ -48,7 +66,7 @@ it('cancels the export when another screen opens', async () => {
   const photo = new Promise((resolve) => (resolvePhoto = resolve));
   jest.spyOn(services.photoFiles, 'readBase64').mockReturnValue(photo);
   const shareFile = jest.spyOn(services.sharing, 'shareFile');
-  await pressButton('Export backup');
+  await pressButton('Share backup');
 
   await runInAct(() => navigation.navigate('GetHelp'));
   resolvePhoto(null);

@@ -22,7 +22,7 @@ const HELP_TOPICS: HelpTopic[] = [
   {
     icon: 'cloud-off-outline',
     title: 'Keep it somewhere else',
-    text: 'A backup helps only if it outlives this phone. Send it to a computer or a drive that you trust.',
+    text: 'A backup helps only if it outlives this phone. Save it to a memory card or a drive, or share it with a computer that you trust.',
   },
   {
     icon: 'lock-open-variant-outline',
@@ -80,12 +80,19 @@ export const BackupExportScreen = observer(function BackupExportScreen() {
       title={TITLE}
       helpTopics={HELP_TOPICS}
       actions={
-        <Button
-          key="export"
-          label="Export backup"
-          icon="tray-arrow-up"
-          onPress={() => startExport(includesMedicalId)}
-        />
+        <>
+          <Button
+            label="Save backup"
+            icon="content-save-outline"
+            onPress={() => startExport('save', includesMedicalId)}
+          />
+          <Button
+            label="Share backup"
+            icon="tray-arrow-up"
+            variant="secondary"
+            onPress={() => startExport('share', includesMedicalId)}
+          />
+        </>
       }
     >
       {phase === 'failed' && (

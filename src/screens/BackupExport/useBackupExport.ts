@@ -1,13 +1,19 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
+import { showToast } from '../../components/ToastHost';
 import { useStores } from '../../hooks/useStores';
-import { exportBackupFile } from '../../stores/backup/exportBackupFile';
+import {
+  exportBackupFile,
+  saveBackupFile,
+} from '../../stores/backup/exportBackupFile';
 import { logError } from '../../utils/logError';
+
+type ExportMethod = 'save' | 'share';
 
 interface BackupExport {
   phase: 'idle' | 'writing' | 'failed';
   progressPct: number;
-  startExport(includesMedicalId: boolean): Promise<void>;
+  startExport(method: ExportMethod, includesMedicalId: boolean): Promise<void>;
   cancelExport(): void;
 }
 
@@ -22,21 +28,30 @@ export function useBackupExport(): BackupExport {
     setPhase('idle');
   }, []);
 
-  // The share sheet must not open later over another tool.
+  // The system's sheet must not open later over another tool.
   useFocusEffect(useCallback(() => cancelExport, [cancelExport]));
 
-  async function startExport(includesMedicalId: boolean): Promise<void> {
+  async function startExport(
+    method: ExportMethod,
+    includesMedicalId: boolean,
+  ): Promise<void> {
     abortController.current = new AbortController();
     const { signal } = abortController.current;
+    const options = {
+      includesMedicalId,
+      signal,
+      onProgress: (progress: number) =>
+        setProgressPct(Math.round(100 * progress)),
+    };
     const releaseKeepAwake = stores.device.keepAwake.acquire();
     setProgressPct(0);
     setPhase('writing');
     try {
-      await exportBackupFile(stores, {
-        includesMedicalId,
-        signal,
-        onProgress: (progress) => setProgressPct(Math.round(100 * progress)),
-      });
+      if (method === 'share') {
+        await exportBackupFile(stores, options);
+      } else if (await saveBackupFile(stores, options)) {
+        showToast('Your backup was saved');
+      }
       setPhase('idle');
     } catch (error) {
       if (!signal.aborted) {

@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import type { SharedFile } from '../../services/Sharing';
 import {
   exportedSettingsSchema,
   countItems,
@@ -85,17 +86,32 @@ async function* readEntriesWithProgress(
   }
 }
 
-/** Writes the user's records to one file and opens the share sheet. Unreadable records are left out. */
-export function exportBackupFile(
+/** Unreadable records are left out. */
+function createBackupFile(
   stores: Dependencies,
   options: ExportOptions,
-): Promise<void> {
-  const { clock, sharing } = stores.services;
-  const nowMs = clock.getNowMs();
-  return sharing.shareFile({
+): SharedFile {
+  const nowMs = stores.services.clock.getNowMs();
+  return {
     baseName: `Backbearing backup ${dayjs(nowMs).format('YYYY-MM-DD')}`,
     extension: 'jsonl',
     mimeType: 'application/octet-stream',
     chunks: serializeBackup(readEntriesWithProgress(stores, options), nowMs),
-  });
+  };
+}
+
+/** Writes the backup and opens the share sheet. */
+export function exportBackupFile(
+  stores: Dependencies,
+  options: ExportOptions,
+): Promise<void> {
+  return stores.services.sharing.shareFile(createBackupFile(stores, options));
+}
+
+/** Writes the backup and asks for a location. Resolves with false when the user cancels. */
+export function saveBackupFile(
+  stores: Dependencies,
+  options: ExportOptions,
+): Promise<boolean> {
+  return stores.services.sharing.saveFile(createBackupFile(stores, options));
 }
