@@ -78,7 +78,9 @@ describe.each(['key', 'key.backup'])(
     beforeEach(async () => {
       await phoneKeychain.writeItem('key', 'first');
       failingService = service;
-      await expect(phoneKeychain.writeItem('key', 'second')).rejects.toThrow();
+      await expect(phoneKeychain.writeItem('key', 'second')).rejects.toThrow(
+        'SecItemAdd failed',
+      );
     });
 
     it('readItem returns the previous value', async () => {

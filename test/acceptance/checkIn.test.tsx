@@ -58,7 +58,7 @@ describe('acceptance check 4: check-in alarm', () => {
 });
 
 describe('acceptance check 5: check-in resolve', () => {
-  it('resolves before back-by, and no alarm fires', async () => {
+  it('fires no alarm after a check-in before back-by', async () => {
     const { services } = await startTwoMinuteCheckIn();
 
     await pressButton('Check in');

@@ -15,7 +15,7 @@ describe('acceptance check 2: gating', () => {
       ).toBeVisible();
     });
 
-    it('First Aid opens without it', async () => {
+    it('First Aid opens without the paywall', async () => {
       await openTool(createFreeServices(), 'FirstAid');
 
       expect(screen.getByRole('heading', { name: 'First Aid' })).toBeVisible();

@@ -17,6 +17,10 @@ const utmRows = rows.filter((row) => row.system === 'UTM');
 const upsRows = rows.filter((row) => row.system === 'UPS');
 
 describe('UTM and MGRS against GeographicLib', () => {
+  it('has reference rows in the UTM zones', () => {
+    expect(utmRows.length).toBeGreaterThan(0);
+  });
+
   it('formats every MGRS reference', () => {
     const references = utmRows.map((row) =>
       formatMgrs(row).replaceAll(' ', ''),

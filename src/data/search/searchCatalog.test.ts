@@ -49,7 +49,8 @@ describe('searchCatalog', () => {
 });
 
 describe('searchFirstAid', () => {
-  it('omits the tools that match', () => {
+  it('skips a tool that outranks the first guide', () => {
+    expect(searchCatalog('lost')[0]).toMatchObject({ route: 'GetHelp' });
     expect(searchFirstAid('lost')[0]).toBe('distressSignals');
   });
 });

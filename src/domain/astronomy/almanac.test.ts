@@ -41,7 +41,7 @@ describe('day', () => {
     expect(almanac.daylightIntervals).toHaveLength(2);
   });
 
-  it('has the same sunrise on both sides of the date line', () => {
+  it('has sunrises within 10 s on both sides of the date line', () => {
     const west = computeDay('2027-10-16', { lat: -16.8, lon: 179.99 });
     const east = computeDay('2027-10-16', { lat: -16.8, lon: -179.99 });
 

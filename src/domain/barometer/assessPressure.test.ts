@@ -136,11 +136,11 @@ describe('trend', () => {
 
 describe('coverage', () => {
   it.each([
-    ['tooLittleHistory', []],
-    ['tooLittleHistory', createSamples(2.75)],
-    ['complete', createSamples(3)],
-    ['altitudeChanged', createLinearFall(24, 3, 200)],
-  ])('is %s in case %#', (expectedCoverage, samples) => {
+    ['tooLittleHistory', 'no samples', []],
+    ['tooLittleHistory', '2.75 hours of samples', createSamples(2.75)],
+    ['complete', '3 hours of samples', createSamples(3)],
+    ['altitudeChanged', 'a climb of 200 m', createLinearFall(24, 3, 200)],
+  ])('is %s for %s', (expectedCoverage, _description, samples) => {
     expect(assessNow(samples).coverage).toBe(expectedCoverage);
   });
 });

@@ -62,7 +62,7 @@ describe('listNotifications', () => {
 });
 
 describe('recoverCheckIn', () => {
-  it('restores the id and the deadline from notification ids', () => {
+  it('restores every field except the note from notification ids', () => {
     const checkIn = createTestCheckIn();
     const ids = listNotifications(checkIn, START_MS).map(({ id }) => id);
 

@@ -175,7 +175,7 @@ describe('parseGpx errors', () => {
       'malformed',
     ],
     [
-      'runaway nesting',
+      '200 levels of nesting',
       createGpx('<a>'.repeat(200) + '</a>'.repeat(200)),
       'malformed',
     ],

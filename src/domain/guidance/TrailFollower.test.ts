@@ -154,7 +154,7 @@ describe('off the trail', () => {
     expect(addFix(70, 100, 60).status).toBe('onTrail');
   });
 
-  it('is not cleared by a poor fix', async () => {
+  it('is not cleared by an inaccurate fix', async () => {
     const addFix = await followCorners(HILL);
     addFix(70, 100);
 

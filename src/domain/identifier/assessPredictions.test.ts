@@ -151,11 +151,14 @@ describe('hazardTaxa', () => {
       { Bellis: 0.6, Viola: 0.2, Poa: 0.1, Taxus: 0.05 },
       [],
     ],
-  ])('for %s', (_description, speciesConfidences, expected) => {
-    expect(
-      assessConfidences('plant', {}, speciesConfidences).hazardTaxa,
-    ).toEqual(expected);
-  });
+  ])(
+    'lists the expected taxa for %s',
+    (_description, speciesConfidences, expected) => {
+      expect(
+        assessConfidences('plant', {}, speciesConfidences).hazardTaxa,
+      ).toEqual(expected);
+    },
+  );
 
   it('includes an entry outside the top 3 whose taxa sum to 50 %', () => {
     const { hazardTaxa } = assessConfidences(

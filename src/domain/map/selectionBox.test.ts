@@ -88,7 +88,7 @@ describe('computeInitialZoom', () => {
     },
   );
 
-  it('spans the width of a wider view', () => {
+  it('zooms a wide view out until its width fits the box', () => {
     expect(
       computeInitialZoom({ center: { lat: 0, lon: 0 }, zoom: 9 }, 400, 200),
     ).toBe(8);

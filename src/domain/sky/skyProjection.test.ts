@@ -73,7 +73,7 @@ describe('computeEdgeArrow', () => {
     },
   );
 
-  it('stays the inset inside the edge', () => {
+  it('keeps an inset of 20 px from the edge of a 300 px view', () => {
     expect(computeEdgeArrow(createCamera(270, 40), POLE, 20).x).toBeCloseTo(
       280,
     );

@@ -45,9 +45,12 @@ describe('buildSkyScene', () => {
     ],
     ['a full-moon night', '2027-01-22T00:00:00Z', ['polaris', 'moon']],
     ['a new-moon night', '2027-01-08T00:00:00Z', ['polaris']],
-  ])('offers what is up on %s', (_name, time, expectedIds) => {
-    expect(listTargetIds(LONDON, time)).toEqual(expectedIds);
-  });
+  ])(
+    'targets the bodies above the horizon on %s',
+    (_name, time, expectedIds) => {
+      expect(listTargetIds(LONDON, time)).toEqual(expectedIds);
+    },
+  );
 
   it('has the Big Dipper east of the pole at midnight in January', () => {
     const { labels } = buildSkyScene(LONDON, JANUARY_MIDNIGHT_MS);

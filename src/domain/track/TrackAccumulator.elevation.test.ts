@@ -28,7 +28,7 @@ describe('elevation', () => {
     expect(track).toMatchObject({ gainM: 0, lossM: 0 });
   });
 
-  it('adds nothing when the barometer appears and vanishes', () => {
+  it('adds nothing when the barometer is available intermittently', () => {
     const track = recordTrack(FLAT_WALK, (index) =>
       index % 400 < 200 ? null : START_ALTITUDE_M + 150,
     );

@@ -88,6 +88,7 @@ describe('PhoneCameraView', () => {
 
     await startSession();
 
+    expect(setTorchMode).toHaveBeenCalled();
     expect(onError).not.toHaveBeenCalled();
   });
 });

@@ -16,6 +16,7 @@ jest.mock('react-native-nitro-image', () => ({
   Images: { loadFromFileAsync: jest.fn() },
 }));
 
+/** The start of a JPEG file whose EXIF orientation asks for a 90° clockwise rotation. */
 const ORIENTATION_6_HEADER =
   'ffd8ffe100224578696600004d4d002a00000008000101120003000000010006000000000000';
 

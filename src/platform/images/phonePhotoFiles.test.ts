@@ -41,17 +41,21 @@ describe('phonePhotoFiles', () => {
     expect(await phonePhotoFiles.listPhotos()).toEqual([]);
   });
 
-  it.each([
-    [true, 1],
-    [false, 0],
-  ])(
-    'when the file exists is %s, deletePhoto unlinks %i times',
-    async (doesExist, expectedCount) => {
-      exists.mockResolvedValue(doesExist);
+  it('deletes the file of a photo', async () => {
+    exists.mockResolvedValue(true);
 
-      await phonePhotoFiles.deletePhoto('a.jpg');
+    await phonePhotoFiles.deletePhoto('a.jpg');
 
-      expect(unlink).toHaveBeenCalledTimes(expectedCount);
-    },
-  );
+    expect(unlink.mock.calls).toEqual([
+      ['/container/Documents/sightings/a.jpg'],
+    ]);
+  });
+
+  it('does not unlink a missing file', async () => {
+    exists.mockResolvedValue(false);
+
+    await phonePhotoFiles.deletePhoto('a.jpg');
+
+    expect(unlink).not.toHaveBeenCalled();
+  });
 });

@@ -125,7 +125,7 @@ describe('display', () => {
     expect(body).toBe(expected);
   });
 
-  it('opens the URL on a press', async () => {
+  it('attaches the URL and a press action', async () => {
     expect(await displayNotification('reminder')).toMatchObject({
       data: { url: 'backbearing://check-in' },
       android: { pressAction: { id: 'default' } },
