@@ -116,16 +116,19 @@ describe('failure', () => {
       'invalidResponse',
     ],
     ['only null values', [200, bodyWithoutValues], 'invalidResponse'],
-  ])('of %s leaves the cache intact', async (_name, response, failure) => {
-    server.setResponse(...response);
+  ])(
+    'of %s is reported with the cache intact',
+    async (_name, response, failure) => {
+      server.setResponse(...response);
 
-    expect(await refreshCachedForecast()).toEqual({
-      failure,
-      isCacheIntact: true,
-    });
-  });
+      expect(await refreshCachedForecast()).toEqual({
+        failure,
+        isCacheIntact: true,
+      });
+    },
+  );
 
-  it('of a timeout leaves the cache intact', async () => {
+  it('of a timeout is reported with the cache intact', async () => {
     server.sendResponse = () => undefined;
 
     expect(await refreshCachedForecast({ timeoutMs: 50 })).toEqual({
@@ -134,7 +137,7 @@ describe('failure', () => {
     });
   });
 
-  it('of a dropped connection leaves the cache intact', async () => {
+  it('of a dropped connection is reported with the cache intact', async () => {
     server.sendResponse = (response) => response.destroy();
 
     expect(await refreshCachedForecast()).toEqual({

@@ -28,19 +28,27 @@ function createCircuitGpx() {
   });
 }
 
+async function recordCircuitAndOpenTrips() {
+  const fixes = (await parseGpxFixes(await createCircuitGpx())).flat();
+  const { services, stores } = await renderApp({ route: 'Odometer' });
+  await pressButton('Start');
+  await runInAct(() => replayFixes(services, fixes));
+  await pressButton('Stop');
+  await pressButton('Save trip');
+  await pressButton('All trips');
+  return stores.trips.savedTrips[0];
+}
+
 describe('acceptance check 9: odometer', () => {
-  it('saves a replayed 5.0 km GPX within 2 % and lists it in Trips', async () => {
-    const fixes = (await parseGpxFixes(await createCircuitGpx())).flat();
-    const { services, stores } = await renderApp({ route: 'Odometer' });
+  it('saves a replayed 5.0 km GPX within 2 %', async () => {
+    const trip = await recordCircuitAndOpenTrips();
 
-    await pressButton('Start');
-    await runInAct(() => replayFixes(services, fixes));
-    await pressButton('Stop');
-    await pressButton('Save trip');
-    await pressButton('All trips');
-
-    const [trip] = stores.trips.savedTrips;
     expect(Math.abs(trip.distanceM - LENGTH_M)).toBeLessThan(0.02 * LENGTH_M);
+  });
+
+  it('lists the saved trip in Trips', async () => {
+    const trip = await recordCircuitAndOpenTrips();
+
     expect(
       await screen.findByRole('button', {
         name: new RegExp(`^${trip.name}, .* km`),

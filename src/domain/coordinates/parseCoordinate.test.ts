@@ -142,7 +142,7 @@ describe('parseCoordinate', () => {
     expectFailure('swappedAxes', '-84.25, 36.49', TENNESSEE);
   });
 
-  it('accepts that position when hemisphere letters name its axes', () => {
+  it('accepts a distant position when hemisphere letters name its axes', () => {
     expect(parseCoordinate('84.25S 36.49E', TENNESSEE)).toEqual({
       lat: -84.25,
       lon: 36.49,

@@ -43,10 +43,15 @@ describe('serializeSvg', () => {
     ]);
   });
 
-  it('omits annotations only from a thumbnail', () => {
+  it('draws an annotation at full size', () => {
     const drawing = markAnnotation(drawHairline('M0 0H1'));
 
     expect(serializeSvg(drawing, OPTIONS)).toContain('<path');
+  });
+
+  it('omits an annotation from a thumbnail', () => {
+    const drawing = markAnnotation(drawHairline('M0 0H1'));
+
     expect(
       serializeSvg(drawing, { ...OPTIONS, isThumbnail: true }),
     ).not.toContain('<path');

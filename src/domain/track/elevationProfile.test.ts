@@ -2,6 +2,14 @@ import { createWalkPoints } from '../../../test/support/trips/createWalkPoints';
 import { buildElevationProfile, findHighestSample } from './elevationProfile';
 
 describe('buildElevationProfile', () => {
+  it('reduces a long track to at most 600 samples', async () => {
+    const profile = await buildElevationProfile(
+      createWalkPoints(20_000, (index) => ({ altM: index % 50 })),
+    );
+
+    expect(profile.length).toBeLessThanOrEqual(600);
+  });
+
   it('keeps a one-point summit of a long track', async () => {
     const profile = await buildElevationProfile(
       createWalkPoints(20_000, (index) =>
@@ -9,7 +17,6 @@ describe('buildElevationProfile', () => {
       ),
     );
 
-    expect(profile.length).toBeLessThanOrEqual(600);
     expect(findHighestSample(profile)).toMatchObject({
       altM: 950,
       distanceM: expect.closeTo(12_345, 1),

@@ -41,14 +41,20 @@ function renderCamera() {
 }
 
 describe('PhoneCameraView', () => {
-  it('saves a photo resized to 1280 pixels with its aspect ratio', async () => {
+  it('resizes a photo to 1280 pixels with its aspect ratio', async () => {
     const { ref, image, startSession } = renderCamera();
     await startSession();
 
-    const path = await ref.current.capturePhoto();
+    await ref.current.capturePhoto();
 
     expect(image.resizeAsync).toHaveBeenCalledWith(960, 1280);
-    expect(path).toBe('/cache/photo.jpg');
+  });
+
+  it('resolves with the path of the saved photo', async () => {
+    const { ref, startSession } = renderCamera();
+    await startSession();
+
+    expect(await ref.current.capturePhoto()).toBe('/cache/photo.jpg');
   });
 
   it('disposes every native image when saving fails', async () => {
