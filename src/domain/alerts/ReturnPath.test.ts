@@ -52,7 +52,7 @@ it('leaves out a finished side trip', () => {
   });
 });
 
-it('keeps the length of bends that are smaller than the node spacing', () => {
+it('keeps most of 700 m of bends that are smaller than the node spacing', () => {
   const bends = Array.from({ length: 100 }, (_, index) => [
     index % 2 === 0 ? 45 : 315,
     STEP_M,

@@ -8,6 +8,7 @@ import {
   isOverdue,
   validateBackBy,
 } from './checkIn';
+import { MS_PER_MINUTE } from '../../utils/timeConstants';
 
 describe('createCheckIn', () => {
   it.each([-1, 121, 0.5, NaN])('rejects a graceMin of %p', (graceMin) => {
@@ -22,9 +23,12 @@ describe('isOverdue', () => {
     [-1, false],
     [0, true],
   ])('at %i ms from back-by plus grace returns %p', (offsetMs, expected) => {
-    expect(isOverdue(createTestCheckIn(), getTimeAtMinute(90) + offsetMs)).toBe(
-      expected,
-    );
+    const checkIn = createTestCheckIn({
+      backByMs: getTimeAtMinute(60),
+      graceMin: 30,
+    });
+
+    expect(isOverdue(checkIn, getTimeAtMinute(90) + offsetMs)).toBe(expected);
   });
 });
 
@@ -49,8 +53,8 @@ describe('computeExtendedBackByMs', () => {
     'adding 15 minutes at minute $nowMinute gives minute $expectedMinute',
     ({ nowMinute, expectedMinute }) => {
       const backByMs = computeExtendedBackByMs(
-        createTestCheckIn(),
-        15 * 60_000,
+        createTestCheckIn({ backByMs: getTimeAtMinute(60) }),
+        15 * MS_PER_MINUTE,
         getTimeAtMinute(nowMinute),
       );
 

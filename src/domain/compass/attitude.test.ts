@@ -15,6 +15,13 @@ function computeErrorDeg(attitude, expectedDeg) {
   );
 }
 
+/** The absolute dot product of two unit quaternions is 1 for the same rotation. */
+function computeSimilarity({ w, x, y, z }, expected) {
+  return Math.abs(
+    w * expected.w + x * expected.x + y * expected.y + z * expected.z,
+  );
+}
+
 const createAngleArbitrary = (min, max) => fc.integer({ min, max });
 
 describe('computeHeadingDeg', () => {
@@ -73,16 +80,12 @@ describe('computeAttitudeFromVectors', () => {
           const expected = createAttitude(angles);
           const toDevice = invertRotation(expected);
 
-          const { w, x, y, z } = computeAttitudeFromVectors(
+          const attitude = computeAttitudeFromVectors(
             rotateVector(toDevice, GRAVITY),
             rotateVector(toDevice, fieldUt),
           );
 
-          expect(
-            Math.abs(
-              w * expected.w + x * expected.x + y * expected.y + z * expected.z,
-            ),
-          ).toBeCloseTo(1, 9);
+          expect(computeSimilarity(attitude, expected)).toBeCloseTo(1, 9);
         },
       ),
       { seed: 1, numRuns: 500 },

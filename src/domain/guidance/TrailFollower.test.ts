@@ -12,6 +12,9 @@ const HILL = [[0, 0, 100], [0, 500, 200], [0, 1000, 150]];
 // prettier-ignore
 const TWO_WAY_TRAIL = [[0, 0], [0, 1000], [6, 1000], [6, 0]];
 
+/** A leg of `TRAIL_SHAPES.switchbacks` runs 80 m east and 15 m north. */
+const FIRST_HAIRPIN_ALONG_M = Math.ceil(Math.hypot(80, 15));
+
 /** Returns a function that adds a fix at metres east and north of the origin. */
 async function followPoints(points, skipsLoops = false) {
   const follower = new TrailFollower(await buildTrail(points), { skipsLoops });
@@ -76,7 +79,7 @@ describe('on the trail', () => {
 
     const guidance = addFix(40, 18);
 
-    expect(guidance.target.alongM).toBeLessThan(82);
+    expect(guidance.target.alongM).toBeLessThan(FIRST_HAIRPIN_ALONG_M);
   });
 
   it('stays on its leg while steady fixes drift onto the next leg', async () => {
@@ -87,7 +90,7 @@ describe('on the trail', () => {
 
     const guidance = addFix(14, 26);
 
-    expect(guidance.target.alongM).toBeLessThan(82);
+    expect(guidance.target.alongM).toBeLessThan(FIRST_HAIRPIN_ALONG_M);
   });
 
   it('aims at a hairpin bend instead of across it', async () => {

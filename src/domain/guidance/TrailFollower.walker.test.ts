@@ -16,6 +16,33 @@ import { normalizeSignedAngle } from '../geodesy/angles';
 import { buildTrail } from './buildTrail';
 import { TrailFollower } from './TrailFollower';
 
+const FIX_INTERVAL_S = 3;
+
+/** The largest fall of the remaining distance in one step. */
+function measureLongestSkipM({ steps, trailLengthM }) {
+  const remainingM = [
+    trailLengthM,
+    ...steps.map((step) => step.remainingDistanceM),
+  ];
+  return Math.max(
+    ...steps.map((_, index) => remainingM[index] - remainingM[index + 1]),
+  );
+}
+
+/** The longest distance over which the bearing is within 60° of `courseDeg`, the outbound direction. */
+function measureLongestBackwardRunM(follower, returnFixes) {
+  let runM = 0;
+  let longestRunM = 0;
+  for (const fix of returnFixes) {
+    const angleDeg = normalizeSignedAngle(
+      follower.addFix(fix).bearingDeg - fix.courseDeg,
+    );
+    runM = Math.abs(angleDeg) < 60 ? runM + FIX_INTERVAL_S * fix.speedMps : 0;
+    longestRunM = Math.max(longestRunM, runM);
+  }
+  return longestRunM;
+}
+
 describe.each(Object.entries(TRAIL_SHAPES))(
   'a simulated walker on %s',
   (_name, corners) => {
@@ -46,18 +73,11 @@ describe.each(Object.entries(TRAIL_SHAPES))(
       },
     );
 
-    it('covers the whole route forwards', async () => {
+    it('follows the route forwards without skipping 30 m of it', async () => {
       const walk = await simulateWalker(points, { skipsLoops: false });
 
-      const maxSkipM = Math.max(
-        ...walk.steps.map(
-          (step, index) =>
-            (walk.steps[index - 1]?.remainingDistanceM ?? walk.trailLengthM) -
-            step.remainingDistanceM,
-        ),
-      );
       expectArrival(walk);
-      expect(maxSkipM).toBeLessThan(30);
+      expect(measureLongestSkipM(walk)).toBeLessThan(30);
     });
 
     it('stays within 10 m of the route', async () => {
@@ -125,24 +145,15 @@ describe('a simulated walker', () => {
       const returnFixes = simulateFixes(route, {
         sigmaM: 3,
         seed: 2,
-        intervalS: 3,
+        intervalS: FIX_INTERVAL_S,
         hasVelocity: true,
       })
         .fixes.filter((fix) => fix.speedMps > 0.5)
         .reverse();
 
-      let backwardRunM = 0;
-      const backwardRunsM = returnFixes.map((fix) => {
-        // `courseDeg` is the outbound direction.
-        const angleDeg = normalizeSignedAngle(
-          follower.addFix(fix).bearingDeg - fix.courseDeg,
-        );
-        backwardRunM =
-          Math.abs(angleDeg) < 60 ? backwardRunM + 3 * fix.speedMps : 0;
-        return backwardRunM;
-      });
-
-      expect(Math.max(...backwardRunsM)).toBeLessThan(25);
+      expect(measureLongestBackwardRunM(follower, returnFixes)).toBeLessThan(
+        25,
+      );
     },
   );
 

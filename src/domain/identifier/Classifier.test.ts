@@ -22,7 +22,7 @@ async function classifyOutput(outputValues) {
 }
 
 describe('Classifier', () => {
-  it('ranks dequantized values without renormalizing them', async () => {
+  it('ranks each value as a fraction of 256, without renormalizing', async () => {
     expect(await classifyOutput([32, 16, 64, 0])).toEqual([
       ['Holly', 0.25],
       ['Yew', 0.125],

@@ -1,5 +1,9 @@
 import { computeDecodedSize, packInputTensor } from './packInputTensor';
 
+/** The outermost columns and rows of the central 224 × 224 pixels of a 250 × 230 image. */
+const CROP = { left: 13, top: 3, right: 236, bottom: 226 };
+const BLUE = 7;
+
 /** Red is the column, green the row and blue is constant. */
 function createImage(pixelFormat, channelOrder = pixelFormat) {
   const [width, height] = [250, 230];
@@ -9,7 +13,7 @@ function createImage(pixelFormat, channelOrder = pixelFormat) {
       const channels = {
         R: pixelIndex % width,
         G: Math.floor(pixelIndex / width),
-        B: 7,
+        B: BLUE,
       };
       return channels[channelOrder[index % channelOrder.length]] ?? 255;
     },
@@ -30,16 +34,16 @@ describe('packInputTensor', () => {
       const tensor = packInputTensor(createImage(pixelFormat, channelOrder));
 
       expect(tensor).toHaveLength(224 * 224 * 3);
-      expect([...tensor.slice(0, 3)]).toEqual([13, 3, 7]);
-      expect([...tensor.slice(-3)]).toEqual([236, 226, 7]);
+      expect([...tensor.slice(0, 3)]).toEqual([CROP.left, CROP.top, BLUE]);
+      expect([...tensor.slice(-3)]).toEqual([CROP.right, CROP.bottom, BLUE]);
     },
   );
 
   it('mirrors each row on request', () => {
     const tensor = packInputTensor(createImage('BGRA'), { isMirrored: true });
 
-    expect([...tensor.slice(0, 3)]).toEqual([236, 3, 7]);
-    expect([...tensor.slice(-3)]).toEqual([13, 226, 7]);
+    expect([...tensor.slice(0, 3)]).toEqual([CROP.right, CROP.top, BLUE]);
+    expect([...tensor.slice(-3)]).toEqual([CROP.left, CROP.bottom, BLUE]);
   });
 
   it('rejects an unknown pixel format', () => {

@@ -7,6 +7,8 @@ import {
 } from './regionRules';
 
 const KM_PER_DEGREE = 111.195;
+/** Enough for the largest region. */
+const FREE_SPACE_BYTES = 64e9;
 
 /** A square on the equator. */
 function createExtent(sideKm, { minLon = 0, minZoom = 10, maxZoom = 16 } = {}) {
@@ -43,7 +45,9 @@ describe('findExceededLimit', () => {
     [99.9, null],
     [100.1, 'area'],
   ])('for a square of %f km is %p', (sideKm, expected) => {
-    expect(findExceededLimit(createExtent(sideKm), 64e9)).toBe(expected);
+    expect(findExceededLimit(createExtent(sideKm), FREE_SPACE_BYTES)).toBe(
+      expected,
+    );
   });
 
   it.each([
@@ -67,9 +71,9 @@ describe('findExceededLimit', () => {
   it.each([179.95, -180.05])(
     'rejects a box from longitude %f across 180°',
     (minLon) => {
-      expect(findExceededLimit(createExtent(10, { minLon }), 64e9)).toBe(
-        'mapEdge',
-      );
+      expect(
+        findExceededLimit(createExtent(10, { minLon }), FREE_SPACE_BYTES),
+      ).toBe('mapEdge');
     },
   );
 });

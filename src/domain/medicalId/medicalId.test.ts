@@ -6,6 +6,8 @@ import {
   summarizeMedicalId,
 } from './medicalId';
 
+const MAX_ANDROID_NOTIFICATION_LENGTH = 1024;
+
 describe('summarizeMedicalId', () => {
   it('lists every field, allergies first', () => {
     expect(summarizeMedicalId(SAMPLE_MEDICAL_ID)).toEqual({
@@ -41,6 +43,7 @@ describe('summarizeMedicalId', () => {
   });
 
   it('truncates a long value at a word boundary', () => {
+    // The limit of 180 characters falls inside "150".
     const medications = `${'x'.repeat(177)} 150 mg`;
 
     const { lines } = summarizeMedicalId({
@@ -66,7 +69,9 @@ describe('summarizeMedicalId', () => {
       contacts,
     });
 
-    expect(lines.join('\n').length).toBeLessThanOrEqual(1024);
+    expect(lines.join('\n').length).toBeLessThanOrEqual(
+      MAX_ANDROID_NOTIFICATION_LENGTH,
+    );
   });
 });
 

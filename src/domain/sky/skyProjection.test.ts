@@ -21,6 +21,14 @@ function createVector(azimuthDeg, altitudeDeg) {
   return toWorldVector({ azimuthDeg, altitudeDeg });
 }
 
+/** The signed distance from the line through the first two vertices of an SVG path. */
+function measureDistanceToFirstEdgePx(path, { x, y }) {
+  const [x1, y1, x2, y2] = path.match(/-?[\d.]+/g).map(Number);
+  return (
+    ((x2 - x1) * (y - y1) - (y2 - y1) * (x - x1)) / Math.hypot(x2 - x1, y2 - y1)
+  );
+}
+
 describe('projectVector', () => {
   it.each([
     ['on the axis', 350, 0, 150, 200],
@@ -89,16 +97,14 @@ describe('buildGroundPath', () => {
     'starts along the horizon at altitude %d° and roll %d°',
     (altitudeDeg, rollDeg) => {
       const camera = createCamera(70, altitudeDeg, rollDeg);
-      const { x, y } = projectVector(camera, createVector(95, 0));
+      const horizonPoint = projectVector(camera, createVector(95, 0));
 
-      const [x1, y1, x2, y2] = buildGroundPath(camera)
-        .match(/-?[\d.]+/g)
-        .map(Number);
+      const path = buildGroundPath(camera);
 
-      const distancePx =
-        ((x2 - x1) * (y - y1) - (y2 - y1) * (x - x1)) /
-        Math.hypot(x2 - x1, y2 - y1);
-      expect(distancePx).toBeCloseTo(0, 0);
+      expect(measureDistanceToFirstEdgePx(path, horizonPoint)).toBeCloseTo(
+        0,
+        0,
+      );
     },
   );
 });

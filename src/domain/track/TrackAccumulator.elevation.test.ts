@@ -11,8 +11,12 @@ import {
 
 const FLAT_WALK = simulateFixes(createStraightRoute(1000)).fixes;
 
+/** The apparent climb when pressure falls 2 hPa an hour. */
+const DRIFT_M_PER_HOUR = 17;
+const FIXES_PER_HOUR = 3600;
+
 describe('elevation', () => {
-  it('counts a gradual barometric climb and descent', () => {
+  it('counts a gradual barometric climb of 30 m and descent of 20 m', () => {
     const track = recordTrack(
       FLAT_WALK,
       (index) => -0.05 * Math.abs(index - 600),
@@ -71,7 +75,8 @@ describe('elevation', () => {
 
     const { gainM } = recordTrack(
       fixes,
-      (index) => (17 * index) / 3600 + 0.5 * generateGaussian(),
+      (index) =>
+        (DRIFT_M_PER_HOUR * index) / FIXES_PER_HOUR + 0.5 * generateGaussian(),
     );
 
     expect(gainM).toBeLessThan(10);
