@@ -2,11 +2,12 @@ import { flushMicrotasks } from '../../dev/fakes/FakeClock';
 import { getTimeAtMinute, launchWithCheckIn } from '../../test/support/checkIn';
 import { launchStores } from '../../test/support/launchStores';
 import { PUBLISH_RETRY_DELAY_MS } from './WidgetStore';
+import { LONDON } from '../../test/support/positions';
 
 async function launchWithFix(fix = {}) {
   const { services, stores } = await launchStores();
   stores.location.acquire('instrument');
-  services.location.emitFix({ lat: 51.5007, lon: -0.1246, ...fix });
+  services.location.emitFix({ ...LONDON, ...fix });
   await flushMicrotasks();
   return { services, stores, snapshot: services.widgets.snapshot };
 }

@@ -3,14 +3,13 @@ import { simulateProcessExit } from '../../dev/fakes/createFakeServices';
 import { advanceToMinute, getTimeAtMinute } from '../support/checkIn';
 import { createTestServices } from '../support/launchStores';
 import { pressButton, renderApp, runInAct } from '../support/renderApp';
+import { LONDON } from '../support/positions';
 
 /** A free user sets back-by 2 minutes ahead with no grace period. */
 async function startTwoMinuteCheckIn() {
   const services = createTestServices({ isPro: false });
   const app = await renderApp({ services, route: 'CheckIn' });
-  await runInAct(() =>
-    services.location.emitFix({ lat: 51.5007, lon: -0.1246 }),
-  );
+  await runInAct(() => services.location.emitFix(LONDON));
   await pressButton(/^Back by/);
   fireEvent.changeText(
     screen.getByLabelText('Date and time'),

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createTestServices } from '../support/launchStores';
 import { pressButton, renderApp, runInAct } from '../support/renderApp';
+import { LONDON } from '../support/positions';
 
 describe('acceptance check 6: coordinate formats', () => {
   it('shows the Plus Code, UTM and MGRS of 51.5007, -0.1246', async () => {
@@ -9,9 +10,7 @@ describe('acceptance check 6: coordinate formats', () => {
     });
 
     await pressButton(/^Position/);
-    await runInAct(() =>
-      services.location.emitFix({ lat: 51.5007, lon: -0.1246 }),
-    );
+    await runInAct(() => services.location.emitFix(LONDON));
 
     expect(screen.getByText('9C3XGV2G+75')).toBeOnTheScreen();
     expect(screen.getByText('30U 699567 5709427')).toBeOnTheScreen();

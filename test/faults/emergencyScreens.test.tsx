@@ -10,6 +10,7 @@ import {
   createServicesWithEveryRecord,
   RECORD_DAMAGES,
 } from './support/storageDamage';
+import { LONDON } from '../support/positions';
 
 /** The asynchronous calls that a launch makes, except the permission check. */
 const LAUNCH_CALLS = {
@@ -105,7 +106,7 @@ describe.each(FAULTS)('when %s', (_name, injectFault) => {
   it('Position shows the fix', async () => {
     const { location } = await openWithFault(DEEP_LINKS.Position, injectFault);
 
-    await runInAct(() => location.emitFix({ lat: 51.5007, lon: -0.1246 }));
+    await runInAct(() => location.emitFix(LONDON));
 
     expect(screen.getByText('30U 699567 5709427')).toBeOnTheScreen();
   });

@@ -1,52 +1,36 @@
 import { createTestServices, launchStores } from '../support/launchStores';
-import { createStraightRoute } from '../support/track/simulatedRoutes';
-import { simulateFixes } from '../support/track/simulateFixes';
-import { readReferenceCsv } from './referenceData';
+import {
+  BAROMETER_LOGS,
+  CLIMB_LOG,
+  readBarometerLog,
+} from './readBarometerLog';
 
-/** The logs hold no positions, so a straight line of the same length supplies them. */
-async function recordLog(fileName, lengthM, altitudeColumn) {
-  const rows = readReferenceCsv(`sensors/${fileName}`);
-  const { fixes } = simulateFixes(
-    createStraightRoute(rows.length - 1, lengthM / rows.length),
-  );
+async function recordLog(log, altitudeColumn) {
+  const { fixes, pressuresHpa } = readBarometerLog(log, altitudeColumn);
   const services = createTestServices();
-  services.clock.setWallClock(Date.parse(rows[0].time_utc));
+  services.clock.setWallClock(fixes[0].timeMs);
   const { stores } = await launchStores(services);
   stores.recording.startTrip();
   for (const [index, fix] of fixes.entries()) {
-    const row = rows[index];
-    const timeMs = Date.parse(row.time_utc);
-    await services.clock.skipBy(timeMs - services.clock.getNowMs());
-    services.pressure.setPressure(Number(row.pressure_hpa));
-    services.location.emitFix({
-      ...fix,
-      timeMs,
-      altM: row[altitudeColumn] ? Number(row[altitudeColumn]) : null,
-    });
+    await services.clock.skipBy(fix.timeMs - services.clock.getNowMs());
+    services.pressure.setPressure(pressuresHpa[index]);
+    services.location.emitFix(fix);
   }
   return { services, stores };
 }
 
-it.each([
-  ['barometer_climb.csv', 6400, 501],
-  ['barometer_flat_run.csv', 10_200, 21],
-])(
-  "records the gain of %s within 10 %% or 15 m of the device's",
-  async (fileName, lengthM, expectedGainM) => {
-    const { stores } = await recordLog(fileName, lengthM, 'gps_altitude_m');
+it.each(BAROMETER_LOGS)(
+  "records the gain of $fileName within $toleranceM m of the device's",
+  async (log) => {
+    const { stores } = await recordLog(log, 'gps_altitude_m');
 
-    expect(Math.abs(stores.recording.trip.gainM - expectedGainM)).toBeLessThan(
-      Math.max(15, 0.1 * expectedGainM),
-    );
+    const { gainM } = stores.recording.trip;
+    expect(Math.abs(gainM - log.deviceGainM)).toBeLessThan(log.toleranceM);
   },
 );
 
 it('gives no storm warning during barometer_climb.csv', async () => {
-  const { services, stores } = await recordLog(
-    'barometer_climb.csv',
-    6400,
-    'device_altitude_m',
-  );
+  const { services, stores } = await recordLog(CLIMB_LOG, 'device_altitude_m');
 
   expect(stores.pressure.samples).toHaveLength(7);
   expect(stores.pressure.getLastStormMs(services.clock.getNowMs())).toBeNull();

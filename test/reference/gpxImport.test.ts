@@ -31,7 +31,7 @@ const VARIANTS = {
     xml.replace(/<\/(wpt|rtept|trkpt)>/g, '<desc/><extensions></extensions>$&'),
 };
 
-function sum(values) {
+function sumValues(values) {
   return values.reduce((total, value) => total + value, 0);
 }
 
@@ -144,7 +144,7 @@ describe.each(ROWS)('$file', (row) => {
         (Number(row.track_length_2d_m) + Number(row.route_length_2d_m)) *
         RADIUS_RATIO;
 
-      const lengthM = sum(
+      const lengthM = sumValues(
         stores.routes.sortedRoutes.map((route) => route.distanceM),
       );
 

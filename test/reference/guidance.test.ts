@@ -5,14 +5,9 @@ import {
   simulateWalker,
 } from '../support/guidance/simulateWalker';
 import { recordTrack } from '../support/track/recordTrack';
-import { readHikeFixes } from './readHikeFixes';
+import { HIKE_FILE_NAMES, readHikeFixes } from './readHikeFixes';
 
-describe.each([
-  'hike_garmin_gpsmap64s.gpx',
-  'hike_korita_gpx10.gpx',
-  'hike_garmin_connect.gpx',
-  'hike_garmin_etrex32x.gpx',
-])('a simulated walker on %s', (fileName) => {
+describe.each(HIKE_FILE_NAMES)('a simulated walker on %s', (fileName) => {
   let importedPoints;
   let recordedPoints;
 

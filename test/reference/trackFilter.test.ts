@@ -1,10 +1,10 @@
 import { computeErrorPct } from '../support/track/measureAccuracy';
 import { recordTrack } from '../support/track/recordTrack';
-import { createStraightRoute } from '../support/track/simulatedRoutes';
-import { simulateFixes } from '../support/track/simulateFixes';
 import { sumDistanceM } from '../support/track/sumDistanceM';
-import { readHikeFixes } from './readHikeFixes';
+import { HIKE_FILE_NAMES, readHikeFixes } from './readHikeFixes';
 import { readReferenceCsv } from './referenceData';
+import { computeAltitudeM } from '../../src/domain/barometer/barometricAltitude';
+import { BAROMETER_LOGS, readBarometerLog } from './readBarometerLog';
 
 const BATTERY_SAVER_INTERVAL_MS = 30_000;
 
@@ -27,12 +27,7 @@ function measureDistanceErrorPct(segments) {
   return computeErrorPct(distanceM, sumSegmentLengthsM(segments));
 }
 
-describe.each([
-  'hike_garmin_gpsmap64s.gpx',
-  'hike_korita_gpx10.gpx',
-  'hike_garmin_connect.gpx',
-  'hike_garmin_etrex32x.gpx',
-])('%s', (fileName) => {
+describe.each(HIKE_FILE_NAMES)('%s', (fileName) => {
   let segments;
 
   beforeAll(async () => {
@@ -70,32 +65,16 @@ describe('sensor logs', () => {
     });
   });
 
-  it.each([
-    ['barometer_climb.csv', 6400, 501],
-    ['barometer_flat_run.csv', 10_200, 21],
-  ])(
-    "measures the gain of %s within 10 %% or 15 m of the device's",
-    (fileName, lengthM, expectedGainM) => {
-      // The logs hold no positions, so a straight line of the same length supplies them.
-      const rows = readReferenceCsv(`sensors/${fileName}`);
-      const route = createStraightRoute(rows.length - 1, lengthM / rows.length);
-      const fixes = simulateFixes(route).fixes.map((fix, index) => ({
-        ...fix,
-        timeMs: Date.parse(rows[index].time_utc),
-        altM: rows[index].gps_altitude_m
-          ? Number(rows[index].gps_altitude_m)
-          : null,
-      }));
+  it.each(BAROMETER_LOGS)(
+    "measures the gain of $fileName within $toleranceM m of the device's",
+    (log) => {
+      const { fixes, pressuresHpa } = readBarometerLog(log, 'gps_altitude_m');
 
-      const { gainM } = recordTrack(
-        fixes,
-        (index) =>
-          44_330 * (1 - (rows[index].pressure_hpa / 1013.25) ** 0.1903),
+      const { gainM } = recordTrack(fixes, (index) =>
+        computeAltitudeM(pressuresHpa[index]),
       );
 
-      expect(Math.abs(gainM - expectedGainM)).toBeLessThan(
-        Math.max(15, 0.1 * expectedGainM),
-      );
+      expect(Math.abs(gainM - log.deviceGainM)).toBeLessThan(log.toleranceM);
     },
   );
 });

@@ -4,8 +4,8 @@ import {
   MS_PER_MINUTE,
 } from '../../utils/timeConstants';
 import { computeDayEvents } from './dayEvents';
+import { TENNESSEE } from '../../../test/support/positions';
 
-const TENNESSEE = { lat: 36.49569, lon: -84.25619 };
 const FAIRBANKS = { lat: 64.8378, lon: -147.7164 };
 const SVALBARD = { lat: 78.22, lon: 15.63 };
 

@@ -1,7 +1,6 @@
 import { formatDecimalDegrees, formatDecimalMinutes } from './degrees';
 import { formatCoordinate, formatPreferredCoordinate } from './notations';
-
-const LONDON = { lat: 51.5007, lon: -0.1246 };
+import { LONDON } from '../../../test/support/positions';
 
 describe('formatCoordinate', () => {
   it.each([

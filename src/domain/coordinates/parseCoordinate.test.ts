@@ -1,8 +1,7 @@
 import { computeDistanceM } from '../geodesy/greatCircle';
 import { parseCoordinate, recognizeCoordinate } from './parseCoordinate';
+import { LONDON, TENNESSEE } from '../../../test/support/positions';
 
-const LONDON = { lat: 51.5007, lon: -0.1246 };
-const TENNESSEE = { lat: 36.49569, lon: -84.25619 };
 const PATAGONIA = { lat: -50.94, lon: -73.4 };
 
 function expectFailure(reason, text, referencePosition) {

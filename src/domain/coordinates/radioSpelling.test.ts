@@ -1,7 +1,6 @@
 import { formatCoordinate } from './notations';
 import { spellCoordinate } from './radioSpelling';
-
-const LONDON = { lat: 51.5007, lon: -0.1246 };
+import { LONDON } from '../../../test/support/positions';
 
 function spellWords(position, notation) {
   return spellCoordinate(formatCoordinate(position, notation), position).map(

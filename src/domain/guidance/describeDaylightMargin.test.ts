@@ -1,9 +1,8 @@
 import { Formatter } from '../../utils/Formatter';
 import { computeDaylight } from '../astronomy/daylight';
 import { describeDaylightMargin } from './describeDaylightMargin';
+import { TENNESSEE } from '../../../test/support/positions';
 
-/** On 16 October 2027 the sun rises at 07:44 and sets at 18:59, and it is dark at 19:25. */
-const TENNESSEE = { lat: 36.49569, lon: -84.25619 };
 const ANTARCTICA = { lat: -85, lon: 0 };
 
 function describeWalk(position, startTime, arrivalTime) {
@@ -16,6 +15,7 @@ function describeWalk(position, startTime, arrivalTime) {
 }
 
 describe('describeDaylightMargin', () => {
+  // On 16 October 2027 the sun rises at 07:44 and sets at 18:59, and it is dark at 19:25.
   it.each([
     ['16:00', '17:30', 'day', /1 h 29 min before sunset/],
     ['16:00', '19:10', 'twilight', /15 min before dark/],

@@ -7,10 +7,11 @@ import {
   TILE_SIZE_PX,
   unprojectPixel,
 } from './camera';
+import { LONDON } from '../../../test/support/positions';
 
 describe('projectToPixel', () => {
   it('puts Big Ben in tile 8186, 5448 at zoom 14', () => {
-    const { x, y } = projectToPixel({ lat: 51.5007, lon: -0.1246 }, 14);
+    const { x, y } = projectToPixel(LONDON, 14);
 
     expect([x, y].map((pixel) => Math.floor(pixel / TILE_SIZE_PX))).toEqual([
       8186, 5448,

@@ -1,8 +1,8 @@
 import { computeDotProduct } from '../compass/vector';
 import { toDegrees } from '../geodesy/angles';
 import { buildSkyScene } from './skyScene';
+import { LONDON } from '../../../test/support/positions';
 
-const LONDON = { lat: 51.5007, lon: -0.1246 };
 const WELLINGTON = { lat: -41.3, lon: 174.8 };
 const JANUARY_MIDNIGHT_MS = Date.parse('2027-01-08T00:00:00Z');
 const JANUARY_NOON_MS = Date.parse('2027-01-08T12:07:00Z');

@@ -7,15 +7,14 @@ import {
   selectOption,
 } from '../../../test/support/renderApp';
 import { MS_PER_HOUR } from '../../utils/timeConstants';
+import { LONDON } from '../../../test/support/positions';
 
 async function openGetHelp({ countryCode = 'US', platform = 'android' } = {}) {
   const services = createTestServices({ isPro: false });
   services.device.locale.countryCode = countryCode;
   services.device.platform = platform;
   await renderApp({ services, route: 'GetHelp' });
-  await runInAct(() =>
-    services.location.emitFix({ lat: 51.5007, lon: -0.1246, accuracyM: 5 }),
-  );
+  await runInAct(() => services.location.emitFix({ ...LONDON, accuracyM: 5 }));
   return services;
 }
 

@@ -20,8 +20,8 @@ import {
 import { createWalkPoints } from '../../../test/support/trips/createWalkPoints';
 import { simulateWalk } from '../../../test/support/trips/simulateWalk';
 import { MS_PER_MINUTE } from '../../utils/timeConstants';
+import { LONDON } from '../../../test/support/positions';
 
-const BIG_BEN = { lat: 51.5007, lon: -0.1246 };
 /** Magnetic north is 15° east of true north here. */
 const SEATTLE = { lat: 47.6, lon: -122.3 };
 
@@ -45,14 +45,14 @@ describe('camera', () => {
   it('follows the position', async () => {
     const { services, map } = await renderMap();
 
-    await moveTo(services, BIG_BEN);
+    await moveTo(services, LONDON);
 
-    expect(map.camera).toMatchObject({ center: BIG_BEN, zoom: 13.5 });
+    expect(map.camera).toMatchObject({ center: LONDON, zoom: 13.5 });
   });
 
   it('stays where the user panned', async () => {
     const { services, map } = await renderMap();
-    await runInAct(() => map.simulateGesture({ center: BIG_BEN }));
+    await runInAct(() => map.simulateGesture({ center: LONDON }));
 
     await moveTo(services, DEFAULT_POSITION);
 
@@ -61,7 +61,7 @@ describe('camera', () => {
 
   it('returns to the position on request', async () => {
     const { map } = await renderMap();
-    await runInAct(() => map.simulateGesture({ center: BIG_BEN }));
+    await runInAct(() => map.simulateGesture({ center: LONDON }));
 
     await pressButton('Follow my position');
 
@@ -88,12 +88,12 @@ describe('camera', () => {
 
   it('stays on a marker that arrives while the map is open', async () => {
     const { services, navigation, map } = await renderMap();
-    const marker = { ...BIG_BEN, name: 'Clock', elevationM: null };
+    const marker = { ...LONDON, name: 'Clock', elevationM: null };
 
     await runInAct(() => navigation.navigate('Map', { marker }));
     await moveTo(services, DEFAULT_POSITION);
 
-    expect(map.camera.center).toEqual(BIG_BEN);
+    expect(map.camera.center).toEqual(LONDON);
   });
 
   it('centres on a requested route and draws it', async () => {
@@ -172,7 +172,7 @@ describe('offline coverage', () => {
     const { map } = await renderMap(seedRegion);
     expect(screen.queryByText('No offline map here')).toBeNull();
 
-    await runInAct(() => map.simulateGesture({ center: BIG_BEN }));
+    await runInAct(() => map.simulateGesture({ center: LONDON }));
 
     expect(screen.getByText('No offline map here')).toBeVisible();
   });
@@ -269,14 +269,14 @@ describe('waypoints and menu', () => {
   it('saves a waypoint at a long press', async () => {
     const { map } = await renderMap();
 
-    await runInAct(() => map.props.onLongPress(BIG_BEN));
+    await runInAct(() => map.props.onLongPress(LONDON));
     fireEvent.changeText(await screen.findByLabelText('Name'), 'Clock');
     await pressButton('Save waypoint');
 
     expect(map.getFeatures('waypointLabels')).toMatchObject([
       {
         properties: { name: 'Clock' },
-        geometry: { coordinates: [BIG_BEN.lon, BIG_BEN.lat] },
+        geometry: { coordinates: [LONDON.lon, LONDON.lat] },
       },
     ]);
   });

@@ -7,8 +7,8 @@ import {
   selectOption,
 } from '../../../test/support/renderApp';
 import { MS_PER_MINUTE } from '../../utils/timeConstants';
+import { LONDON } from '../../../test/support/positions';
 
-const LONDON = { lat: 51.5007, lon: -0.1246 };
 const LONDON_GROUP = 'First four: Niner, Charlie, Tree, X-ray';
 const DEFAULT_POSITION_GROUP = 'First four: Ait, Six, Ait, Quebec';
 
