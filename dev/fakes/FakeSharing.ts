@@ -1,4 +1,5 @@
 import type { SharedFile, Sharing } from '../../src/services/Sharing';
+import { joinChunks } from '../joinChunks';
 
 export interface RecordedFile extends Omit<SharedFile, 'chunks'> {
   text: string;
@@ -18,10 +19,7 @@ export class FakeSharing implements Sharing {
   }
 
   async shareFile({ chunks, ...metadata }: SharedFile): Promise<void> {
-    let text = '';
-    for await (const chunk of chunks) {
-      text += chunk;
-    }
+    const text = await joinChunks(chunks);
     this.sharedFiles.push({ ...metadata, text });
   }
 

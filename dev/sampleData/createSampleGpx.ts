@@ -1,6 +1,7 @@
 import { writeGpx } from '../../src/domain/gpx/writeGpx';
 import { RIDGE_TRAIL } from './sampleTrails';
 import { createRoutePoints } from './seedRoutes';
+import { joinChunks } from '../joinChunks';
 
 export const SAMPLE_GPX_FILE_NAME = 'walnut-ridge-weekend.gpx';
 
@@ -11,7 +12,7 @@ const WAYPOINT_ROWS = [
 ] as const;
 
 /** A planned weekend: one route for each of two days, and three waypoints. */
-export async function createSampleGpx(): Promise<string> {
+export function createSampleGpx(): Promise<string> {
   const chunks = writeGpx({
     waypoints: WAYPOINT_ROWS.map(([name, symbol, lat, lon, altM]) => ({
       name,
@@ -28,9 +29,5 @@ export async function createSampleGpx(): Promise<string> {
       }),
     ),
   });
-  let xml = '';
-  for await (const chunk of chunks) {
-    xml += chunk;
-  }
-  return xml;
+  return joinChunks(chunks);
 }

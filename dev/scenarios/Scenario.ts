@@ -41,3 +41,5 @@ export interface Scenario {
   /** Performed by `npm run screenshots` after `run`. */
   steps?: ScenarioStep[];
 }
+
+export type ScenarioOptions = Omit<Scenario, 'name'>;

@@ -3,10 +3,7 @@ import type { FakeServices } from '../fakes/createFakeServices';
 import { seedStorm } from '../sampleData/seedConditions';
 import { seedRecording } from '../sampleData/seedTrips';
 import type { Scenario } from './Scenario';
-
-function simulateLowBattery({ device }: FakeServices): void {
-  device.battery = { level: 0.14, isCharging: false };
-}
+import { setLowBattery } from './sharedStates';
 
 function createRecordingScenario(name: string, time: string): Scenario {
   return {
@@ -24,7 +21,7 @@ function createRecordingScenario(name: string, time: string): Scenario {
 const LATE_RECORDING = createRecordingScenario('alerts/turnAroundNow', '18:10');
 
 export const ALERT_SCENARIOS: Scenario[] = [
-  { name: 'alerts/lowBattery', setUp: simulateLowBattery },
+  { name: 'alerts/lowBattery', setUp: setLowBattery },
   createRecordingScenario('alerts/turnAroundPlanned', '14:00'),
   createRecordingScenario('alerts/turnAroundSoon', '17:25'),
   LATE_RECORDING,
@@ -39,7 +36,7 @@ export const ALERT_SCENARIOS: Scenario[] = [
     async setUp(services) {
       await LATE_RECORDING.setUp?.(services);
       seedStorm(services);
-      simulateLowBattery(services);
+      setLowBattery(services);
     },
     steps: [{ waitForText: 'back · dark at' }, { press: 'Alerts' }],
   },

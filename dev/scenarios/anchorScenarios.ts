@@ -1,4 +1,3 @@
-import { MS_PER_MINUTE } from '../../src/utils/timeConstants';
 import type { FakeServices } from '../fakes/createFakeServices';
 import type { FakeOrientationSensor } from '../fakes/FakeOrientationSensor';
 import { CAMP_ANCHOR, seedAnchors } from '../sampleData/seedAnchors';
@@ -8,20 +7,16 @@ import {
   seedWaypoints,
 } from '../sampleData/seedWaypoints';
 import type { Scenario, ScenarioContext } from './Scenario';
+import { createPermissionSetUp, expireFix } from './sharedStates';
 
-function setUpSensor(state: Partial<FakeOrientationSensor> = {}) {
+function createSensorSetUp(state: Partial<FakeOrientationSensor> = {}) {
   return ({ orientation }: FakeServices) => {
     Object.assign(orientation, state);
     orientation.setAttitude({ headingDeg: 210 });
   };
 }
 
-async function expireFix({ services }: ScenarioContext): Promise<void> {
-  services.location.emitFix();
-  await services.clock.skipBy(12 * MS_PER_MINUTE);
-}
-
-const COMPASS = { route: 'AnchorCompass', setUp: setUpSensor() } as const;
+const COMPASS = { route: 'AnchorCompass', setUp: createSensorSetUp() } as const;
 const OPEN_LIST = { press: 'Camp' };
 const OPEN_MENU = [OPEN_LIST, { press: 'Options for Truck' }];
 const OPEN_PIN = [{ press: 'Pin this spot' }];
@@ -54,23 +49,23 @@ export const ANCHOR_SCENARIOS: Scenario[] = [
   {
     ...COMPASS,
     name: 'anchor/lowAccuracy',
-    setUp: setUpSensor({ accuracy: 'low' }),
+    setUp: createSensorSetUp({ accuracy: 'low' }),
   },
   {
     ...COMPASS,
     name: 'anchor/calibration',
-    setUp: setUpSensor({ fieldStrengthUt: 140 }),
+    setUp: createSensorSetUp({ fieldStrengthUt: 140 }),
     steps: [{ press: 'Calibrate' }],
   },
   {
     ...COMPASS,
     name: 'anchor/noCompass',
-    setUp: setUpSensor({ isPresent: false }),
+    setUp: createSensorSetUp({ isPresent: false }),
   },
   {
     ...COMPASS,
     name: 'anchor/gpsCourse',
-    setUp: setUpSensor({ isPresent: false }),
+    setUp: createSensorSetUp({ isPresent: false }),
     fix: { speedMps: 1.2, courseDeg: 250 },
   },
   { ...COMPASS, name: 'anchor/waitingForFix', fix: null },
@@ -78,9 +73,7 @@ export const ANCHOR_SCENARIOS: Scenario[] = [
   {
     ...COMPASS,
     name: 'anchor/denied',
-    setUp({ permissions }) {
-      permissions.statuses.location = 'denied';
-    },
+    setUp: createPermissionSetUp({ location: 'denied' }),
   },
   { ...COMPASS, name: 'anchor/list', steps: [OPEN_LIST] },
   { ...COMPASS, name: 'anchor/pin', steps: OPEN_PIN },

@@ -12,6 +12,7 @@ import {
 } from '../sampleData/seedConditions';
 import { seedSettings } from '../sampleData/seedRecords';
 import type { Scenario } from './Scenario';
+import { createPermissionSetUp } from './sharedStates';
 
 const route = 'Barometer';
 
@@ -96,25 +97,21 @@ export const BAROMETER_SCENARIOS: Scenario[] = [
     name: 'barometer/motionNotAsked',
     route,
     records: 'empty',
-    setUp({ permissions }) {
-      permissions.statuses.motion = 'notAsked';
-    },
+    setUp: createPermissionSetUp({ motion: 'notAsked' }),
   },
   {
     name: 'barometer/motionDenied',
     route,
     records: 'empty',
-    setUp({ permissions }) {
-      permissions.statuses.motion = 'denied';
-    },
+    setUp: createPermissionSetUp({ motion: 'denied' }),
   },
   {
     name: 'barometer/permissionsDenied',
     route,
-    setUp({ permissions }) {
-      permissions.statuses.location = 'denied';
-      permissions.statuses.notifications = 'denied';
-    },
+    setUp: createPermissionSetUp({
+      location: 'denied',
+      notifications: 'denied',
+    }),
     steps: [{ scrollToEnd: true }],
   },
   { name: 'barometer/calibrate', route, steps: [{ press: 'Calibrate' }] },

@@ -2,9 +2,8 @@ import type { PermissionStatus } from '../../src/services/Permissions';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../src/utils/timeConstants';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { SAMPLE_NOTE, seedCheckIn } from '../sampleData/seedCheckIn';
-import type { Scenario } from './Scenario';
-
-type ScenarioOptions = Omit<Scenario, 'name'>;
+import type { Scenario, ScenarioOptions } from './Scenario';
+import { createPermissionSetUp } from './sharedStates';
 
 const FORM: ScenarioOptions = { route: 'CheckIn', records: 'empty' };
 const ACTIVE: ScenarioOptions = {
@@ -16,23 +15,26 @@ const OVERDUE: ScenarioOptions = {
   setUp: (services) => seedCheckIn(services, -42 * MS_PER_MINUTE),
 };
 
-function createPermissionSetUp(status: PermissionStatus) {
-  return ({ permissions }: FakeServices) =>
-    Object.assign(permissions.statuses, {
-      notifications: status,
-      alarm: status,
-      location: status,
-    });
-}
-
 export const CHECK_IN_SCENARIOS: Scenario[] = [
   { name: 'checkIn/form', ...FORM },
   {
     name: 'checkIn/notAsked',
     ...FORM,
-    setUp: createPermissionSetUp('notAsked'),
+    setUp: createPermissionSetUp({
+      notifications: 'notAsked',
+      alarm: 'notAsked',
+      location: 'notAsked',
+    }),
   },
-  { name: 'checkIn/denied', ...FORM, setUp: createPermissionSetUp('denied') },
+  {
+    name: 'checkIn/denied',
+    ...FORM,
+    setUp: createPermissionSetUp({
+      notifications: 'denied',
+      alarm: 'denied',
+      location: 'denied',
+    }),
+  },
   {
     name: 'checkIn/noAlarmKit',
     ...FORM,

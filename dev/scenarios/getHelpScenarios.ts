@@ -1,5 +1,6 @@
 import { seedRecording } from '../sampleData/seedTrips';
 import type { Scenario } from './Scenario';
+import { setLowBattery } from './sharedStates';
 
 export const GET_HELP_SCENARIOS: Scenario[] = [
   { name: 'getHelp/populated', route: 'GetHelp' },
@@ -37,8 +38,6 @@ export const GET_HELP_SCENARIOS: Scenario[] = [
     route: 'GetHelp',
     records: 'empty',
     fix: null,
-    setUp: ({ device }) => {
-      device.battery = { level: 0.12, isCharging: false };
-    },
+    setUp: setLowBattery,
   },
 ];

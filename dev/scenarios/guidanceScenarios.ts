@@ -4,7 +4,8 @@ import { DEFAULT_TIME_MS } from '../fakes/FakeClock';
 import { APPROACH_TRAIL, createTrailPoints } from '../sampleData/sampleTrails';
 import { SAMPLE_ROUTE_ID } from '../sampleData/seedRoutes';
 import { SAMPLE_RECORDING_ID, seedRecording } from '../sampleData/seedTrips';
-import type { Scenario } from './Scenario';
+import type { Scenario, ScenarioOptions } from './Scenario';
+import { createPermissionSetUp } from './sharedStates';
 
 const POINTS = createTrailPoints(APPROACH_TRAIL, DEFAULT_TIME_MS);
 
@@ -13,7 +14,7 @@ function getFixAt(pointIndex: number) {
   return { lat, lon, altM };
 }
 
-const RETRACE: Omit<Scenario, 'name'> = {
+const RETRACE: ScenarioOptions = {
   route: 'Retrace',
   params: { tripId: SAMPLE_RECORDING_ID },
   async setUp(services) {
@@ -62,9 +63,7 @@ export const GUIDANCE_SCENARIOS: Scenario[] = [
     name: 'followRoute/notificationsOff',
     route: 'FollowRoute',
     params: { routeId: SAMPLE_ROUTE_ID },
-    setUp({ permissions }) {
-      permissions.statuses.notifications = 'denied';
-    },
+    setUp: createPermissionSetUp({ notifications: 'denied' }),
     steps: [{ scrollToText: 'Open settings' }],
   },
 ];

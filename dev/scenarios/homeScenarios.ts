@@ -6,15 +6,12 @@ import { seedForecast, seedStorm } from '../sampleData/seedConditions';
 import { seedSettings } from '../sampleData/seedRecords';
 import { seedRecording } from '../sampleData/seedTrips';
 import type { Scenario, ScenarioContext } from './Scenario';
+import { setLowBattery } from './sharedStates';
 
 export const DEFAULT_SCENARIO: Scenario = {
   name: 'home/populated',
   run: advanceToMaintenance,
 };
-
-function setLowBattery({ device }: FakeServices): void {
-  device.battery = { level: 0.12, isCharging: false };
-}
 
 async function saveToFullDisk({
   services,

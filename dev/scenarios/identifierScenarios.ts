@@ -6,6 +6,7 @@ import {
   type SamplePhoto,
 } from '../sampleData/samplePhotos';
 import type { Scenario } from './Scenario';
+import { createPermissionSetUp } from './sharedStates';
 
 const DETAIL = {
   route: 'SightingDetail',
@@ -51,12 +52,14 @@ export const IDENTIFIER_SCENARIOS: Scenario[] = [
   createCaptureScenario('noSpeciesModels', ({ models }) => {
     models.missingModelNames = SPECIES_MODEL_NAMES;
   }),
-  createCaptureScenario('cameraNotAsked', ({ permissions }) => {
-    permissions.statuses.camera = 'notAsked';
-  }),
-  createCaptureScenario('cameraDenied', ({ permissions }) => {
-    permissions.statuses.camera = 'denied';
-  }),
+  createCaptureScenario(
+    'cameraNotAsked',
+    createPermissionSetUp({ camera: 'notAsked' }),
+  ),
+  createCaptureScenario(
+    'cameraDenied',
+    createPermissionSetUp({ camera: 'denied' }),
+  ),
   createCaptureScenario('cameraFailed', ({ CameraView }) => {
     CameraView.hardware.sessionError = new Error('The camera is in use');
   }),
@@ -97,9 +100,10 @@ export const IDENTIFIER_SCENARIOS: Scenario[] = [
     steps: [{ press: 'Enlarge photo' }, { press: 'Save sighting' }],
   },
   {
-    ...createCaptureScenario('locationDenied', ({ permissions }) => {
-      permissions.statuses.location = 'denied';
-    }),
+    ...createCaptureScenario(
+      'locationDenied',
+      createPermissionSetUp({ location: 'denied' }),
+    ),
     run: ({ stores }) => stores.identifier.identifyPickedPhoto(),
     steps: [{ scrollToEnd: true }],
   },

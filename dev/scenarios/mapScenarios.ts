@@ -1,4 +1,3 @@
-import { MS_PER_MINUTE } from '../../src/utils/timeConstants';
 import { createLongTrack } from '../sampleData/createLongTrack';
 import { seedSettings } from '../sampleData/seedRecords';
 import { SAMPLE_REGION } from '../sampleData/seedRegions';
@@ -10,6 +9,7 @@ import {
   seedWaypoints,
 } from '../sampleData/seedWaypoints';
 import type { Scenario } from './Scenario';
+import { createPermissionSetUp, expireFix } from './sharedStates';
 
 const MAP = { route: 'Map' } as const;
 const OPEN_MENU = { press: 'Map menu' };
@@ -67,18 +67,13 @@ export const MAP_SCENARIOS: Scenario[] = [
     ...MAP,
     name: 'map/staleFix',
     fix: null,
-    async run({ services }) {
-      services.location.emitFix();
-      await services.clock.skipBy(12 * MS_PER_MINUTE);
-    },
+    run: expireFix,
   },
   { ...MAP, name: 'map/waitingForFix', records: 'empty', fix: null },
   {
     ...MAP,
     name: 'map/denied',
-    setUp({ permissions }) {
-      permissions.statuses.location = 'denied';
-    },
+    setUp: createPermissionSetUp({ location: 'denied' }),
   },
   {
     ...MAP,

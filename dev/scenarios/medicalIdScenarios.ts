@@ -1,8 +1,6 @@
 import { EMPTY_MEDICAL_DETAILS } from '../../src/domain/medicalId/medicalId';
 import { seedMedicalId } from '../sampleData/seedMedicalId';
-import type { Scenario } from './Scenario';
-
-type ScenarioOptions = Omit<Scenario, 'name'>;
+import type { Scenario, ScenarioOptions } from './Scenario';
 
 const EMPTY: ScenarioOptions = { route: 'MedicalId', records: 'empty' };
 const SAVED: ScenarioOptions = {

@@ -1,8 +1,8 @@
 import { MAINTENANCE_DELAY_MS } from '../../src/stores/AppStores';
-import { MS_PER_MINUTE } from '../../src/utils/timeConstants';
 import { seedSettings } from '../sampleData/seedRecords';
 import { seedRecording } from '../sampleData/seedTrips';
 import type { Scenario } from './Scenario';
+import { createPermissionSetUp, expireFix } from './sharedStates';
 
 const NO_TRIPS = { route: 'Odometer', records: 'empty' } as const;
 const RECORDING = {
@@ -30,10 +30,7 @@ export const ODOMETER_SCENARIOS: Scenario[] = [
     ...RECORDING,
     name: 'odometer/staleFix',
     fix: null,
-    async run({ services }) {
-      services.location.emitFix();
-      await services.clock.skipBy(12 * MS_PER_MINUTE);
-    },
+    run: expireFix,
   },
   { ...RECORDING, name: 'odometer/stop', steps: [{ press: 'Stop' }] },
   {
@@ -76,16 +73,12 @@ export const ODOMETER_SCENARIOS: Scenario[] = [
   {
     ...NO_TRIPS,
     name: 'odometer/notAsked',
-    setUp({ permissions }) {
-      permissions.statuses.location = 'notAsked';
-    },
+    setUp: createPermissionSetUp({ location: 'notAsked' }),
   },
   {
     ...NO_TRIPS,
     name: 'odometer/denied',
-    setUp({ permissions }) {
-      permissions.statuses.location = 'denied';
-    },
+    setUp: createPermissionSetUp({ location: 'denied' }),
   },
   {
     ...NO_TRIPS,

@@ -1,9 +1,8 @@
 import type { PermissionStatus } from '../../src/services/Permissions';
 import { MS_PER_MINUTE } from '../../src/utils/timeConstants';
 import type { FakeServices } from '../fakes/createFakeServices';
-import type { Scenario } from './Scenario';
-
-type ScenarioOptions = Omit<Scenario, 'name'>;
+import type { Scenario, ScenarioOptions } from './Scenario';
+import { createPermissionSetUp } from './sharedStates';
 
 const POSITION: ScenarioOptions = { route: 'Position', records: 'empty' };
 const NO_FIX: ScenarioOptions = { ...POSITION, fix: null };
@@ -16,12 +15,6 @@ const STALE_FIX: ScenarioOptions = {
       timeMs: services.clock.getNowMs() - 14 * MS_PER_MINUTE,
     }),
 };
-
-function createPermissionSetUp(status: PermissionStatus) {
-  return ({ permissions }: FakeServices) => {
-    permissions.statuses.location = status;
-  };
-}
 
 export const POSITION_SCENARIOS: Scenario[] = [
   { name: 'position/live', ...POSITION },
@@ -36,18 +29,18 @@ export const POSITION_SCENARIOS: Scenario[] = [
     name: 'position/approximate',
     ...POSITION,
     fix: { accuracyM: 2000, altM: null },
-    setUp: createPermissionSetUp('approximate'),
+    setUp: createPermissionSetUp({ location: 'approximate' }),
   },
   { name: 'position/waiting', ...NO_FIX },
   {
     name: 'position/notAsked',
     ...NO_FIX,
-    setUp: createPermissionSetUp('notAsked'),
+    setUp: createPermissionSetUp({ location: 'notAsked' }),
   },
   {
     name: 'position/denied',
     ...NO_FIX,
-    setUp: createPermissionSetUp('denied'),
+    setUp: createPermissionSetUp({ location: 'denied' }),
   },
   {
     name: 'position/servicesOff',

@@ -32,7 +32,6 @@ import { WAYPOINT_SCENARIOS } from './waypointScenarios';
 import { WEATHER_SCENARIOS } from './weatherScenarios';
 
 export const SCENARIOS: readonly Scenario[] = [
-  // One line per area.
   ...HOME_SCENARIOS,
   ...READINESS_SCENARIOS,
   ...LIGHT_SCENARIOS,

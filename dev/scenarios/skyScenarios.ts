@@ -1,7 +1,7 @@
 import { MS_PER_HOUR } from '../../src/utils/timeConstants';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { DEFAULT_TIME_MS } from '../fakes/FakeClock';
-import type { Scenario } from './Scenario';
+import type { Scenario, ScenarioOptions } from './Scenario';
 
 /** By default it is 05:42, the camera is denied, and the phone points near Polaris. */
 function setUpSky(
@@ -18,7 +18,7 @@ function setUpSky(
   permissions.statuses.camera = hasCamera ? 'granted' : 'denied';
 }
 
-const SKY: Omit<Scenario, 'name'> = { route: 'SkyFinder', setUp: setUpSky };
+const SKY: ScenarioOptions = { route: 'SkyFinder', setUp: setUpSky };
 
 export const SKY_SCENARIOS: Scenario[] = [
   {

@@ -1,5 +1,6 @@
 import { MS_PER_HOUR } from '../../src/utils/timeConstants';
 import type { Scenario } from './Scenario';
+import { createPermissionSetUp } from './sharedStates';
 
 const route = 'SunMoon';
 
@@ -67,9 +68,7 @@ export const SUN_MOON_SCENARIOS: Scenario[] = [
     name: 'sunMoon/denied',
     route,
     records: 'empty',
-    setUp({ permissions }) {
-      permissions.statuses.location = 'denied';
-    },
+    setUp: createPermissionSetUp({ location: 'denied' }),
   },
   { name: 'sunMoon/help', route, steps: [{ press: 'About Sun & Moon' }] },
 ];

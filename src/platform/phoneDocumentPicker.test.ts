@@ -7,6 +7,7 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import { phoneDocumentPicker, READ_CHUNK_BYTES } from './phoneDocumentPicker';
+import { joinChunks } from '../../dev/joinChunks';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   exists: jest.fn(),
@@ -45,12 +46,8 @@ function pickDocument(text, reportedSize = Buffer.byteLength(text)) {
   return phoneDocumentPicker.pickDocument();
 }
 
-async function readText(document, options) {
-  let text = '';
-  for await (const chunk of document.readChunks(options)) {
-    text += chunk;
-  }
-  return text;
+function readText(document, options) {
+  return joinChunks(document.readChunks(options));
 }
 
 beforeEach(() => {

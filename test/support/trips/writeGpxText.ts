@@ -1,9 +1,6 @@
 import { writeGpx, type GpxContent } from '../../../src/domain/gpx/writeGpx';
+import { joinChunks } from '../../../dev/joinChunks';
 
-export async function writeGpxText(content: GpxContent): Promise<string> {
-  let xml = '';
-  for await (const text of writeGpx(content)) {
-    xml += text;
-  }
-  return xml;
+export function writeGpxText(content: GpxContent): Promise<string> {
+  return joinChunks(writeGpx(content));
 }
