@@ -2,39 +2,22 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DEFAULT_POSITION } from '../../../dev/fakes/FakeLocationSource';
 import { seedRegion } from '../../../dev/sampleData/seedRegions';
 import { seedRoute } from '../../../dev/sampleData/seedRoutes';
-import {
-  seedRecording,
-  seedSampleTrips,
-} from '../../../dev/sampleData/seedTrips';
+import { seedRecording } from '../../../dev/sampleData/seedTrips';
 import { seedSampleWaypoints } from '../../../dev/sampleData/seedWaypoints';
-import { createTestServices } from '../../../test/support/launchStores';
 import {
   findGeometry,
   measureSectorBearingDeg,
 } from '../../../test/support/map/mapFeatures';
-import {
-  pressButton,
-  renderApp,
-  runInAct,
-} from '../../../test/support/renderApp';
+import { pressButton, runInAct } from '../../../test/support/renderApp';
 import { createWalkPoints } from '../../../test/support/trips/createWalkPoints';
-import { simulateWalk } from '../../../test/support/trips/simulateWalk';
 import { MS_PER_MINUTE } from '../../utils/timeConstants';
 import { LONDON } from '../../../test/support/positions';
+import { renderMapScreen } from '../../../test/support/map/renderMapScreen';
 
 /** Magnetic north is 15° east of true north here. */
 const SEATTLE = { lat: 47.6, lon: -122.3 };
 
-async function renderMap(setUp = (_services) => undefined) {
-  const services = createTestServices();
-  await setUp(services);
-  const app = await renderApp({ services, route: 'Map' });
-  await screen.findByRole('button', { name: 'Map menu' });
-  await runInAct(() => services.location.emitFix());
-  return { ...app, map: services.MapView.getRenderer() };
-}
-
-function moveTo({ clock, location }, position) {
+function moveToPosition({ clock, location }, position) {
   return runInAct(async () => {
     location.emitFix(position);
     await clock.advanceBy(1000);
@@ -43,24 +26,24 @@ function moveTo({ clock, location }, position) {
 
 describe('camera', () => {
   it('follows the position', async () => {
-    const { services, map } = await renderMap();
+    const { services, map } = await renderMapScreen();
 
-    await moveTo(services, LONDON);
+    await moveToPosition(services, LONDON);
 
     expect(map.camera).toMatchObject({ center: LONDON, zoom: 13.5 });
   });
 
   it('stays where the user panned', async () => {
-    const { services, map } = await renderMap();
+    const { services, map } = await renderMapScreen();
     await runInAct(() => map.simulateGesture({ center: LONDON }));
 
-    await moveTo(services, DEFAULT_POSITION);
+    await moveToPosition(services, DEFAULT_POSITION);
 
     expect(screen.getByText('9C3XGV2G+75')).toBeVisible();
   });
 
   it('returns to the position on request', async () => {
-    const { map } = await renderMap();
+    const { map } = await renderMapScreen();
     await runInAct(() => map.simulateGesture({ center: LONDON }));
 
     await pressButton('Follow my position');
@@ -69,7 +52,7 @@ describe('camera', () => {
   });
 
   it('returns a rotated map to north up', async () => {
-    const { map } = await renderMap();
+    const { map } = await renderMapScreen();
     await runInAct(() => map.simulateGesture({ bearingDeg: 70 }));
 
     await pressButton('North up');
@@ -78,8 +61,8 @@ describe('camera', () => {
   });
 
   it('turns to the true heading', async () => {
-    const { services, map } = await renderMap();
-    await moveTo(services, SEATTLE);
+    const { services, map } = await renderMapScreen();
+    await moveToPosition(services, SEATTLE);
 
     await pressButton('Turn map as I turn');
 
@@ -87,18 +70,18 @@ describe('camera', () => {
   });
 
   it('stays on a marker that arrives while the map is open', async () => {
-    const { services, navigation, map } = await renderMap();
+    const { services, navigation, map } = await renderMapScreen();
     const marker = { ...LONDON, name: 'Clock', elevationM: null };
 
     await runInAct(() => navigation.navigate('Map', { marker }));
-    await moveTo(services, DEFAULT_POSITION);
+    await moveToPosition(services, DEFAULT_POSITION);
 
     expect(map.camera.center).toEqual(LONDON);
   });
 
   it('centres on a requested route and draws it', async () => {
     const points = createWalkPoints(500, () => ({ lon: 10 }));
-    const { navigation, map } = await renderMap((services) =>
+    const { navigation, map } = await renderMapScreen((services) =>
       seedRoute(services, { id: 'route', name: 'Route' }, points),
     );
 
@@ -111,9 +94,9 @@ describe('camera', () => {
 
 describe('position', () => {
   it('points the heading sector by true north', async () => {
-    const { services, map } = await renderMap();
+    const { services, map } = await renderMapScreen();
 
-    await moveTo(services, SEATTLE);
+    await moveToPosition(services, SEATTLE);
 
     expect(measureSectorBearingDeg(map.getFeatures('position'))).toBeCloseTo(
       15,
@@ -122,7 +105,7 @@ describe('position', () => {
   });
 
   it('draws no heading from an uncalibrated compass', async () => {
-    const { services, map } = await renderMap(({ orientation }) => {
+    const { services, map } = await renderMapScreen(({ orientation }) => {
       orientation.accuracy = 'unreliable';
     });
 
@@ -134,7 +117,7 @@ describe('position', () => {
   });
 
   it('flags a stale fix and changes its dot', async () => {
-    const { services, map } = await renderMap();
+    const { services, map } = await renderMapScreen();
     const liveLayers = map.getOverlay('position').layers;
 
     await runInAct(() => services.clock.skipBy(3 * MS_PER_MINUTE));
@@ -144,7 +127,7 @@ describe('position', () => {
   });
 
   it('centres on a region without a dot when location is denied', async () => {
-    const { map } = await renderMap((services) => {
+    const { map } = await renderMapScreen((services) => {
       services.permissions.statuses.location = 'denied';
       seedRegion(services);
     });
@@ -156,7 +139,7 @@ describe('position', () => {
 
 describe('offline coverage', () => {
   it('draws the position, track and waypoints with no tiles', async () => {
-    const { map } = await renderMap((services) => {
+    const { map } = await renderMapScreen((services) => {
       seedSampleWaypoints(services);
       return seedRecording(services);
     });
@@ -169,7 +152,7 @@ describe('offline coverage', () => {
   });
 
   it('shows the banner after panning out of a region', async () => {
-    const { map } = await renderMap(seedRegion);
+    const { map } = await renderMapScreen(seedRegion);
     expect(screen.queryByText('No offline map here')).toBeNull();
 
     await runInAct(() => map.simulateGesture({ center: LONDON }));
@@ -178,7 +161,7 @@ describe('offline coverage', () => {
   });
 
   it('does not count a partly downloaded region', async () => {
-    await renderMap((services) =>
+    await renderMapScreen((services) =>
       seedRegion(services, { state: 'queued', progress: 0.9 }),
     );
 
@@ -186,7 +169,9 @@ describe('offline coverage', () => {
   });
 
   it('changes to the blank map when a connection does not deliver the style', async () => {
-    const { map } = await renderMap(({ network }) => network.setOnline(true));
+    const { map } = await renderMapScreen(({ network }) =>
+      network.setOnline(true),
+    );
 
     await runInAct(() => map.props.onBaseMapError());
 
@@ -195,7 +180,7 @@ describe('offline coverage', () => {
   });
 
   it('never abandons a downloaded map after a loading error', async () => {
-    const { map } = await renderMap(seedRegion);
+    const { map } = await renderMapScreen(seedRegion);
 
     await runInAct(() => map.props.onBaseMapError());
 
@@ -203,7 +188,7 @@ describe('offline coverage', () => {
   });
 
   it('explains a build with no token and creates no map view', async () => {
-    const { map } = await renderMap(({ tiles }) => {
+    const { map } = await renderMapScreen(({ tiles }) => {
       tiles.isConfigured = false;
     });
 
@@ -212,62 +197,9 @@ describe('offline coverage', () => {
   });
 });
 
-describe('recording', () => {
-  it('records, pauses and saves a trip', async () => {
-    const { services, stores } = await renderMap();
-
-    await pressButton('Record');
-    await runInAct(() => simulateWalk(services, 60));
-    await pressButton('Pause');
-    await pressButton('Stop');
-    await pressButton('Save trip');
-
-    await waitFor(() => expect(stores.trips.savedTrips).toHaveLength(1));
-  });
-
-  it.each(['motion', 'notifications'])(
-    'requests the %s permission for a first trip',
-    async (kind) => {
-      const { services } = await renderMap(({ permissions }) => {
-        permissions.statuses[kind] = 'notAsked';
-      });
-
-      await pressButton('Record');
-
-      expect(services.permissions.statuses[kind]).toBe('granted');
-    },
-  );
-
-  it('draws the two sample trips that are under 7 days old', async () => {
-    const { map } = await renderMap(seedSampleTrips);
-
-    await waitFor(() => expect(map.getFeatures('recentTrips')).toHaveLength(2));
-  });
-
-  it('replaces only the tail and the position while walking', async () => {
-    const { services, map } = await renderMap((services) => {
-      seedSampleWaypoints(services);
-      seedRegion(services);
-      return seedRecording(services);
-    });
-    await waitFor(() => expect(map.getFeatures('track')).toHaveLength(1));
-    const previousOverlays = map.props.overlays;
-
-    await runInAct(() => simulateWalk(services, 60));
-
-    const replacedOverlays = map.props.overlays.filter(
-      (overlay) => !previousOverlays.includes(overlay),
-    );
-    expect(replacedOverlays.map(({ id }) => id)).toEqual([
-      'trackTail',
-      'position',
-    ]);
-  });
-});
-
 describe('waypoints and menu', () => {
   it('saves a waypoint at a long press', async () => {
-    const { map } = await renderMap();
+    const { map } = await renderMapScreen();
 
     await runInAct(() => map.props.onLongPress(LONDON));
     fireEvent.changeText(await screen.findByLabelText('Name'), 'Clock');
@@ -282,7 +214,7 @@ describe('waypoints and menu', () => {
   });
 
   it('opens a pressed waypoint', async () => {
-    const { map } = await renderMap(seedSampleWaypoints);
+    const { map } = await renderMapScreen(seedSampleWaypoints);
 
     await runInAct(() => map.props.onFeaturePress('spring'));
 
@@ -297,7 +229,7 @@ describe('waypoints and menu', () => {
     [/^Routes,/, 'Routes'],
     [/^Import GPX/, 'GpxImport'],
   ])('leads from %s to %s', async (name, expectedRoute) => {
-    const { navigation } = await renderMap();
+    const { navigation } = await renderMapScreen();
 
     await pressButton('Map menu');
     await pressButton(name);
