@@ -1,7 +1,7 @@
 import { writeGpx } from '../../src/domain/gpx/writeGpx';
+import { joinChunks } from '../joinChunks';
 import { RIDGE_TRAIL } from './sampleTrails';
 import { createRoutePoints } from './seedRoutes';
-import { joinChunks } from '../joinChunks';
 
 export const SAMPLE_GPX_FILE_NAME = 'walnut-ridge-weekend.gpx';
 

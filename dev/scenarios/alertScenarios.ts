@@ -1,5 +1,4 @@
 import { MAINTENANCE_DELAY_MS } from '../../src/stores/AppStores';
-import type { FakeServices } from '../fakes/createFakeServices';
 import { seedStorm } from '../sampleData/seedConditions';
 import { seedRecording } from '../sampleData/seedTrips';
 import type { Scenario } from './Scenario';

@@ -6,7 +6,7 @@ import {
   createSpiralWaypoints,
   seedWaypoints,
 } from '../sampleData/seedWaypoints';
-import type { Scenario, ScenarioContext } from './Scenario';
+import type { Scenario } from './Scenario';
 import { createPermissionSetUp, expireFix } from './sharedStates';
 
 function createSensorSetUp(state: Partial<FakeOrientationSensor> = {}) {

@@ -1,6 +1,4 @@
-import type { PermissionStatus } from '../../src/services/Permissions';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../src/utils/timeConstants';
-import type { FakeServices } from '../fakes/createFakeServices';
 import { SAMPLE_NOTE, seedCheckIn } from '../sampleData/seedCheckIn';
 import type { Scenario, ScenarioOptions } from './Scenario';
 import { createPermissionSetUp } from './sharedStates';

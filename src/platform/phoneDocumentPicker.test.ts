@@ -6,8 +6,8 @@ import {
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
-import { phoneDocumentPicker, READ_CHUNK_BYTES } from './phoneDocumentPicker';
 import { joinChunks } from '../../dev/joinChunks';
+import { phoneDocumentPicker, READ_CHUNK_BYTES } from './phoneDocumentPicker';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   exists: jest.fn(),

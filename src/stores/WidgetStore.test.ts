@@ -1,8 +1,8 @@
 import { flushMicrotasks } from '../../dev/fakes/FakeClock';
 import { getTimeAtMinute, launchWithCheckIn } from '../../test/support/checkIn';
 import { launchStores } from '../../test/support/launchStores';
-import { PUBLISH_RETRY_DELAY_MS } from './WidgetStore';
 import { LONDON } from '../../test/support/positions';
+import { PUBLISH_RETRY_DELAY_MS } from './WidgetStore';
 
 async function launchWithFix(fix = {}) {
   const { services, stores } = await launchStores();

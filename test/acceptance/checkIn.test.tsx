@@ -2,8 +2,8 @@ import { cleanup, fireEvent, screen } from '@testing-library/react-native';
 import { simulateProcessExit } from '../../dev/fakes/createFakeServices';
 import { advanceToMinute, getTimeAtMinute } from '../support/checkIn';
 import { createTestServices } from '../support/launchStores';
-import { pressButton, renderApp, runInAct } from '../support/renderApp';
 import { LONDON } from '../support/positions';
+import { pressButton, renderApp, runInAct } from '../support/renderApp';
 
 /** A free user sets back-by 2 minutes ahead with no grace period. */
 async function startTwoMinuteCheckIn() {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createTestServices } from '../support/launchStores';
-import { pressButton, renderApp, runInAct } from '../support/renderApp';
 import { LONDON } from '../support/positions';
+import { pressButton, renderApp, runInAct } from '../support/renderApp';
 
 describe('acceptance check 6: coordinate formats', () => {
   it('shows the Plus Code, UTM and MGRS of 51.5007, -0.1246', async () => {

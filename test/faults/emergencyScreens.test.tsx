@@ -5,12 +5,12 @@ import {
   LOAD_TIMEOUT_MS,
   MAINTENANCE_DELAY_MS,
 } from '../../src/stores/AppStores';
+import { LONDON } from '../support/positions';
 import { pressButton, renderApp, runInAct } from '../support/renderApp';
 import {
   createServicesWithEveryRecord,
   RECORD_DAMAGES,
 } from './support/storageDamage';
-import { LONDON } from '../support/positions';
 
 /** The asynchronous calls that a launch makes, except the permission check. */
 const LAUNCH_CALLS = {

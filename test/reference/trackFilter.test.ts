@@ -1,10 +1,10 @@
+import { computeAltitudeM } from '../../src/domain/barometer/barometricAltitude';
 import { computeErrorPct } from '../support/track/measureAccuracy';
 import { recordTrack } from '../support/track/recordTrack';
 import { sumDistanceM } from '../support/track/sumDistanceM';
+import { BAROMETER_LOGS, readBarometerLog } from './readBarometerLog';
 import { HIKE_FILE_NAMES, readHikeFixes } from './readHikeFixes';
 import { readReferenceCsv } from './referenceData';
-import { computeAltitudeM } from '../../src/domain/barometer/barometricAltitude';
-import { BAROMETER_LOGS, readBarometerLog } from './readBarometerLog';
 
 const BATTERY_SAVER_INTERVAL_MS = 30_000;
 

@@ -1,10 +1,10 @@
+import { TENNESSEE } from '../../../test/support/positions';
 import {
   MS_PER_DAY,
   MS_PER_HOUR,
   MS_PER_MINUTE,
 } from '../../utils/timeConstants';
 import { computeDayEvents } from './dayEvents';
-import { TENNESSEE } from '../../../test/support/positions';
 
 const FAIRBANKS = { lat: 64.8378, lon: -147.7164 };
 const SVALBARD = { lat: 78.22, lon: 15.63 };

@@ -2,13 +2,13 @@ import {
   createTestCheckIn,
   getTimeAtMinute,
 } from '../../../test/support/checkIn';
+import { MS_PER_MINUTE } from '../../utils/timeConstants';
 import {
   computeExtendedBackByMs,
   getOverdueAtMs,
   isOverdue,
   validateBackBy,
 } from './checkIn';
-import { MS_PER_MINUTE } from '../../utils/timeConstants';
 
 describe('createCheckIn', () => {
   it.each([-1, 121, 0.5, NaN])('rejects a graceMin of %p', (graceMin) => {

@@ -1,6 +1,6 @@
+import { LONDON } from '../../../test/support/positions';
 import { formatDecimalDegrees, formatDecimalMinutes } from './degrees';
 import { formatCoordinate, formatPreferredCoordinate } from './notations';
-import { LONDON } from '../../../test/support/positions';
 
 describe('formatCoordinate', () => {
   it.each([

@@ -1,6 +1,6 @@
+import { LONDON, TENNESSEE } from '../../../test/support/positions';
 import { computeDistanceM } from '../geodesy/greatCircle';
 import { parseCoordinate, recognizeCoordinate } from './parseCoordinate';
-import { LONDON, TENNESSEE } from '../../../test/support/positions';
 
 const PATAGONIA = { lat: -50.94, lon: -73.4 };
 

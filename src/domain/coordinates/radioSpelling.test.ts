@@ -1,6 +1,6 @@
+import { LONDON } from '../../../test/support/positions';
 import { formatCoordinate } from './notations';
 import { spellCoordinate } from './radioSpelling';
-import { LONDON } from '../../../test/support/positions';
 
 function spellWords(position, notation) {
   return spellCoordinate(formatCoordinate(position, notation), position).map(

@@ -1,7 +1,7 @@
+import { TENNESSEE } from '../../../test/support/positions';
 import { Formatter } from '../../utils/Formatter';
 import { computeDaylight } from '../astronomy/daylight';
 import { describeDaylightMargin } from './describeDaylightMargin';
-import { TENNESSEE } from '../../../test/support/positions';
 
 const ANTARCTICA = { lat: -85, lon: 0 };
 

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { LONDON } from '../../../test/support/positions';
 import { computeLineBounds } from './bounds';
 import {
   computeMetresPerPixel,
@@ -7,7 +8,6 @@ import {
   TILE_SIZE_PX,
   unprojectPixel,
 } from './camera';
-import { LONDON } from '../../../test/support/positions';
 
 describe('projectToPixel', () => {
   it('puts Big Ben in tile 8186, 5448 at zoom 14', () => {

@@ -1,7 +1,7 @@
+import { LONDON } from '../../../test/support/positions';
 import { computeDotProduct } from '../compass/vector';
 import { toDegrees } from '../geodesy/angles';
 import { buildSkyScene } from './skyScene';
-import { LONDON } from '../../../test/support/positions';
 
 const WELLINGTON = { lat: -41.3, lon: 174.8 };
 const JANUARY_MIDNIGHT_MS = Date.parse('2027-01-08T00:00:00Z');

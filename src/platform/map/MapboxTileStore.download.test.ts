@@ -2,12 +2,12 @@ import '@rnmapbox/maps/setup-jest';
 import Config from 'react-native-config';
 import { FakeClock, flushMicrotasks } from '../../../dev/fakes/FakeClock';
 import { SAMPLE_REGION } from '../../../dev/sampleData/seedRegions';
-import NativeTileCache from '../specs/NativeTileCache';
-import { IDLE_TIMEOUTS_MS, MapboxTileStore } from './MapboxTileStore';
 import {
   installFakeMapboxModules,
   resetOfflineManager,
 } from '../../../test/support/map/mapboxModules';
+import NativeTileCache from '../specs/NativeTileCache';
+import { IDLE_TIMEOUTS_MS, MapboxTileStore } from './MapboxTileStore';
 
 jest.mock('react-native-config', () => ({}));
 jest.mock('../specs/NativeTileCache', () => ({}));

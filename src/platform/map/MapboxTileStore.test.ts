@@ -3,12 +3,12 @@ import { NativeModules } from 'react-native';
 import Config from 'react-native-config';
 import { FakeClock } from '../../../dev/fakes/FakeClock';
 import { SAMPLE_REGION } from '../../../dev/sampleData/seedRegions';
-import NativeTileCache from '../specs/NativeTileCache';
-import { MapboxTileStore } from './MapboxTileStore';
 import {
   installFakeMapboxModules,
   resetOfflineManager,
 } from '../../../test/support/map/mapboxModules';
+import NativeTileCache from '../specs/NativeTileCache';
+import { MapboxTileStore } from './MapboxTileStore';
 
 jest.mock('react-native-config', () => ({}));
 jest.mock('../specs/NativeTileCache', () => ({}));

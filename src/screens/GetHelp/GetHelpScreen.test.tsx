@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createTestServices } from '../../../test/support/launchStores';
+import { LONDON } from '../../../test/support/positions';
 import {
   pressButton,
   renderApp,
@@ -7,7 +8,6 @@ import {
   selectOption,
 } from '../../../test/support/renderApp';
 import { MS_PER_HOUR } from '../../utils/timeConstants';
-import { LONDON } from '../../../test/support/positions';
 
 async function openGetHelp({ countryCode = 'US', platform = 'android' } = {}) {
   const services = createTestServices({ isPro: false });

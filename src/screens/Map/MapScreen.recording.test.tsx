@@ -5,9 +5,9 @@ import {
   seedSampleTrips,
 } from '../../../dev/sampleData/seedTrips';
 import { seedSampleWaypoints } from '../../../dev/sampleData/seedWaypoints';
+import { renderMapScreen } from '../../../test/support/map/renderMapScreen';
 import { pressButton, runInAct } from '../../../test/support/renderApp';
 import { simulateWalk } from '../../../test/support/trips/simulateWalk';
-import { renderMapScreen } from '../../../test/support/map/renderMapScreen';
 
 describe('recording', () => {
   it('records, pauses and saves a trip', async () => {

@@ -8,11 +8,11 @@ import {
   findGeometry,
   measureSectorBearingDeg,
 } from '../../../test/support/map/mapFeatures';
+import { renderMapScreen } from '../../../test/support/map/renderMapScreen';
+import { LONDON } from '../../../test/support/positions';
 import { pressButton, runInAct } from '../../../test/support/renderApp';
 import { createWalkPoints } from '../../../test/support/trips/createWalkPoints';
 import { MS_PER_MINUTE } from '../../utils/timeConstants';
-import { LONDON } from '../../../test/support/positions';
-import { renderMapScreen } from '../../../test/support/map/renderMapScreen';
 
 /** Magnetic north is 15° east of true north here. */
 const SEATTLE = { lat: 47.6, lon: -122.3 };

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFix } from '../../../dev/fakes/FakeLocationSource';
+import { LONDON } from '../../../test/support/positions';
 import {
   pressButton,
   renderApp,
@@ -7,7 +8,6 @@ import {
   selectOption,
 } from '../../../test/support/renderApp';
 import { MS_PER_MINUTE } from '../../utils/timeConstants';
-import { LONDON } from '../../../test/support/positions';
 
 const LONDON_GROUP = 'First four: Niner, Charlie, Tree, X-ray';
 const DEFAULT_POSITION_GROUP = 'First four: Ait, Six, Ait, Quebec';

@@ -14,6 +14,7 @@ import {
   readStoredRecords,
   restoreText,
 } from '../../../test/support/backup';
+import { importGpx } from '../../../test/support/gpx/importGpx';
 import {
   createTestServices,
   launchStores,
@@ -22,7 +23,6 @@ import {
   recordWalk,
   simulateWalk,
 } from '../../../test/support/trips/simulateWalk';
-import { importGpx } from '../../../test/support/gpx/importGpx';
 
 let backupText;
 
