@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
-import { OverdueTakeover } from '../../screens/CheckIn/OverdueTakeover';
+import { OverdueAlarmLayer } from '../../screens/CheckIn/OverdueAlarmLayer';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { ErrorBoundary } from '../ErrorBoundary';
 import { Footer } from '../Footer/Footer';
@@ -15,7 +15,7 @@ export function RootLayout({ children }: PropsWithChildren) {
   return (
     // An edge-to-edge Android window does not resize, so it needs padding too.
     <KeyboardAvoidingView behavior="padding" style={styles.shell}>
-      <OverdueTakeover>{children}</OverdueTakeover>
+      <OverdueAlarmLayer>{children}</OverdueAlarmLayer>
       <ErrorBoundary renderFallback={() => null}>
         {!isKeyboardVisible && <Footer />}
       </ErrorBoundary>

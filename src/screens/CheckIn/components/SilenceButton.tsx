@@ -7,7 +7,7 @@ export function SilenceButton() {
   const navigation = useAppNavigation();
 
   function handlePress(): Promise<void> {
-    // The takeover ends with the alarm, and the position must stay on screen.
+    // `OverdueAlarmLayer` closes with the alarm, and the position must stay on screen.
     navigation.navigate('CheckIn');
     return checkIn.acknowledgeAlarm();
   }

@@ -17,7 +17,7 @@ async function renderOverdue(route = 'Home') {
   return app;
 }
 
-function queryTakeover() {
+function queryFullScreenAlarm() {
   return screen.queryByRole('heading', { name: 'Check-in overdue' });
 }
 
@@ -26,7 +26,7 @@ it.each(['Home', 'Odometer', 'CheckIn'])(
   async (route) => {
     await renderOverdue(route);
 
-    expect(queryTakeover()).toBeVisible();
+    expect(queryFullScreenAlarm()).toBeVisible();
   },
 );
 
@@ -59,7 +59,7 @@ it('stays on the overdue screen after Silence alarm', async () => {
   await pressButton('Silence alarm');
 
   expect(services.audio.playingSound).toBeNull();
-  expect(queryTakeover()).toBeVisible();
+  expect(queryFullScreenAlarm()).toBeVisible();
 });
 
 it('returns to the covered screen after Check in', async () => {
@@ -82,7 +82,7 @@ it.each(['sos', 'metronome'])('shows only a banner during %s', async (kind) => {
     })),
   );
 
-  expect(queryTakeover()).toBeNull();
+  expect(queryFullScreenAlarm()).toBeNull();
   expect(screen.getByRole('button', { name: 'Silence' })).toBeVisible();
 });
 
@@ -99,7 +99,7 @@ it.each([
   );
 
   expect(navigation.getCurrentRoute().name).toBe(route);
-  expect(queryTakeover()).toBeNull();
+  expect(queryFullScreenAlarm()).toBeNull();
 });
 
 it('silences from the banner without leaving the screen', async () => {

@@ -30,7 +30,7 @@ const EMERGENCY_ROUTES: readonly RouteName[] = [
  * Covers the screens in `children` while the alarm sounds. During SOS or CPR,
  * and on an emergency screen, it shows a banner below them instead.
  */
-export const OverdueTakeover = observer(function OverdueTakeover({
+export const OverdueAlarmLayer = observer(function OverdueAlarmLayer({
   children,
 }: PropsWithChildren) {
   const { alerts, checkIn, device } = useStores();
