@@ -49,9 +49,9 @@ export async function parseGpx(
   let parsedLength = 0;
   let tail = '';
 
-  for await (const piece of typeof xml === 'string' ? [xml] : xml) {
+  for await (const inputChunk of typeof xml === 'string' ? [xml] : xml) {
     // XML forbids whitespace before the declaration, but web servers add it.
-    const text = parsedLength === 0 ? piece.trimStart() : piece;
+    const text = parsedLength === 0 ? inputChunk.trimStart() : inputChunk;
     if (parsedLength === 0 && UTF16_START_PATTERN.test(text)) {
       throw new GpxParseError('utf16');
     }
