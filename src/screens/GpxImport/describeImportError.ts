@@ -23,11 +23,11 @@ function describeValue(
   fieldName: string,
   expectation: string,
 ): ErrorDescription {
-  const found =
+  const valueDescription =
     value.trim() === '' ? `no ${fieldName}` : `the ${fieldName} “${value}”`;
   return {
     title: `A point’s ${fieldName} is not valid`,
-    message: `Line ${formatNumber(line)} has ${found}. It must be ${expectation}, with a dot for decimals. Correct it, or export the file again.`,
+    message: `Line ${formatNumber(line)} has ${valueDescription}. It must be ${expectation}, with a dot for decimals. Correct it, or export the file again.`,
   };
 }
 
