@@ -60,7 +60,7 @@ function findProbableKeys<Key>(
  * Requires a hazard group or one confident label, because flowers alone can
  * give the insect classes a sum above 50 %.
  */
-function findEvidentSubject(general: Prediction[]): Subject | null {
+function detectSubject(general: Prediction[]): Subject | null {
   const [group] = findProbableKeys(general, findClassGroup);
   const isTopLabelConfident = (general[0]?.confidence ?? 0) >= MIN_CONFIDENCE;
   return group && (group.hazardTaxon || isTopLabelConfident)
@@ -68,10 +68,14 @@ function findEvidentSubject(general: Prediction[]): Subject | null {
     : null;
 }
 
-function includesSubject(chosen: Subject, evident: Subject | null): boolean {
+function includesSubject(
+  chosenSubject: Subject,
+  detectedSubject: Subject | null,
+): boolean {
   return (
-    chosen === evident ||
-    (chosen === 'animal' && (evident === 'bird' || evident === 'insect'))
+    chosenSubject === detectedSubject ||
+    (chosenSubject === 'animal' &&
+      (detectedSubject === 'bird' || detectedSubject === 'insect'))
   );
 }
 
@@ -109,12 +113,12 @@ export function assessPredictions(
   subject: Subject,
   { general, species, mirroredSpecies }: ModelPredictions,
 ): Assessment {
-  const evidentSubject = findEvidentSubject(general);
-  const suggestedSubject = includesSubject(subject, evidentSubject)
+  const detectedSubject = detectSubject(general);
+  const suggestedSubject = includesSubject(subject, detectedSubject)
     ? null
-    : evidentSubject;
+    : detectedSubject;
   // A fungus never gets a species name: the plant model reads a death cap as a walnut.
-  const usesSpeciesNames = species !== null && evidentSubject !== 'fungus';
+  const usesSpeciesNames = species !== null && detectedSubject !== 'fungus';
   const candidates = (usesSpeciesNames ? species : general).slice(
     0,
     CANDIDATE_COUNT,
