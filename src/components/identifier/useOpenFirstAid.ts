@@ -7,10 +7,10 @@ import { HAZARD_KINDS } from './hazardKinds';
 export function useOpenFirstAid(): (hazard: Hazard) => void {
   const navigation = useAppNavigation();
   return (hazard) => {
-    const [harmSource = hazard] =
+    const [guideHazard = hazard] =
       hazard.kind === 'lookalike' ? findLookalikes(hazard) : [];
     navigation.navigate('FirstAidGuide', {
-      guideId: HAZARD_KINDS[harmSource.kind].guideId,
+      guideId: HAZARD_KINDS[guideHazard.kind].guideId,
     });
   };
 }
