@@ -7,12 +7,12 @@ export function computeAxisTicks(
   maxIntervalCount: number,
   minStep: number,
 ): number[] {
-  const roughStep = Math.max((max - min) / maxIntervalCount, minStep);
-  const magnitude = 10 ** Math.floor(Math.log10(roughStep));
+  const unroundedStep = Math.max((max - min) / maxIntervalCount, minStep);
+  const magnitude = 10 ** Math.floor(Math.log10(unroundedStep));
   const step =
     magnitude *
     (STEP_MULTIPLIERS.find(
-      (multiplier) => multiplier * magnitude >= roughStep,
+      (multiplier) => multiplier * magnitude >= unroundedStep,
     ) ?? 10);
   const firstIndex = Math.floor(min / step);
   const lastIndex = Math.max(Math.ceil(max / step), firstIndex + 1);
