@@ -15,7 +15,7 @@ export function createAudioPlayer(): AudioPlayer {
     logError('Preparing the sound files', error),
   );
 
-  async function stop(): Promise<void> {
+  async function stopPlayback(): Promise<void> {
     Sound.removePlayBackListener();
     await Sound.stopPlayer();
   }
@@ -24,14 +24,14 @@ export function createAudioPlayer(): AudioPlayer {
     async play(sound, onProgress) {
       const path = await prepareSoundFile(sound);
       // On iOS, starting without a stop leaves the previous progress timer running.
-      await stop();
+      await stopPlayback();
       Sound.setSubscriptionDuration(PROGRESS_INTERVAL_MS / MS_PER_SECOND);
       Sound.addPlayBackListener(({ currentPosition }) =>
         onProgress(currentPosition),
       );
       await Sound.startPlayer(path);
     },
-    stop,
+    stop: stopPlayback,
     getOutputVolume: () => NativeAudioOutput.getVolume(),
   };
 }
