@@ -2,7 +2,10 @@ import { normalizeBearing } from './angles';
 import { GEOID_HEIGHT_OFFSET_M, GEOID_ROWS } from './geoidGrid.generated';
 import type { LatLon } from './LatLon';
 
-function interpolate(index: number, getValue: (index: number) => number) {
+function interpolateAtIndex(
+  index: number,
+  getValue: (index: number) => number,
+) {
   const lowerValue = getValue(Math.floor(index));
   return lowerValue + (getValue(Math.ceil(index)) - lowerValue) * (index % 1);
 }
@@ -13,9 +16,11 @@ function interpolate(index: number, getValue: (index: number) => number) {
  */
 export function getGeoidHeightM({ lat, lon }: LatLon): number {
   const columnIndex = normalizeBearing(lon + 180);
-  const offsetHeightM = interpolate(lat + 90, (rowIndex) => {
+  const offsetHeightM = interpolateAtIndex(lat + 90, (rowIndex) => {
     const row = atob(GEOID_ROWS[rowIndex] ?? '');
-    return interpolate(columnIndex, (index) => row.charCodeAt(index % 360));
+    return interpolateAtIndex(columnIndex, (index) =>
+      row.charCodeAt(index % 360),
+    );
   });
   return offsetHeightM - GEOID_HEIGHT_OFFSET_M;
 }
