@@ -64,8 +64,8 @@ describe('distance', () => {
   });
 });
 
-describe('bad fixes', () => {
-  const BAD_FIELDS = [
+describe('invalid fixes', () => {
+  const INVALID_FIELDS = [
     ['0,0', { lat: 0, lon: 0 }],
     ['a NaN latitude', { lat: NaN }],
     ['a NaN timestamp', { timeMs: NaN }],
@@ -75,13 +75,13 @@ describe('bad fixes', () => {
     ['a timestamp of 0', { timeMs: 0 }],
   ];
 
-  it.each(BAD_FIELDS)('ignores %s in mid-trip', (_, fields) => {
+  it.each(INVALID_FIELDS)('ignores %s in mid-trip', (_, fields) => {
     const fixes = insertHalfway([{ ...WALK[300], ...fields }]);
 
     expect(recordTrack(fixes)).toEqual(recordTrack(WALK));
   });
 
-  it.each(BAD_FIELDS)('ignores %s in the first fix', (_, fields) => {
+  it.each(INVALID_FIELDS)('ignores %s in the first fix', (_, fields) => {
     const firstFix = { ...WALK[0], timeMs: WALK[0].timeMs - 1000, ...fields };
 
     expect(recordTrack([firstFix, ...WALK])).toEqual(recordTrack(WALK));
