@@ -79,12 +79,15 @@ async function captureScenarios(
 
 async function writeContactSheets(screenshots: Screenshot[]): Promise<void> {
   for (
-    let start = 0;
-    start < screenshots.length;
-    start += SCREENSHOTS_PER_SHEET
+    let startIndex = 0;
+    startIndex < screenshots.length;
+    startIndex += SCREENSHOTS_PER_SHEET
   ) {
-    const group = screenshots.slice(start, start + SCREENSHOTS_PER_SHEET);
-    const sheetNumber = start / SCREENSHOTS_PER_SHEET + 1;
+    const group = screenshots.slice(
+      startIndex,
+      startIndex + SCREENSHOTS_PER_SHEET,
+    );
+    const sheetNumber = startIndex / SCREENSHOTS_PER_SHEET + 1;
     const path = resolve(OUTPUT_DIRECTORY, `sheet-${sheetNumber}.png`);
     await writeContactSheet(
       group.map(({ label, path: input }) => ({ label, input })),
