@@ -1,27 +1,14 @@
 import { flushMicrotasks } from '../../../dev/fakes/FakeClock';
-import { DEFAULT_POSITION } from '../../../dev/fakes/FakeLocationSource';
 import { FAKE_DOWNLOAD_DURATION_MS } from '../../../dev/fakes/FakeTileStore';
-import { seedRecords } from '../../../dev/sampleData/seedRecords';
 import { SAMPLE_REGION, seedRegion } from '../../../dev/sampleData/seedRegions';
 import {
   createTestServices,
   launchStores,
 } from '../../../test/support/launchStores';
+import { launchRegions } from '../../../test/support/map/launchRegions';
 import { MAINTENANCE_DELAY_MS } from '../AppStores';
 
 const HALF_DURATION_MS = FAKE_DOWNLOAD_DURATION_MS / 2;
-
-async function launchRegions(existingServices = createTestServices()) {
-  const { services, stores } = await launchStores(existingServices);
-  const { regions, alerts } = stores;
-  await regions.loadRegions();
-  return {
-    services,
-    regions,
-    getRegion: (id) => regions.repository.findById(id),
-    getAlert: () => alerts.activeAlerts.find(({ kind }) => kind === 'download'),
-  };
-}
 
 async function downloadHalf() {
   const app = await launchRegions();
@@ -218,66 +205,5 @@ describe('deletion', () => {
     await services.clock.advanceBy(FAKE_DOWNLOAD_DURATION_MS);
 
     expect(services.tiles.packs.size).toBe(0);
-  });
-});
-
-describe('reconciliation at launch', () => {
-  it('finds the ready region of a position', async () => {
-    const services = createTestServices();
-    const region = seedRegion(services);
-
-    const { regions } = await launchRegions(services);
-
-    expect(regions.findReadyRegion(DEFAULT_POSITION)).toEqual(region);
-  });
-
-  it('marks a ready region as missing when its pack is gone', async () => {
-    const services = createTestServices();
-    seedRegion(services);
-    services.tiles.packs.clear();
-
-    const { regions, getAlert } = await launchRegions(services);
-
-    expect(regions.findReadyRegion(DEFAULT_POSITION)).toBeNull();
-    expect(getAlert().title).toBe('Map is missing');
-  });
-
-  it('marks a region ready when its pack completed just before a kill', async () => {
-    const services = createTestServices();
-    const { id } = seedRegion(services, { state: 'downloading' });
-
-    const { getRegion } = await launchRegions(services);
-
-    expect(getRegion(id).state).toBe('ready');
-  });
-
-  it('deletes a pack that has no record', async () => {
-    const services = createTestServices();
-    const { id } = seedRegion(services);
-    services.tiles.packs.set('orphan', { ...SAMPLE_REGION, id: 'orphan' });
-
-    await launchRegions(services);
-
-    expect([...services.tiles.packs.keys()]).toEqual([id]);
-  });
-
-  it('keeps the pack of an unreadable record', async () => {
-    const services = createTestServices();
-    seedRegion(services);
-    seedRegion(services, { id: 'damaged' });
-    seedRecords(services, { 'mapRegion:damaged': 'not a region' });
-
-    await launchRegions(services);
-
-    expect(services.tiles.packs.has('damaged')).toBe(true);
-  });
-
-  it('does not start Mapbox for a user with no region', async () => {
-    const services = createTestServices();
-    const listPacks = jest.spyOn(services.tiles, 'listPacks');
-
-    await launchRegions(services);
-
-    expect(listPacks).not.toHaveBeenCalled();
   });
 });
