@@ -79,7 +79,13 @@ export class TrailFollower {
   }
 
   addFix(fix: GuidanceFix): Guidance {
-    const { end, hasElevation } = this.trail;
+    const { start, end, hasElevation } = this.trail;
+    // A first fix at the start begins a new walk, whatever `initialProgressM` was.
+    if (this.previousPosition === null && hasArrived(fix, start)) {
+      this.progress = start;
+      this.maxProgressM = 0;
+      this.target = this.findTarget();
+    }
     const candidates = findOverlappingPasses(
       this.trail,
       fix,

@@ -54,6 +54,7 @@ async function getBearingAfterRelaunch(services, alongM, routeId = 'summit') {
 describe('an out-and-back route after a relaunch', () => {
   it.each([
     [400, 400, OUTWARD_BEARING_DEG],
+    [400, 0, OUTWARD_BEARING_DEG],
     [400, 800, OUTWARD_BEARING_DEG],
     [1000, 1300, RETURN_BEARING_DEG],
     [1050, 1050, RETURN_BEARING_DEG],
