@@ -54,6 +54,9 @@ export const GuidanceEstimate = observer(function GuidanceEstimate({
     paceSample,
   );
   const arrivalMs = nowMs + walkingTimeMs;
+  const [arrivalTime = '', dayPeriod] = formatter
+    .formatTime(arrivalMs)
+    .split(' ');
   const daylight = stores.daylight.getDaylight(nowMs);
   const margin =
     daylight && describeDaylightMargin(daylight, arrivalMs, formatter);
@@ -67,7 +70,7 @@ export const GuidanceEstimate = observer(function GuidanceEstimate({
       <Card>
         <Columns>
           <Figure label="Walking" {...formatWalkingTime(walkingTimeMs)} />
-          <Figure label="Arrive" value={formatter.formatTime(arrivalMs)} />
+          <Figure label="Arrive" value={arrivalTime} unit={dayPeriod} />
           <Figure label="Climb left" {...climb} />
         </Columns>
       </Card>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import {
   SAMPLE_RECORDING_ID,
   SAMPLE_TRIP_ID,
@@ -21,15 +21,17 @@ import { MS_PER_HOUR } from '../../utils/timeConstants';
 async function openRetrace({
   tripId = SAMPLE_RECORDING_ID,
   isPro = false,
+  uses24HourClock = true,
 } = {}) {
   const services = createTestServices({ isPro });
+  services.device.locale.uses24HourClock = uses24HourClock;
   await seedSampleTrips(services);
   await seedRecording(services);
   return renderApp({ services, route: 'Retrace', params: { tripId } });
 }
 
-async function renderGuidance() {
-  const context = await openRetrace();
+async function renderGuidance(options = {}) {
+  const context = await openRetrace(options);
   await screen.findByLabelText(/^To the start/);
   await runInAct(() => context.services.location.emitFix());
   return context;
@@ -63,6 +65,14 @@ describe('RetraceScreen', () => {
     ).toBeOnTheScreen();
     expect(
       screen.getByLabelText(`Climb left ${Math.round(lossM)} m`),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows the PM of a 12-hour arrival time as its unit', async () => {
+    await renderGuidance({ uses24HourClock: false });
+
+    expect(
+      within(screen.getByLabelText(/^Arrive/)).getByText('PM'),
     ).toBeOnTheScreen();
   });
 
