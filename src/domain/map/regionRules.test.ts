@@ -73,9 +73,17 @@ describe('findExceededLimit', () => {
     (minLon) => {
       expect(
         findExceededLimit(createExtent(10, { minLon }), FREE_SPACE_BYTES),
-      ).toBe('mapEdge');
+      ).toBe('longitude');
     },
   );
+
+  it('reports the latitude of a box beyond 85°', () => {
+    const bounds = { minLat: 85, maxLat: 85.1, minLon: 15, maxLon: 16 };
+
+    expect(
+      findExceededLimit({ ...createExtent(10), bounds }, FREE_SPACE_BYTES),
+    ).toBe('latitude');
+  });
 });
 
 describe('getCoverage', () => {

@@ -26,7 +26,7 @@ export interface RegionExtent extends ZoomRange {
   bounds: Bounds;
 }
 
-export type RegionLimit = 'area' | 'mapEdge' | 'storage';
+export type RegionLimit = 'area' | 'latitude' | 'longitude' | 'storage';
 export type Coverage = 'covered' | 'belowMinZoom' | 'none';
 
 export function estimateSizeBytes({ bounds, maxZoom }: RegionExtent): number {
@@ -63,11 +63,11 @@ export function findExceededLimit(
   if (computeAreaKm2(extent.bounds) > MAX_REGION_AREA_KM2) {
     return 'area';
   }
-  if (
-    Math.max(-minLon, maxLon) > 180 ||
-    Math.max(-minLat, maxLat) > MAX_MAP_LATITUDE
-  ) {
-    return 'mapEdge';
+  if (Math.max(-minLat, maxLat) > MAX_MAP_LATITUDE) {
+    return 'latitude';
+  }
+  if (Math.max(-minLon, maxLon) > 180) {
+    return 'longitude';
   }
   return fitsInStorage(estimateSizeBytes(extent), freeSpaceBytes)
     ? null

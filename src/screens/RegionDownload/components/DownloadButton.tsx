@@ -28,7 +28,13 @@ function describeLimit(limit: RegionLimit, formatter: Formatter): Notice {
         title: 'This area is too large',
         message: `Shrink the box to ${formatter.formatArea(MAX_REGION_AREA_KM2).text} or less.`,
       };
-    case 'mapEdge':
+    case 'latitude':
+      return {
+        icon: 'earth',
+        title: 'The box is too near the pole',
+        message: 'Maps end at 85° north and south.',
+      };
+    case 'longitude':
       return {
         icon: 'earth',
         title: 'The box crosses the edge of the map',
