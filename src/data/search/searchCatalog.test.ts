@@ -5,6 +5,8 @@ describe('searchCatalog', () => {
     ['not breathing', 'adultCpr'],
     ["he isn't breathing", 'adultCpr'],
     ['baby not breathing', 'childCpr'],
+    ['unconscious, not breathing', 'adultCpr'],
+    ["can't move legs", 'headAndSpineInjury'],
     ['bleading', 'severeBleeding'],
     ['epipen', 'anaphylaxis'],
     ['epi pen', 'anaphylaxis'],
@@ -49,6 +51,16 @@ describe('searchCatalog', () => {
 });
 
 describe('searchFirstAid', () => {
+  it.each(["can't breathe", 'trouble breathing', 'difficulty breathing'])(
+    'puts choking and anaphylaxis first for "%s"',
+    (query) => {
+      expect(searchFirstAid(query).slice(0, 2).sort()).toEqual([
+        'anaphylaxis',
+        'choking',
+      ]);
+    },
+  );
+
   it('skips a tool that outranks the first guide', () => {
     expect(searchCatalog('lost')[0]).toMatchObject({ route: 'GetHelp' });
     expect(searchFirstAid('lost')[0]).toBe('distressSignals');

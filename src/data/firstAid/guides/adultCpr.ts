@@ -7,6 +7,8 @@ export const ADULT_CPR_GUIDE: FirstAidGuide = {
   thumbnail: 'compressions',
   keywords: [
     'not breathing',
+    'unconscious and not breathing',
+    'not responding',
     'stopped breathing',
     'no pulse',
     'cardiac arrest',

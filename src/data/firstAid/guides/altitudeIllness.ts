@@ -13,6 +13,8 @@ export const ALTITUDE_ILLNESS_GUIDE: FirstAidGuide = {
     'HAPE',
     'thin air',
     'headache',
+    'short of breath',
+    'shortness of breath',
     'high elevation',
   ],
   signs: [

@@ -20,6 +20,11 @@ export const ANAPHYLAXIS_GUIDE: FirstAidGuide = {
     'nuts',
     'hives',
     'wheezing',
+    'can’t breathe',
+    'hard to breathe',
+    'trouble breathing',
+    'difficulty breathing',
+    'short of breath',
   ],
   signs: [
     'Any one of these is enough. There may be no rash.',

@@ -10,6 +10,8 @@ export const CHOKING_GUIDE: FirstAidGuide = {
     'food stuck',
     'something in throat',
     'can’t breathe',
+    'trouble breathing',
+    'difficulty breathing',
     'blocked airway',
     'back blows',
     'gagging',

@@ -17,6 +17,8 @@ export const HEAD_AND_SPINE_INJURY_GUIDE: FirstAidGuide = {
     'fall',
     'skull',
     'paralysed',
+    'can’t move legs',
+    'can’t feel legs',
     'spinal',
   ],
   signs: [

@@ -17,6 +17,8 @@ export const HEART_ATTACK_AND_STROKE_GUIDE: FirstAidGuide = {
     'slurred speech',
     'weak arm',
     'tight chest',
+    'short of breath',
+    'shortness of breath',
   ],
   signs: [
     'Heart attack: chest pressure that may spread to the arm, neck, jaw or back, with sweating, nausea or breathlessness.',
