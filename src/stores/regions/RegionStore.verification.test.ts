@@ -1,8 +1,6 @@
 import { seedRegion } from '../../../dev/sampleData/seedRegions';
-import {
-  createTestServices,
-  launchStores,
-} from '../../../test/support/launchStores';
+import { createTestServices } from '../../../test/support/launchStores';
+import { launchRegions } from '../../../test/support/map/launchRegions';
 import { VERIFICATION_INTERVAL_MS } from './RegionStore';
 
 describe('when listPacks fails at launch', () => {
@@ -12,9 +10,8 @@ describe('when listPacks fails at launch', () => {
     const listPacks = jest
       .spyOn(services.tiles, 'listPacks')
       .mockRejectedValue(new Error('The tile store is locked'));
-    const { stores } = await launchStores(services);
-    await stores.regions.loadRegions();
-    const getRegion = () => stores.regions.repository.findById(id);
+    const { regions } = await launchRegions(services);
+    const getRegion = () => regions.repository.findById(id);
     return { services, getRegion, listPacks };
   }
 
