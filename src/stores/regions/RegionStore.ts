@@ -22,18 +22,13 @@ import {
   type MapRegion,
 } from '../../storage/records/mapRegion';
 import { createRecordId } from '../../utils/createRecordId';
-import { logError } from '../../utils/logError';
 import { SerialQueue } from '../../utils/SerialQueue';
 import { toIsoString } from '../../utils/timeFormat';
 import type { AppStores } from '../AppStores';
 import { sortNewestFirst } from '../sortNewestFirst';
-import { startPolling } from '../startPolling';
-import { subscribeWhile } from '../subscribeWhile';
 import { createFailureAlert, createProgressAlert } from './downloadAlerts';
-import { reconcileRegion, reconcileRegions } from './reconcileRegions';
 import { RegionDownload } from './RegionDownload';
-
-export const VERIFICATION_INTERVAL_MS = 10_000;
+import { RegionReconciler } from './RegionReconciler';
 
 type Dependencies = Pick<
   AppStores,
@@ -43,13 +38,10 @@ type Dependencies = Pick<
 /** The offline map regions and their download queue, which runs with no screen mounted. */
 export class RegionStore {
   readonly repository: CollectionRepository<MapRegion>;
-  /** False until the stored states have been compared with the tile packs. */
-  isReconciled = false;
   /** The region whose failure the footer reports until `acknowledgeFailure`. */
   unacknowledgedFailureId: string | null = null;
-  /** True from a failed reconciliation until the ready regions have been verified. */
-  private needsVerification = false;
   private activeDownload: RegionDownload | null = null;
+  private readonly reconciler: RegionReconciler;
   private readonly deletingIds = observable.set<string>();
   /** Orders the changes, so that progress cannot undo a rename or a delete. */
   private readonly writes = new SerialQueue();
@@ -59,14 +51,20 @@ export class RegionStore {
       stores.database,
       MAP_REGION_COLLECTION,
     );
-    makeObservable<this, 'needsVerification' | 'activeDownload'>(this, {
-      isReconciled: observable,
+    this.reconciler = new RegionReconciler(stores, this.repository, (region) =>
+      this.updateRegion(region.id, region),
+    );
+    makeObservable<this, 'activeDownload'>(this, {
       unacknowledgedFailureId: observable,
-      needsVerification: observable,
       activeDownload: observableRef,
       sortedRegions: computed,
       readyRegions: computedStruct,
     });
+  }
+
+  /** False until the stored states have been compared with the tile packs. */
+  get isReconciled(): boolean {
+    return this.reconciler.hasRun;
   }
 
   /** Newest first, once `repository` has loaded. */
@@ -109,19 +107,9 @@ export class RegionStore {
   }
 
   start(): void {
-    const { alerts, device, services } = this.stores;
+    const { alerts, device } = this.stores;
     alerts.addSource(() => this.getAlert());
-    when(
-      () => this.repository.status === 'ready',
-      () => void this.runReconciliation(),
-    );
-    subscribeWhile(
-      () => this.needsVerification && device.isForeground,
-      () =>
-        startPolling(services.clock, VERIFICATION_INTERVAL_MS, () =>
-          this.verifyReadyRegions(),
-        ),
-    );
+    this.reconciler.start();
     reaction(
       () => this.findNextRegion(),
       (region) => region && this.startDownload(region),
@@ -272,38 +260,5 @@ export class RegionStore {
         MAP_REGION_COLLECTION.schema.parse({ ...region, ...changes }),
       );
     });
-  }
-
-  private async runReconciliation(): Promise<void> {
-    try {
-      const { items } = this.repository;
-      for (const region of await reconcileRegions(items, this.stores)) {
-        await this.updateRegion(region.id, region);
-      }
-    } catch (error) {
-      logError('Reconciling regions with tile packs', error);
-      runInAction(() => {
-        this.needsVerification = true;
-      });
-    }
-    runInAction(() => {
-      this.isReconciled = true;
-    });
-  }
-
-  /** Leaves the other regions and packs alone, because a download may be changing them. */
-  private async verifyReadyRegions(): Promise<void> {
-    const { readyRegions } = this;
-    try {
-      const packs = await this.stores.services.tiles.listPacks();
-      for (const region of readyRegions) {
-        await this.updateRegion(region.id, reconcileRegion(region, packs));
-      }
-      runInAction(() => {
-        this.needsVerification = false;
-      });
-    } catch (error) {
-      logError('Verifying the tile packs of ready regions', error);
-    }
   }
 }

@@ -1,7 +1,7 @@
 import { seedRegion } from '../../../dev/sampleData/seedRegions';
 import { createTestServices } from '../../../test/support/launchStores';
 import { launchRegions } from '../../../test/support/map/launchRegions';
-import { VERIFICATION_INTERVAL_MS } from './RegionStore';
+import { VERIFICATION_INTERVAL_MS } from './RegionReconciler';
 
 describe('when listPacks fails at launch', () => {
   async function launchWithFailingList() {
