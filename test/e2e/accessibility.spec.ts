@@ -59,21 +59,21 @@ function findControlsWithoutRole(page) {
 }
 
 function findSmallControls(page) {
-  return page
-    .locator(CONTROL_SELECTOR + EXPOSED_SELECTOR)
-    .evaluateAll(
-      (controls, minSize) =>
-        controls
-          .filter(
-            (control) =>
-              Math.min(control.offsetWidth, control.offsetHeight) < minSize,
-          )
-          .map(
-            (control) =>
-              `${control.ariaLabel ?? control.textContent}: ${control.offsetWidth} × ${control.offsetHeight}`,
-          ),
-      MIN_TOUCH_SIZE,
-    );
+  return page.locator(CONTROL_SELECTOR + EXPOSED_SELECTOR).evaluateAll(
+    (controls, minSize) =>
+      controls
+        // A virtualized list can unmount a row between the query and this callback.
+        .filter((control) => control.isConnected)
+        .filter(
+          (control) =>
+            Math.min(control.offsetWidth, control.offsetHeight) < minSize,
+        )
+        .map(
+          (control) =>
+            `${control.ariaLabel ?? control.textContent}: ${control.offsetWidth} × ${control.offsetHeight}`,
+        ),
+    MIN_TOUCH_SIZE,
+  );
 }
 
 test('every route is accessible on the smallest phone', async ({ page }) => {
