@@ -7,7 +7,7 @@ import { useStores } from '../../hooks/useStores';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS } from '../../theme/metrics';
 import { ListRow } from '../ListRow';
-import { KnotPicture } from './KnotPicture';
+import { KnotIllustration } from './KnotIllustration';
 import { useFinishedDrawing } from './useFinishedDrawing';
 
 const THUMBNAIL_SIZE = 96;
@@ -30,7 +30,7 @@ export const KnotRow = observer(function KnotRow({ knot }: { knot: Knot }) {
           style={[styles.thumbnail, { width: size, height: size }]}
         >
           {drawing && (
-            <KnotPicture
+            <KnotIllustration
               drawing={drawing}
               size={size}
               isMirrored={preferences.settings.isLeftHanded ?? false}

@@ -13,7 +13,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useSharedResource } from '../../../hooks/useSharedResource';
 import { useStores } from '../../../hooks/useStores';
 import { RequiredKnotButton } from './RequiredKnotButton';
-import { StepPicture } from './StepPicture';
+import { StepIllustration } from './StepIllustration';
 
 export const KnotGuide = observer(function KnotGuide({ knot }: { knot: Knot }) {
   const { device, preferences } = useStores();
@@ -60,7 +60,7 @@ export const KnotGuide = observer(function KnotGuide({ knot }: { knot: Knot }) {
         onStepChange={setStepIndex}
         renderStep={(step, index) => (
           <>
-            <StepPicture
+            <StepIllustration
               step={step}
               isCurrent={index === stepIndex}
               isMirrored={isLeftHanded}

@@ -9,7 +9,7 @@ import { KnotStroke } from './KnotStroke';
 /** In a smaller picture, labels stay as large as they are at this size. */
 const MIN_LABELLED_SIZE = 220;
 
-interface KnotPictureProps {
+interface KnotIllustrationProps {
   drawing: KnotDrawing;
   size: number;
   isMirrored: boolean;
@@ -17,12 +17,12 @@ interface KnotPictureProps {
   progress?: SharedValue<number>;
 }
 
-export const KnotPicture = memo(function KnotPicture({
+export const KnotIllustration = memo(function KnotIllustration({
   drawing,
   size,
   isMirrored,
   progress,
-}: KnotPictureProps) {
+}: KnotIllustrationProps) {
   const { colors } = useTheme();
   const { viewBox, centerX, strokes, labels, labelSize } = drawing;
   return (

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
-import { KnotPicture } from '../../../components/knots/KnotPicture';
+import { KnotIllustration } from '../../../components/knots/KnotIllustration';
 import type { KnotStep } from '../../../data/knots/Knot';
 import { createKnotDrawing } from '../../../domain/knots/knotDrawing';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
@@ -15,13 +15,17 @@ const LARGE_TEXT_RESERVED_HEIGHT = 590;
 const MIN_SIZE = 190;
 const BORDER_WIDTH = 1;
 
-interface StepPictureProps {
+interface StepIllustrationProps {
   step: KnotStep;
   isCurrent: boolean;
   isMirrored: boolean;
 }
 
-export function StepPicture({ step, isCurrent, isMirrored }: StepPictureProps) {
+export function StepIllustration({
+  step,
+  isCurrent,
+  isMirrored,
+}: StepIllustrationProps) {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const reservedHeight = useTheme().isLargeText
@@ -41,7 +45,7 @@ export function StepPicture({ step, isCurrent, isMirrored }: StepPictureProps) {
         role="img"
         aria-label={`${isMirrored ? 'Left-handed picture' : 'Picture'}: ${step.title}`}
       >
-        <KnotPicture
+        <KnotIllustration
           drawing={drawing}
           size={size}
           isMirrored={isMirrored}
