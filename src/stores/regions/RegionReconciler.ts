@@ -22,7 +22,10 @@ export class RegionReconciler {
       'services' | 'database' | 'device'
     >,
     private readonly repository: CollectionRepository<MapRegion>,
-    private readonly saveRegion: (region: MapRegion) => Promise<void>,
+    private readonly updateRegion: (
+      id: string,
+      changes: Partial<MapRegion>,
+    ) => Promise<void>,
   ) {
     makeObservable<this, 'needsVerification'>(this, {
       hasRun: observable,
@@ -49,7 +52,7 @@ export class RegionReconciler {
     try {
       const { items } = this.repository;
       for (const region of await reconcileRegions(items, this.stores)) {
-        await this.saveRegion(region);
+        await this.updateRegion(region.id, region);
       }
     } catch (error) {
       logError('Reconciling regions with tile packs', error);
@@ -70,7 +73,7 @@ export class RegionReconciler {
     try {
       const packs = await this.stores.services.tiles.listPacks();
       for (const region of readyRegions) {
-        await this.saveRegion(reconcileRegion(region, packs));
+        await this.updateRegion(region.id, reconcileRegion(region, packs));
       }
       runInAction(() => {
         this.needsVerification = false;

@@ -51,8 +51,10 @@ export class RegionStore {
       stores.database,
       MAP_REGION_COLLECTION,
     );
-    this.reconciler = new RegionReconciler(stores, this.repository, (region) =>
-      this.updateRegion(region.id, region),
+    this.reconciler = new RegionReconciler(
+      stores,
+      this.repository,
+      (id, changes) => this.updateRegion(id, changes),
     );
     makeObservable<this, 'activeDownload'>(this, {
       unacknowledgedFailureId: observable,
