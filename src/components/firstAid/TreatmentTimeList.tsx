@@ -36,7 +36,7 @@ export const TreatmentTimeList = observer(function TreatmentTimeList() {
         }
         trailing={
           <IconButton
-            icon="delete-outline"
+            icon="trash-can-outline"
             label={`Delete ${title}`}
             color="textMuted"
             onPress={() => setTreatmentToDelete(treatment)}

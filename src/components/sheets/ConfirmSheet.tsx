@@ -2,7 +2,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Sheet, type SheetVisibilityProps } from './Sheet';
 
-interface ConfirmSheetProps extends SheetVisibilityProps {
+export interface ConfirmSheetProps extends SheetVisibilityProps {
   title: string;
   message: string;
   confirmLabel: string;

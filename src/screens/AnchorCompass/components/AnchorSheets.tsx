@@ -84,7 +84,7 @@ export function AnchorSheets({ sheet, onChange }: AnchorSheetsProps) {
             },
             {
               title: 'Delete',
-              icon: 'delete-outline',
+              icon: 'trash-can-outline',
               isDestructive: true,
               onPress: () => onChange({ ...sheet, name: 'delete' }),
             },

@@ -31,7 +31,7 @@ export function ContactFields({
               Emergency contact {index + 1}
             </AppText>
             <IconButton
-              icon="delete-outline"
+              icon="trash-can-outline"
               label={`Remove contact ${index + 1}`}
               color="textMuted"
               onPress={() => onChange(contacts.toSpliced(index, 1))}
